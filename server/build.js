@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import manifest from './package.json' with { type: 'json' };
+
+await build({
+  entryPoints: ['src/main.ts', 'src/reset-password.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // The domain workspace is TypeScript source, so it is the one dependency that is compiled in.
+  external: Object.keys(manifest.dependencies).filter((name) => name !== '@icm/domain'),
+});

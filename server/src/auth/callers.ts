@@ -1,0 +1,32 @@
+import type { Account } from '@icm/domain/accounts/account';
+import type { Role } from '@icm/domain/api/access';
+import { nothing } from '@icm/domain/api/fields';
+import { signal } from '@icm/domain/sync/signals';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+
+/** A signed-in account on one device. */
+export interface Caller {
+  sessionId: string;
+  account: Account;
+}
+
+export type Member = Account & { site_id: string; role: Role };
+
+export const isMember = (account: Account): account is Member => account.role !== null;
+
+/** Sent when a session ends or a role changes, so that open sockets are checked again. */
+export const accessChanged = signal('access-changed', nothing);
+
+/** The sessions among these that are still good, with each person's present site and role. */
+export async function findCallers(database: Database, sessionIds: string[]): Promise<Caller[]> {
+  const { rows } = await sql<Account & { session_id: string }>`
+    select sessions.id as session_id, accounts.id, accounts.username, accounts.site_id, users.role,
+      coalesce(users.display_name, accounts.display_name) as display_name
+    from sessions
+    join accounts on accounts.id = sessions.account_id
+    left join users on users.site_id = accounts.site_id and users.id = accounts.id
+    where sessions.id = any(${sessionIds}::uuid[]) and users.active is not false
+  `.execute(database.global);
+  return rows.map(({ session_id, ...account }) => ({ sessionId: session_id, account }));
+}

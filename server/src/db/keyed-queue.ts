@@ -1,0 +1,17 @@
+import { Mutex } from 'async-mutex';
+
+/** Runs work that shares a key one piece at a time, in order of arrival. */
+export class KeyedQueue {
+  private readonly queues = new Map<string, { mutex: Mutex; length: number }>();
+
+  async run<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+    const queue = this.queues.get(key) ?? { mutex: new Mutex(), length: 0 };
+    this.queues.set(key, queue);
+    queue.length++;
+    try {
+      return await queue.mutex.runExclusive(work);
+    } finally {
+      if (--queue.length === 0) this.queues.delete(key);
+    }
+  }
+}

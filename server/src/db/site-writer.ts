@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import type { Collection, SiteRecord } from '@icm/domain/api/collection';
+import { notFound } from '@icm/domain/problems/general';
+import { sql, type Kysely } from 'kysely';
+import { changesBetween, definedFields } from './field-changes';
+import type { Journal } from './journal';
+import type { Observer, RecordChange } from './observer';
+import { columnsOf, SiteReader, type Delete, type SiteTable, type Update } from './site-reader';
+import type { GlobalTables, SiteTables } from './tables';
+
+type NullableField<Row> = {
+  [Field in keyof Row]: null extends Row[Field] ? Field : never;
+}[keyof Row];
+
+/** What a new record needs. Its id is optional, and a field that can be null defaults to it. */
+export type NewRecord<Row extends SiteRecord> = Omit<Row, keyof SiteRecord | NullableField<Row>> &
+  Partial<Row>;
+
+export type Patch<Row> = Partial<Row> & { id: string };
+
+const asRows = ({ name }: Collection, rows: object[]) =>
+  sql`jsonb_populate_recordset(null::${sql.table(name)}, ${JSON.stringify(rows)}::jsonb)`;
+
+/**
+ * Writes one site's rows. Records of a collection go through `insert`, `update`, `edit` and
+ * `remove`, which feed sync, the audit log and observers. The query builders are for other tables.
+ */
+export class SiteWriter extends SiteReader {
+  constructor(
+    db: Kysely<SiteTables>,
+    readonly journal: Journal,
+    private readonly observers: Observer[],
+  ) {
+    super(db, journal.siteId, journal.now);
+  }
+
+  /** When the person acted, which for offline work is earlier than `now`. */
+  get actedAt(): string {
+    return this.journal.author?.actedAt ?? this.now;
+  }
+
+  /** The look-up tables, inside this transaction. */
+  get global() {
+    return this.db as unknown as Kysely<GlobalTables>;
+  }
+
+  insertInto<Table extends SiteTable>(table: Table) {
+    return this.db.insertInto(table);
+  }
+
+  updateTable<Table extends SiteTable>(table: Table) {
+    return (this.db.updateTable(table) as unknown as Update<Table>).where(this.owns(table));
+  }
+
+  deleteFrom<Table extends SiteTable>(table: Table) {
+    return (this.db.deleteFrom(table) as unknown as Delete<Table>).where(this.owns(table));
+  }
+
+  async insert<Row extends SiteRecord>(
+    collection: Collection<Row>,
+    values: NoInfer<NewRecord<Row>>,
+  ) {
+    return (await this.insertMany(collection, [values]))[0] as Row;
+  }
+
+  async insertMany<Row extends SiteRecord>(
+    collection: Collection<Row>,
+    values: NoInfer<NewRecord<Row>>[],
+  ) {
+    if (values.length === 0) return [];
+    const stamps = { site_id: this.id, updated_at: this.now };
+    const rows = values.map((row) => ({
+      ...row,
+      ...stamps,
+      id: row.id ?? randomUUID(),
+      created_at: row.created_at ?? this.actedAt,
+    }));
+    const records = await this.query(sql<Row>`
+      insert into ${sql.table(collection.name)} select * from ${asRows(collection, rows)}
+      returning ${columnsOf(collection)}`);
+    await this.announce(
+      collection,
+      records.map((after) => ({ before: null, after })),
+    );
+    return records;
+  }
+
+  /** Sets fields whatever was done to them since. For what a person typed, use `edit`. */
+  async update<Row extends SiteRecord>(collection: Collection<Row>, patch: NoInfer<Patch<Row>>) {
+    return (await this.updateMany(collection, [patch]))[0] as Row;
+  }
+
+  async updateMany<Row extends SiteRecord>(
+    collection: Collection<Row>,
+    patches: NoInfer<Patch<Row>>[],
+  ) {
+    if (patches.length === 0) return [];
+    const stored = await this.findMany(
+      collection,
+      patches.map(({ id }) => id),
+    );
+    const states = new Map(stored.map((before) => [before.id, { before, after: { ...before } }]));
+    const records = patches.map((patch): Row => {
+      const state = states.get(patch.id);
+      if (!state) throw notFound(collection.noun);
+      return Object.assign(state.after, definedFields(collection, patch));
+    });
+
+    const columns = new Set(['updated_at']);
+    const changes = [...states.values()].filter(({ before, after }) => {
+      const fields = Object.keys(changesBetween(before, after));
+      fields.forEach((field) => columns.add(field));
+      return fields.length > 0;
+    });
+    if (changes.length === 0) return records;
+
+    const rows = changes.map(({ after }) => Object.assign(after, { updated_at: this.now }));
+    const assignments = [...columns].map(
+      (name) => sql`${sql.id(name)} = ${sql.id('patched', name)}`,
+    );
+    await this.query(sql`
+      update ${sql.table(collection.name)} set ${sql.join(assignments)}
+      from ${asRows(collection, rows)} as patched
+      where ${this.owns(collection.name)} and ${sql.id(collection.name, 'id')} = patched.id
+        and ${sql.id(collection.name, 'id')} = any(${rows.map(({ id }) => id)}::uuid[])`);
+    await this.announce(collection, changes);
+    return records;
+  }
+
+  /** Applies a person's edit field by field, leaving alone what someone changed more recently. */
+  async edit<Row extends SiteRecord>(collection: Collection<Row>, patch: NoInfer<Patch<Row>>) {
+    const current = await this.getLive(collection, patch.id);
+    const winners = await this.journal.newerWins(
+      collection,
+      current,
+      definedFields(collection, patch),
+    );
+    return this.update(collection, { ...winners, id: patch.id } as Patch<Row>);
+  }
+
+  async remove<Row extends SiteRecord>(collection: Collection<Row>, id: string): Promise<Row> {
+    const record = await this.getLive(collection, id);
+    if (collection.keepsDeleted)
+      return this.update(collection, { ...record, deleted_at: this.now });
+
+    const table = sql.table(collection.name);
+    await this.query(sql`delete from ${table} where ${this.owns(collection.name)} and id = ${id}`);
+    this.journal.touch(collection, [id]);
+    this.journal.audit(collection, id, changesBetween(record, null));
+    return record;
+  }
+
+  private async announce<Row extends SiteRecord>(
+    collection: Collection<Row>,
+    changes: RecordChange<Row>[],
+  ) {
+    this.journal.record(collection, changes);
+    for (const observer of this.observers) {
+      if (observer.collection.name === collection.name) await observer.react(this, changes);
+    }
+  }
+}

@@ -1,0 +1,7 @@
+import type { Asset } from '@icm/domain/assets/asset';
+
+declare module '../../db/tables' {
+  interface SiteTables {
+    assets: Asset;
+  }
+}

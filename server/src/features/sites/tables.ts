@@ -1,0 +1,7 @@
+import type { Site } from '@icm/domain/sites/site';
+
+declare module '../../db/tables' {
+  interface SiteTables {
+    sites: Site;
+  }
+}

@@ -1,0 +1,62 @@
+import {
+  databaseUnavailable,
+  idTaken,
+  notFound,
+  serverFault,
+  tooLarge,
+  unreadableRequest,
+} from '@icm/domain/problems/general';
+import { Problem } from '@icm/domain/problems/problem';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
+
+/** The problem to report when the database constraint of that name is broken. */
+export type ConstraintProblems = Record<string, () => Problem>;
+
+const foreignKeyViolation = '23503';
+const uniqueViolation = '23505';
+const unstorableValue = new Set(['22003', '22008', '22009', '22021', '22P05']);
+const outageClasses = /^(08|53|57P)/;
+
+function databaseProblem(error: pg.DatabaseError, constraints: ConstraintProblems) {
+  const { code = '', constraint = '', detail = '' } = error;
+  const named = constraints[constraint];
+  if (named) return named();
+  if (code === foreignKeyViolation)
+    return notFound('record', /\(site_id, (\w+)\)/.exec(detail)?.[1]);
+  if (code === uniqueViolation && constraint.endsWith('_pkey')) return idTaken();
+  if (unstorableValue.has(code)) return unreadableRequest('a value is outside what can be stored.');
+  return outageClasses.test(code) ? databaseUnavailable() : serverFault();
+}
+
+function problemFor(
+  error: Error,
+  request: FastifyRequest,
+  constraints: ConstraintProblems,
+): Problem {
+  if (error instanceof Problem) return error;
+  if (error instanceof pg.DatabaseError) return databaseProblem(error, constraints);
+  const { statusCode = 500, code } = error as FastifyError;
+  if (code === 'ECONNREFUSED') return databaseUnavailable();
+  if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
+  return statusCode < 500 ? unreadableRequest(error.message) : serverFault();
+}
+
+export function sendProblem(reply: FastifyReply, { document }: Problem) {
+  if (document.retry_after_s) reply.header('retry-after', document.retry_after_s);
+  return reply.status(document.status).type('application/problem+json').send(document);
+}
+
+export function errorHandler(constraints: ConstraintProblems) {
+  return (error: Error, request: FastifyRequest, reply: FastifyReply) => {
+    const problem = problemFor(error, request, constraints);
+    // The stack only: a database error also carries the values of the row that it refused.
+    if (problem.status >= 500) {
+      request.log.error(
+        { route: request.routeOptions.url, stack: error.stack },
+        'A request failed',
+      );
+    }
+    void sendProblem(reply, problem);
+  };
+}

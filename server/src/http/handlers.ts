@@ -1,0 +1,102 @@
+import type { Roles } from '@icm/domain/api/access';
+import type { Endpoint } from '@icm/domain/api/endpoint';
+import { headers } from '@icm/domain/api/protocol';
+import { noSite, notSignedIn, wrongRole } from '@icm/domain/problems/general';
+import type { z } from 'zod';
+import { findCallers, isMember, type Caller, type Member } from '../auth/callers';
+import type { SiteAccess } from '../db/database';
+import type { SiteReader } from '../db/site-reader';
+import type { SiteWriter } from '../db/site-writer';
+import { commitOnce } from './receipts';
+import { bearerToken, type Answer, type Exchange, type Route } from './route';
+
+type Work<Result> = (site: SiteWriter) => Promise<Result>;
+
+export interface AccountCall extends Exchange, Caller {
+  /** Writes with an audit record and a receipt. A repeated key gets the first result instead. */
+  commitTo: <Result>(siteId: string, work: Work<Result>) => Promise<Result>;
+}
+
+export interface MemberCall extends Exchange {
+  sessionId: string;
+  user: Member;
+  site: SiteAccess;
+  /** `commitTo` the caller's own site. Call it once. */
+  commit: <Result>(work: Work<Result>) => Promise<Result>;
+}
+
+async function admitAccount(endpoint: Endpoint, exchange: Exchange): Promise<AccountCall> {
+  const { tokens, database } = exchange.services;
+  const token = await tokens.verify(bearerToken(exchange.request) ?? '');
+  const [caller] = token ? await findCallers(database, [token.sessionId]) : [];
+  if (!token || !caller) throw notSignedIn();
+  if (token.isDueForRenewal) {
+    exchange.reply.header(headers.renewedToken, await tokens.issue(caller.sessionId));
+  }
+  const action = { userId: caller.account.id, action: endpoint.name };
+  return {
+    ...exchange,
+    ...caller,
+    commitTo: (siteId, work) => commitOnce(exchange, database.site(siteId), action, work),
+  };
+}
+
+async function admitMember(
+  endpoint: Endpoint & { access: Roles },
+  exchange: Exchange,
+): Promise<MemberCall> {
+  const { account, sessionId, commitTo } = await admitAccount(endpoint, exchange);
+  if (!isMember(account)) throw noSite();
+  if (!endpoint.access.includes(account.role)) throw wrongRole();
+  return {
+    ...exchange,
+    sessionId,
+    user: account,
+    site: exchange.services.database.site(account.site_id),
+    commit: (work) => commitTo(account.site_id, work),
+  };
+}
+
+/** Makes the function that binds handlers to endpoints of one kind of access, behind its guard. */
+export function guardedBy<Who extends Endpoint['access'], Call>(
+  guard: (endpoint: Endpoint & { access: Who }, exchange: Exchange) => Promise<Call> | Call,
+) {
+  return <Input extends z.ZodType, Output extends z.ZodType>(
+    endpoint: Endpoint<Input, Output, Who>,
+    handle: (call: Call, input: z.output<Input>) => NoInfer<Answer<Output>>,
+  ): Route => ({
+    endpoint,
+    async admit(exchange) {
+      const call = await guard(endpoint, exchange);
+      return (input) => handle(call, input);
+    },
+  });
+}
+
+export const onPublicCall = guardedBy<'public', Exchange>((_endpoint, exchange) => exchange);
+export const onAccountCall = guardedBy<'account', AccountCall>(admitAccount);
+
+/** For a call with slow work to do outside its transaction, such as hashing or making a file. */
+export const onMemberCall = guardedBy<Roles, MemberCall>(admitMember);
+
+export function onQuery<Input extends z.ZodType, Output extends z.ZodType>(
+  endpoint: Endpoint<Input, Output, Roles>,
+  handle: (site: SiteReader, input: z.output<Input>, user: Member) => NoInfer<Answer<Output>>,
+): Route {
+  return onMemberCall(endpoint, (call, input) =>
+    call.site.read((site) => handle(site, input, call.user)),
+  );
+}
+
+export function onCommand<Input extends z.ZodType, Output extends z.ZodType>(
+  endpoint: Endpoint<Input, Output, Roles>,
+  handle: (
+    site: SiteWriter,
+    input: z.output<Input>,
+    user: Member,
+  ) => NoInfer<Promise<z.output<Output>>>,
+): Route {
+  return onMemberCall(endpoint, (call, input) =>
+    call.commit((site) => handle(site, input, call.user)),
+  );
+}

@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+import { StartupError } from './startup-errors';
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: "Set it to PostgreSQL's address, such as postgres://user:password@localhost:5432/icm",
+  }),
+  JWT_SECRET: z
+    .string('Set it to a long random text. `openssl rand -hex 32` makes one.')
+    .min(16, 'Use at least 16 characters. `openssl rand -hex 32` makes a good one.'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  ALLOW_NEW_SITES: z.stringbool().default(true),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+type Environment = Record<string, string | undefined>;
+
+/** The environment, with what a `.env` file in the working folder adds. Blank means unset. */
+export function environment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile();
+  return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+}
+
+export function readSettings(values: Environment): Settings {
+  const result = settingsSchema.safeParse(values);
+  if (result.success) return result.data;
+  throw new StartupError([
+    'Some settings are missing or wrong. Set them in the environment or in .env:',
+    ...result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`),
+  ]);
+}

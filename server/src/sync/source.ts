@@ -1,0 +1,19 @@
+import type { Collection, SiteRecord } from '@icm/domain/api/collection';
+import type { RawBuilder } from 'kysely';
+import type { SiteReader } from '../db/site-reader';
+
+/** How the server offers a collection: as `GET` routes and in the change feed. */
+export interface Source<Row extends SiteRecord = SiteRecord> {
+  collection: Collection<Row>;
+  /** The condition for a device's first pull, which leaves out old finished records. */
+  isCurrent?(now: number): RawBuilder<unknown>;
+  /** Adds to REST answers what changes too often for the feed, or depends on the time. */
+  enrich?(site: SiteReader, records: Row[]): Promise<Row[]> | Row[];
+}
+
+export function source<Row extends SiteRecord>(
+  collection: Collection<Row>,
+  options: Omit<Source<Row>, 'collection'> = {},
+): Source {
+  return { collection, ...options };
+}

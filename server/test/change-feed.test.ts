@@ -1,0 +1,161 @@
+import {
+  createDatabase,
+  disconnectAll,
+  dropDatabase,
+  throwawayDatabase,
+} from '../../dev/databases';
+import { client } from './support/client';
+import { expect, test } from './support/fixtures';
+import { unique } from './support/plant';
+import { startServer } from './support/server';
+import { openSocket } from './support/socket';
+
+/** Keeps a copy of a site by pulling, as a device does. */
+function follower(person, limit = 1000) {
+  const records = new Map();
+  let cursor = '';
+  return {
+    idsOf: (name) =>
+      [...records]
+        .filter(([, collection]) => collection === name)
+        .map(([id]) => id)
+        .sort(),
+    async pull() {
+      let reset = null;
+      for (let more = true; more;) {
+        const page = await person.get(`/api/sync?limit=${limit}&cursor=${cursor}`);
+        if (page.reset) records.clear();
+        for (const change of page.changes) {
+          change.records.forEach(({ id }) => records.set(id, change.collection));
+          change.removed.forEach((id) => records.delete(id));
+        }
+        ({ cursor, more } = page);
+        reset ??= page.reset;
+      }
+      return reset;
+    },
+  };
+}
+
+test('small pages miss nothing while two servers write at once', async ({
+  server,
+  plant,
+  onTestFinished,
+}) => {
+  const other = await startServer({ databaseUrl: server.databaseUrl });
+  onTestFinished(other.stop);
+  const device = follower(plant.operator, 7);
+  const write = async (address) => {
+    const planner = client(address, plant.planner.token);
+    for (let count = 0; count < 15; count++)
+      await planner.post('/api/assets', { name: 'Pump', tag: unique('P') });
+  };
+
+  let writing = true;
+  const writers = [server, other, server, other, server, other].map(({ address }) =>
+    write(address),
+  );
+  const done = Promise.all(writers).finally(() => (writing = false));
+  while (writing) await device.pull();
+  await done;
+  await device.pull();
+  expect(device.idsOf('assets')).toHaveLength(90);
+});
+
+test('a page may end in the middle of one write', async ({ plant }) => {
+  const sensor = await plant.addSensor();
+  const { asset_id } = await plant.admin.get(`/api/points/${sensor.point_id}`);
+  const { headers } = await plant.admin.request('DELETE', `/api/assets/${asset_id}`);
+  const deletionVersion = Number(headers.get('icm-site-version'));
+
+  const { changes } = await plant.admin.get('/api/sync');
+  const allButOne = changes.flatMap(({ records }) => records).length - 1;
+  const first = await plant.admin.get(`/api/sync?limit=${allButOne}`);
+  expect(first).toMatchObject({ more: true, version: deletionVersion - 1 });
+  expect(await plant.admin.get(`/api/sync?cursor=${first.cursor}`)).toMatchObject({
+    version: deletionVersion,
+    changes: [{ records: [{ id: sensor.id }] }],
+  });
+});
+
+test('a removal reaches a device that had the record', async ({ plant: { admin, addGateway } }) => {
+  const [device, gateway] = [follower(admin), await addGateway()];
+  await device.pull();
+  expect(device.idsOf('gateway_secrets')).toEqual([gateway.id]);
+  await admin.delete(`/api/gateway-secrets/${gateway.id}`);
+  await device.pull();
+  expect(device.idsOf('gateway_secrets')).toEqual([]);
+});
+
+test('a role gets only what it may read, and a new role starts afresh', async ({ plant }) => {
+  const device = follower(plant.operator);
+  await device.pull();
+  expect(device.idsOf('invites')).toEqual([]);
+  await plant.admin.patch(`/api/users/${plant.operator.id}`, { role: 'admin' });
+  expect(await device.pull()).toBe('role_changed');
+  expect(device.idsOf('invites')).toHaveLength(2);
+});
+
+test('nobody is sent a hash or a secret', async ({ plant }) => {
+  await plant.addGateway();
+  expect(JSON.stringify((await plant.admin.get('/api/sync')).changes)).not.toMatch(
+    /hash|argon|gw_|token/,
+  );
+});
+
+test('a restart keeps a cursor good, but a restore is noticed', async ({ server, plant }) => {
+  const device = follower(plant.planner);
+  await device.pull();
+  let backup;
+  await server.restart(async () => (backup = await throwawayDatabase(server.databaseUrl)));
+  await plant.addAsset({ name: 'Lost with the database' });
+  expect(await device.pull()).toBeNull();
+
+  await server.restart(async () => {
+    await dropDatabase(server.databaseUrl);
+    await createDatabase(server.databaseUrl, backup.url);
+    await backup.drop();
+  });
+  const sinceRestore = [await plant.addAsset(), await plant.addAsset()];
+  expect(await device.pull()).toBe('restored');
+  expect(device.idsOf('assets')).toEqual(sinceRestore.map(({ id }) => id).sort());
+});
+
+test("a socket hears of its own site's changes only", async ({ server, plant }) => {
+  const stranger = await server.nobody.post('/api/accounts', {
+    username: unique('u'),
+    password: 'long enough',
+    display_name: 'S',
+  });
+  const socket = await openSocket(server, plant.operator.token);
+  await client(server.address, stranger.token).post('/api/sites', {
+    name: 'Elsewhere',
+    timezone: 'UTC',
+  });
+  const { headers } = await plant.planner.request('POST', '/api/assets', {
+    name: 'Pump',
+    tag: 'P1',
+  });
+  await expect
+    .poll(() => socket.received('version'))
+    .toContainEqual({ version: Number(headers.get('icm-site-version')) });
+  expect(socket.received('version')).not.toContainEqual({ version: 1 });
+});
+
+test('a socket with a bad token is closed', async ({ server }) => {
+  expect(await (await openSocket(server, 'not a token')).closed).toBe(4401);
+});
+
+test('the server recovers from losing its database connections', async ({ server, plant }) => {
+  const before = await openSocket(server, plant.operator.token);
+  await disconnectAll(server.databaseUrl);
+  await before.closed;
+  await expect
+    .poll(async () => {
+      const socket = await openSocket(server, plant.operator.token);
+      await plant.addAsset();
+      await plant.addAsset();
+      return socket.received('version').length;
+    })
+    .toBeGreaterThan(0);
+});
