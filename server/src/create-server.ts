@@ -11,6 +11,7 @@ import { Tokens } from './auth/tokens';
 import { Bus } from './db/bus';
 import { Database } from './db/database';
 import { createFeatures } from './features/index';
+import { closeHttp } from './http/close';
 import { errorHandler, sendProblem } from './http/errors';
 import { registerRoutes } from './http/register-routes';
 import { withServiceRoutes } from './http/service-routes';
@@ -18,7 +19,7 @@ import { Sweeper, type Lane } from './jobs/sweeps';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { collectionRoutes } from './sync/collection-routes';
-import { beginEpochEverywhere } from './sync/epochs';
+import { beginEpochEverywhere, beginEpochsAfterOutages } from './sync/epochs';
 import { pullRoute } from './sync/pull';
 import { registerSocketRoute } from './sync/socket-route';
 import { Sockets } from './sync/sockets';
@@ -68,8 +69,7 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
   async function prepareDatabase() {
     await database.migrate();
     await beginEpochEverywhere(database);
-    // The database may have been restored while this process was cut off from it.
-    bus.onReconnect(() => beginEpochEverywhere(database));
+    beginEpochsAfterOutages(database, bus);
     await bus.connect();
   }
 
@@ -88,7 +88,7 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
   }
 
   async function stop() {
-    await http.close();
+    await closeHttp(http, clock);
     await sweeper.stop();
     for (const feature of features.toReversed()) await feature.stop?.();
     await bus.close();

@@ -130,6 +130,14 @@ describe('sites and invites', () => {
     expect(await newcomer.status('POST', '/api/invites/redeem', expired)).toBe(404);
   });
 
+  test('a used code does not start the count of guesses again', async ({ server, plant }) => {
+    const [used] = await plant.admin.list('/api/invites');
+    const guesser = await signUp(server);
+    const guess = (code) => guesser.status('POST', '/api/invites/redeem', { code });
+    for (let tries = 0; tries < 9; tries++) await guess('AAAAAAAA');
+    expect([await guess(used.code), await guess('AAAAAAAA')]).toEqual([404, 429]);
+  });
+
   test('guesses at invite codes are slowed', async ({ server }) => {
     const guesser = await signUp(server);
     const guess = () => guesser.status('POST', '/api/invites/redeem', { code: 'AAAAAAAA' });

@@ -116,6 +116,22 @@ describe('bad requests', () => {
     expect(await planner.status('GET', '/api/%zz')).toBe(400);
   });
 
+  test("that match no route are still marked as the server's own", async ({
+    plant: { planner },
+  }) => {
+    for (const path of ['/api/no-such-thing', '/api/%zz']) {
+      expect((await planner.request('POST', path, {})).headers.get('icm-protocol')).toBe('1');
+    }
+  });
+
+  test('with a time that cannot be stored get a 400', async ({ plant: { planner } }) => {
+    for (const time of ['0000-01-01T00:00:00Z', '0000-01-01T00:00:00+01:00']) {
+      expect(await planner.status('POST', '/api/assets', pump, { 'icm-action-time': time })).toBe(
+        400,
+      );
+    }
+  });
+
   test('an app of another protocol is told to update', async ({ plant: { planner } }) => {
     expect(await planner.status('POST', '/api/assets', pump, { 'icm-protocol': '0' })).toBe(426);
   });

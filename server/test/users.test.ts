@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { password } from './support/plant';
+import { slowRequest } from './support/slow-request';
 import { openSocket } from './support/socket';
 
 const signIn = (server, { username }, typed = password) =>
@@ -22,6 +23,14 @@ test("a demoted planner's old token is refused and their socket closed", async (
   await plant.admin.patch(`/api/users/${plant.planner.id}`, { role: 'operator' });
   expect(await plant.planner.status('POST', '/api/assets', { name: 'Pump', tag: 'P1' })).toBe(403);
   expect(await socket.closed).toBe(4401);
+});
+
+test('a write that began before a demotion is refused after it', async ({ server, plant }) => {
+  const demoted = await plant.addPerson('admin');
+  const path = `/api/users/${demoted.id}`;
+  const request = await slowRequest(server, demoted, 'PATCH', path, { role: 'admin' });
+  await plant.admin.patch(path, { role: 'operator' });
+  expect(await request.finish()).toBe(403);
 });
 
 test('the last administrator cannot be demoted, deactivated or deleted', async ({

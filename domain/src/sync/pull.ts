@@ -7,6 +7,11 @@ import { id } from '../api/fields';
 const pageSchema = z.object({
   /** Set when the cursor was not honoured: drop the cache, because this page starts afresh. */
   reset: z.enum(['restored', 'role_changed']).nullable(),
+  /**
+   * A restore can lose a command that was accepted after the cursor, and leave the cursor good.
+   * So when this differs from the last page's, resend the commands that are not yet retired.
+   */
+  epoch: id,
   changes: z.array(
     z.object({ collection: z.string(), records: z.array(siteRecord), removed: z.array(id) }),
   ),

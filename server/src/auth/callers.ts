@@ -19,7 +19,10 @@ export const isMember = (account: Account): account is Member => account.role !=
 export const accessChanged = signal('access-changed', nothing);
 
 /** The sessions among these that are still good, with each person's present site and role. */
-export async function findCallers(database: Database, sessionIds: string[]): Promise<Caller[]> {
+export async function findCallers(
+  database: Pick<Database, 'global'>,
+  sessionIds: string[],
+): Promise<Caller[]> {
   const { rows } = await sql<Account & { session_id: string }>`
     select sessions.id as session_id, accounts.id, accounts.username, accounts.site_id, users.role,
       coalesce(users.display_name, accounts.display_name) as display_name

@@ -17,6 +17,7 @@ export const busMessage = <Data>(siteId: string, kind: Signal<Data>, data: Data)
 export class Bus {
   private readonly listeners = new SignalListeners<string>();
   private readonly reconnectListeners: (() => Promise<void> | void)[] = [];
+  private readonly lossListeners: (() => void)[] = [];
   private client?: pg.Client;
   private retry?: NodeJS.Timeout;
   private closed = false;
@@ -27,7 +28,18 @@ export class Bus {
   ) {}
 
   on<Data>(kind: Signal<Data>, listener: (data: Data, siteId: string) => void) {
-    return this.listeners.on(kind, listener);
+    return this.listeners.on(kind, (data, siteId) => {
+      // Thrown into the driver's socket handler, an error would end the process.
+      try {
+        listener(data, siteId);
+      } catch (error) {
+        this.log.error({ err: error, signal: kind.type }, 'A listener failed');
+      }
+    });
+  }
+
+  onLoss(listener: () => void) {
+    this.lossListeners.push(listener);
   }
 
   onReconnect(listener: () => Promise<void> | void) {
@@ -41,7 +53,9 @@ export class Bus {
       this.listeners.receive(payload.slice(siteIdLength), payload.slice(0, siteIdLength)),
     );
     client.once('end', () => {
-      if (!this.closed) this.retry = setTimeout(() => void this.reconnect(), reconnectAfterMs);
+      if (this.closed) return;
+      this.lossListeners.forEach((listener) => listener());
+      this.retry = setTimeout(() => void this.reconnect(), reconnectAfterMs);
     });
     await client.connect();
     await client.query(`listen ${busChannel}`);

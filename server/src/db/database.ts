@@ -5,7 +5,7 @@ import { Journal, type Author } from './journal';
 import { KeyedQueue } from './keyed-queue';
 import { migrate } from './migrate';
 import type { Observer } from './observer';
-import { createPool } from './pool';
+import { createPool, longestSilenceMs } from './pool';
 import { SiteReader } from './site-reader';
 import { SiteWriter } from './site-writer';
 import type { GlobalTables, SiteTables } from './tables';
@@ -27,6 +27,7 @@ export interface SiteAccess {
 export class Database {
   private readonly db: Kysely<SiteTables>;
   private readonly observers: Observer[] = [];
+  private readonly preludes: ((site: SiteWriter) => Promise<void>)[] = [];
   /** Writers wait here, not on a connection, so that one busy site cannot fill the pool. */
   private readonly writers = new KeyedQueue();
 
@@ -58,7 +59,9 @@ export class Database {
               transaction,
             );
             const journal = new Journal(transaction, id, now(), author);
-            const result = await work(new SiteWriter(transaction, journal, this.observers));
+            const site = new SiteWriter(transaction, journal, this.observers);
+            for (const prelude of this.preludes) await prelude(site);
+            const result = await work(site);
             await journal.flush();
             return result;
           }),
@@ -75,16 +78,28 @@ export class Database {
     this.observers.push(...observers);
   }
 
-  /** Does the work unless another server process is already doing work of this name. */
+  /** Adds work to the start of every write, inside its transaction and lock. */
+  beforeEachWrite(prelude: (site: SiteWriter) => Promise<void>) {
+    this.preludes.push(prelude);
+  }
+
+  /**
+   * Does the work unless another server process is already doing work of this name. The lock is
+   * a transaction's, so PostgreSQL takes it from a process that falls silent. A session's lock
+   * would outlast a machine's loss of power by hours.
+   */
   unlessRunningElsewhere(name: string, work: () => Promise<void>): Promise<void> {
-    const key = sql`hashtextextended(${name}, 1)`;
-    return this.db.connection().execute(async (connection) => {
-      const attempt = sql<{ locked: boolean }>`select pg_try_advisory_lock(${key}) as locked`;
-      if (!(await attempt.execute(connection)).rows[0]?.locked) return;
+    return this.db.transaction().execute(async (transaction) => {
+      const attempt = sql<{ locked: boolean }>`
+        select pg_try_advisory_xact_lock(hashtextextended(${name}, 1)) as locked`;
+      if (!(await attempt.execute(transaction)).rows[0]?.locked) return;
+      // A lost connection is reported by the commit.
+      const showLife = () => void sql`select 1`.execute(transaction).catch(() => undefined);
+      const timer = setInterval(showLife, longestSilenceMs / 3);
       try {
         await work();
       } finally {
-        await sql`select pg_advisory_unlock(${key})`.execute(connection);
+        clearInterval(timer);
       }
     });
   }

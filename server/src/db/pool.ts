@@ -10,6 +10,8 @@ types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
+export const longestSilenceMs = 30_000;
+
 export function connectionSettings(url: string): pg.ClientConfig {
   return {
     connectionString: url,
@@ -18,7 +20,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 30_000,
     // A process that hangs inside a write would otherwise keep its site's lock for ever.
-    idle_in_transaction_session_timeout: 30_000,
+    idle_in_transaction_session_timeout: longestSilenceMs,
   };
 }
 

@@ -1,3 +1,4 @@
+import { headers, protocolVersion } from '@icm/domain/api/protocol';
 import {
   databaseUnavailable,
   idTaken,
@@ -15,7 +16,7 @@ export type ConstraintProblems = Record<string, () => Problem>;
 
 const foreignKeyViolation = '23503';
 const uniqueViolation = '23505';
-const unstorableValue = new Set(['22003', '22008', '22009', '22021', '22P05']);
+const unstorableValue = new Set(['22003', '22007', '22008', '22009', '22021', '22P05']);
 const outageClasses = /^(08|53|57P)/;
 
 function databaseProblem(error: pg.DatabaseError, constraints: ConstraintProblems) {
@@ -43,6 +44,8 @@ function problemFor(
 }
 
 export function sendProblem(reply: FastifyReply, { document }: Problem) {
+  // Without this, a device takes the refusal for a proxy's and retries it for ever.
+  reply.header(headers.protocol, protocolVersion);
   if (document.retry_after_s) reply.header('retry-after', document.retry_after_s);
   return reply.status(document.status).type('application/problem+json').send(document);
 }

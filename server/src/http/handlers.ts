@@ -41,19 +41,32 @@ async function admitAccount(endpoint: Endpoint, exchange: Exchange): Promise<Acc
   };
 }
 
+function memberAmong(roles: Roles, caller: Caller | undefined): Member {
+  if (!caller) throw notSignedIn();
+  if (!isMember(caller.account)) throw noSite();
+  if (!roles.includes(caller.account.role)) throw wrongRole();
+  return caller.account;
+}
+
 async function admitMember(
   endpoint: Endpoint & { access: Roles },
   exchange: Exchange,
 ): Promise<MemberCall> {
-  const { account, sessionId, commitTo } = await admitAccount(endpoint, exchange);
-  if (!isMember(account)) throw noSite();
-  if (!endpoint.access.includes(account.role)) throw wrongRole();
+  const call = await admitAccount(endpoint, exchange);
+  const { sessionId, commitTo } = call;
+  const user = memberAmong(endpoint.access, call);
   return {
     ...exchange,
     sessionId,
-    user: account,
-    site: exchange.services.database.site(account.site_id),
-    commit: (work) => commitTo(account.site_id, work),
+    user,
+    site: exchange.services.database.site(user.site_id),
+    commit: (work) =>
+      commitTo(user.site_id, async (site) => {
+        // Access can change while the body arrives, which takes as long as the sender likes.
+        const [present] = await findCallers(site, [sessionId]);
+        user.role = memberAmong(endpoint.access, present).role;
+        return work(site);
+      }),
   };
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Bus } from '../db/bus';
 import type { Database } from '../db/database';
 import type { SiteReader } from '../db/site-reader';
 import type { SiteWriter } from '../db/site-writer';
@@ -19,9 +20,35 @@ export async function beginEpochEverywhere(database: Database) {
   for (const site of await database.allSites()) await site.write(beginEpoch);
 }
 
+const openEpoch = (site: SiteReader) =>
+  site.selectFrom('epochs').select('id').where('last_version', 'is', null);
+
 export async function currentEpoch(site: SiteReader): Promise<string> {
-  const open = site.selectFrom('epochs').select('id').where('last_version', 'is', null);
-  return (await open.executeTakeFirstOrThrow()).id;
+  return (await openEpoch(site).executeTakeFirstOrThrow()).id;
+}
+
+/**
+ * The database may have been restored while this process was cut off from it. The pool can be
+ * back before the bus is, so until then a write ends its site's epoch before taking a version.
+ */
+export function beginEpochsAfterOutages(database: Database, bus: Bus) {
+  let outage: { epochsBegun: Set<string> } | undefined;
+  bus.onLoss(() => (outage = { epochsBegun: new Set() }));
+
+  database.beforeEachWrite(async (site) => {
+    if (!outage) return;
+    const { epochsBegun } = outage;
+    const open = await openEpoch(site).executeTakeFirst();
+    if (!open || epochsBegun.has(open.id)) return;
+    await beginEpoch(site);
+    epochsBegun.add(await currentEpoch(site));
+  });
+
+  bus.onReconnect(async () => {
+    const ended = outage;
+    await beginEpochEverywhere(database);
+    if (outage === ended) outage = undefined;
+  });
 }
 
 export async function epochReached(site: SiteReader, id: string, version: number) {

@@ -19,6 +19,11 @@ const cursorSchema = z.object({
   role: roleSchema,
   /** The site's version when the last page was read. */
   seen: z.int(),
+  /**
+   * The site's version when the device last had every page. A page short of the end proves no
+   * later one, because a record that changed again has moved on to a later page.
+   */
+  complete: z.int(),
   /** The last change sent, while more pages remain. */
   within: changeSchema.nullable(),
   /** The site's version at the device's first pull. Nothing older need be sent unless current. */
@@ -83,6 +88,8 @@ export function pullRoute(allSources: Source[]) {
     const sources = allSources.filter(({ collection }) => collection.readers.includes(role));
     const page = await changesAfter(site, cursor, sources, input.limit);
     const within = page[input.limit - 1] ?? null;
+    const complete = within ? (cursor?.complete ?? 0) : seen;
+    const epoch = await currentEpoch(site);
 
     const byCollection = groupBy(page, (change) => change.collection);
     const changes: PullPage['changes'] = [];
@@ -93,10 +100,11 @@ export function pullRoute(allSources: Source[]) {
 
     return {
       reset,
+      epoch,
       changes,
-      cursor: cursorText.encode({ epoch: await currentEpoch(site), role, seen, within, joinedAt }),
+      cursor: cursorText.encode({ epoch, role, seen, complete, within, joinedAt }),
       more: within !== null,
-      version: within ? within.version - 1 : seen,
+      version: complete,
     };
   });
 }

@@ -32,7 +32,9 @@ async function join(socket: WebSocket, token: string, services: Services) {
 /** Closes the sockets of people who signed out, were deactivated or have another role now. */
 async function closeOutdated(connections: Connection[], { database }: Services) {
   const sessionIds = connections.map(({ sessionId }) => sessionId);
-  const callers = await findCallers(database, sessionIds).catch(() => []);
+  const callers = await findCallers(database, sessionIds).catch(() => null);
+  // A database outage must not look to a device as though it had been signed out.
+  if (!callers) return connections.forEach(({ socket }) => socket.close(closeCodes.tryAgain));
   const roles = new Map(callers.map(({ sessionId, account }) => [sessionId, account.role]));
   for (const { sessionId, user, socket } of connections) {
     if (roles.get(sessionId) !== user.role) socket.close(closeCodes.notAllowed);

@@ -4,8 +4,7 @@ import { inviteLifetimeMs, invites, isUsable } from '@icm/domain/invites/invite'
 import { alreadyInSite, inviteUnusable } from '@icm/domain/problems/accounts';
 import { toInstant } from '@icm/domain/time/durations';
 import type { FeatureFactory } from '../../feature';
-import { onAccountCall, onCommand } from '../../http/handlers';
-import type { Services } from '../../services';
+import { onAccountCall, onCommand, type AccountCall } from '../../http/handlers';
 import { source } from '../../sync/source';
 import { limitGuesses } from '../accounts/guesses';
 import { addMember } from '../users/membership';
@@ -16,16 +15,29 @@ const codeAlphabet = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const randomCode = () =>
   Array.from({ length: 8 }, () => codeAlphabet.charAt(randomInt(codeAlphabet.length))).join('');
 
-async function siteOfCode(services: Services, accountId: string, code: string) {
-  const entry = await limitGuesses(services, `invite:${accountId}`, () =>
-    services.database.global
-      .selectFrom('invite_codes')
-      .selectAll()
-      .where('code', '=', code)
-      .executeTakeFirst(),
-  );
-  if (!entry) throw inviteUnusable();
-  return entry;
+/** The new member, or undefined when the code is unknown, used or expired. */
+async function redeem({ services, account, commitTo }: AccountCall, code: string) {
+  const entry = await services.database.global
+    .selectFrom('invite_codes')
+    .selectAll()
+    .where('code', '=', code)
+    .executeTakeFirst();
+  if (!entry) return undefined;
+
+  // Thrown, so that a wrong guess leaves no receipt or audit record on the site.
+  const unusable = inviteUnusable();
+  return commitTo(entry.site_id, async (site) => {
+    if (account.site_id) throw alreadyInSite();
+    const invite = await site.find(invites, entry.invite_id);
+    if (!invite || !isUsable(invite, Date.parse(site.now))) throw unusable;
+
+    const member = await addMember(site, account, invite.role);
+    await site.update(invites, { id: invite.id, used_by: member.id });
+    return member;
+  }).catch((error: unknown) => {
+    if (error === unusable) return undefined;
+    throw error;
+  });
 }
 
 export const invitesFeature: FeatureFactory = (services) => ({
@@ -47,17 +59,11 @@ export const invitesFeature: FeatureFactory = (services) => ({
       return invite;
     }),
 
-    onAccountCall(redeemInvite, async ({ account, commitTo }, { code }) => {
-      const { site_id, invite_id } = await siteOfCode(services, account.id, code);
-      return commitTo(site_id, async (site) => {
-        if (account.site_id) throw alreadyInSite();
-        const invite = await site.find(invites, invite_id);
-        if (!invite || !isUsable(invite, Date.parse(site.now))) throw inviteUnusable();
-
-        const member = await addMember(site, account, invite.role);
-        await site.update(invites, { id: invite.id, used_by: member.id });
-        return member;
-      });
+    onAccountCall(redeemInvite, async (call, { code }) => {
+      const subject = `invite:${call.account.id}`;
+      const member = await limitGuesses(services, subject, () => redeem(call, code));
+      if (!member) throw inviteUnusable();
+      return member;
     }),
   ],
 });
