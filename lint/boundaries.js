@@ -10,7 +10,7 @@ const productSource = /^(domain|server|app)\/(src\/|index\.)/;
 const pureLibrary = /^(zod|date-fns|@date-fns)(\/|$)/;
 const deviceLibrary =
   /^(burnt|idb|barcode-detector|@react-native-community\/netinfo|expo-(?!font|status-bar)[\w-]+)(\/|$)/;
-const featureUser = /\/src\/(features\/|services\/|create-|main\.|reset-password\.)/;
+const featureUser = /\/src\/(features\/|services\/|create-|main\.|reset-password\.|backtest\.)/;
 
 function packageFault(importer, name) {
   if (/^@icm\/(app|server)/.test(name)) return 'The app and the server share only the domain.';

@@ -1,0 +1,64 @@
+import { counted } from '@icm/domain/text/count';
+import { Screen } from '../../navigation/screen';
+import { useSession } from '../../session/context';
+import { useSiteTime } from '../../session/hooks';
+import { useStoreValue } from '../../store/hooks';
+import { selectQueued, selectRefused } from '../../store/outbox-items';
+import type { Status } from '../../store/store';
+import { Button } from '../../ui/button';
+import { Card, RowCard, Section } from '../../ui/card';
+import { Facts } from '../../ui/facts';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { RefusedItem } from './refused-item';
+
+const explanations: Record<Status['link'], string> = {
+  connecting: 'Connecting to the server.',
+  online: 'Connected to the server.',
+  offline:
+    'The server cannot be reached, so new alerts will not show. Your work is saved on this device and is sent when the connection returns.',
+  outdated:
+    'This version of the app does not match the server. Update or reload the app. Your unsent work is kept.',
+  signed_out: 'Sign in again to send your work.',
+};
+
+export function SyncScreen() {
+  const { link, api } = useSession();
+  const siteTime = useSiteTime();
+  const status = useStoreValue((state) => state.status);
+  const [queued, refused] = [useStoreValue(selectQueued), useStoreValue(selectRefused)];
+
+  return (
+    <Screen narrow actions={<Button label="Sync now" onPress={() => link.onWake.tell()} />}>
+      <Card>
+        <Text>{explanations[status.link]}</Text>
+        <Facts
+          facts={[
+            ['Last contact', status.lastContact === null ? 'Never' : siteTime(status.lastContact)],
+            ['Server', api.server],
+          ]}
+        />
+      </Card>
+      {refused.length > 0 && (
+        <Section title="Not accepted">
+          {refused.map((item) => (
+            <RefusedItem key={item.key} item={item} />
+          ))}
+        </Section>
+      )}
+      <Section title="Waiting to be sent">
+        <RowCard>
+          {queued.map(({ key, label, actedAt, tries }) => (
+            <Row
+              key={key}
+              title={label}
+              subtitle={[siteTime(actedAt), tries > 0 && counted(tries, 'try', 'tries')]}
+            />
+          ))}
+          {status.unsentFiles > 0 && <Row title={counted(status.unsentFiles, 'photo')} />}
+          {queued.length + status.unsentFiles === 0 && <Row title="Nothing is waiting." />}
+        </RowCard>
+      </Section>
+    </Screen>
+  );
+}

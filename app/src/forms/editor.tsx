@@ -1,0 +1,17 @@
+import type { Collection, SiteRecord } from '@icm/domain/api/collection';
+import type { ComponentType } from 'react';
+import { useParams } from '../navigation/go';
+import { NotFound } from '../navigation/unavailable';
+import { useRecord } from '../store/hooks';
+
+/** A screen that gives a form the record whose `:id` is in the address, or none for a new one. */
+export function editorFor<Row extends SiteRecord>(
+  collection: Collection<Row>,
+  Form: ComponentType<{ record?: Row }>,
+) {
+  return function Editor() {
+    const { id } = useParams();
+    const record = useRecord(collection, id);
+    return id && !record ? <NotFound /> : <Form record={record} />;
+  };
+}

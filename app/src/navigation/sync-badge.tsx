@@ -1,0 +1,66 @@
+import { hour } from '@icm/domain/time/durations';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useNow, useSiteTime } from '../session/hooks';
+import { useStoreValue } from '../store/hooks';
+import { selectRefused, selectUnsentCount } from '../store/outbox-items';
+import { Badge, type BadgeProps } from '../ui/badge';
+import { radius, space, touch } from '../ui/tokens';
+import { Touchable } from '../ui/touchable';
+import { addresses } from './addresses';
+import { useGo } from './go';
+
+/** The connection comes first and never gives way: a dead one must not look like a quiet plant. */
+export function useSyncBadges(): BadgeProps[] {
+  const { link, lastContact } = useStoreValue(({ status }) => status);
+  const unsent = useStoreValue(selectUnsentCount);
+  const refused = useStoreValue(selectRefused).length;
+  const [now, siteTime] = [useNow(), useSiteTime()];
+
+  const badges: BadgeProps[] = [];
+  if (link === 'offline') {
+    const since =
+      lastContact && siteTime(lastContact, now - lastContact < 12 * hour ? 'time' : 'dayAndMonth');
+    badges.push({
+      label: since ? `Offline since ${since}` : 'Offline',
+      icon: CloudOff,
+      tone: 'warning',
+    });
+  }
+  if (link === 'outdated')
+    badges.push({ label: 'Update the app', icon: CircleAlert, tone: 'alarm' });
+  if (refused > 0)
+    badges.push({ label: `Not accepted · ${refused}`, icon: CircleAlert, tone: 'alarm' });
+  if (unsent > 0) badges.push({ label: `Pending sync · ${unsent}`, icon: RefreshCw });
+  if (badges.length > 0) return badges;
+  return [
+    link === 'online' ? { label: 'Synced', icon: Check } : { label: 'Connecting', icon: RefreshCw },
+  ];
+}
+
+const row = {
+  minHeight: touch.normal,
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignContent: 'center',
+  gap: space.xs,
+  borderRadius: radius.md,
+  flexShrink: 1,
+} as const;
+
+export function SyncBadge({ badges, isOwnLine }: { badges: BadgeProps[]; isOwnLine?: boolean }) {
+  const go = useGo();
+  return (
+    <Touchable
+      aria-label={`Sync: ${badges.map(({ label }) => label).join(', ')}`}
+      onPress={() => go.to(addresses.sync)}
+      style={[row, isOwnLine && { marginVertical: -space.sm }]}
+    >
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Touchable>
+  );
+}

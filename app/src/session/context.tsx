@@ -1,0 +1,45 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
+import { useProvided } from '../ui/use-provided';
+import type { Device } from './device';
+import type { Session } from './session';
+
+export const DeviceContext = createContext<Device | null>(null);
+const SessionContext = createContext<Session | null>(null);
+
+export const useDevice = () => useProvided(DeviceContext);
+export const usePlatform = () => useDevice().platform;
+export const useSession = () => useProvided(SessionContext);
+
+/** Give it the user's id as its key, so that nothing of one person is left for the next. */
+export function SessionProvider({ session, children }: { session: Session; children: ReactNode }) {
+  // The sync engine knows best whether the server answers, so queries neither wait nor retry.
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } }),
+  );
+
+  useEffect(() => {
+    const stops = [
+      session.link.onWake.add(() => queries.invalidateQueries(undefined, { cancelRefetch: false })),
+      session.sync.puller.onChanged.add((changed) =>
+        queries.invalidateQueries({
+          predicate: ({ meta }) =>
+            changed.some((name) => (meta?.follows as string[] | undefined)?.includes(name)),
+        }),
+      ),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      queries.clear();
+    };
+  }, [session, queries]);
+
+  return (
+    <SessionContext value={session}>
+      <StoreProvider store={session.store}>
+        <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+      </StoreProvider>
+    </SessionContext>
+  );
+}

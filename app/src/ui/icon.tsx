@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useColors } from './theme';
+import type { ColorName } from './tokens';
+
+/** Import each from `lucide-react-native/icons/<name>`. The package's index would bundle them all. */
+export type IconShape = LucideIcon;
+
+interface Props {
+  shape: IconShape;
+  color?: ColorName;
+  size?: number;
+  filled?: boolean;
+}
+
+export function Icon({ shape: Shape, color = 'muted', size = 20, filled }: Props) {
+  const paint = useColors()[color];
+  return (
+    <View aria-hidden>
+      <Shape color={paint} fill={filled ? paint : 'none'} size={size} />
+    </View>
+  );
+}
