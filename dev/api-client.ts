@@ -1,6 +1,7 @@
 import { createAccount } from '@icm/domain/accounts/commands';
 import type { Role } from '@icm/domain/api/access';
 import { requestFor, type Endpoint, type InputOf, type OutputOf } from '@icm/domain/api/endpoint';
+import { headers } from '@icm/domain/api/protocol';
 import { createInvite, redeemInvite } from '@icm/domain/invites/commands';
 import { Problem, type ProblemDocument } from '@icm/domain/problems/problem';
 
@@ -10,7 +11,7 @@ export type ApiClient = ReturnType<typeof apiClient>;
 export function apiClient(address: string, token = '') {
   return {
     address,
-    token,
+    token: () => token,
     async call<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<OutputOf<E>> {
       const { method, path, body } = requestFor(endpoint, input);
       const response = await fetch(address + path, {
@@ -18,6 +19,7 @@ export function apiClient(address: string, token = '') {
         headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
         body: JSON.stringify(body),
       });
+      token = response.headers.get(headers.renewedToken) ?? token;
       const answer = await response.json();
       if (!response.ok) throw new Problem(answer as ProblemDocument);
       return answer as OutputOf<E>;

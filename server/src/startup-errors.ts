@@ -43,6 +43,8 @@ function advice({ code = '', message, port, syscall }: SystemError, databaseUrl:
       `Create it: createdb --owner ${username} ${name}`,
     ];
   }
+  if (code === '55006')
+    return [`PostgreSQL says: ${message}.`, 'Stop the other copy of this command first.'];
   if (code === '42501') {
     return [
       `PostgreSQL told "${username}": ${message}.`,

@@ -1,9 +1,4 @@
-import {
-  createDatabase,
-  disconnectAll,
-  dropDatabase,
-  throwawayDatabase,
-} from '../../dev/databases';
+import { disconnectAll } from '../../dev/databases';
 import { client } from './support/client';
 import { expect, test } from './support/fixtures';
 import { unique } from './support/plant';
@@ -121,16 +116,11 @@ test('nobody is sent a hash or a secret', async ({ plant }) => {
 test('a restart keeps a cursor good, but a restore is noticed', async ({ server, plant }) => {
   const device = follower(plant.planner);
   await device.pull();
-  let backup;
-  await server.restart(async () => (backup = await throwawayDatabase(server.databaseUrl)));
+  const restore = await server.backUp();
   await plant.addAsset({ name: 'Lost with the database' });
   expect(await device.pull()).toBeNull();
 
-  await server.restart(async () => {
-    await dropDatabase(server.databaseUrl);
-    await createDatabase(server.databaseUrl, backup.url);
-    await backup.drop();
-  });
+  await restore();
   const sinceRestore = [await plant.addAsset(), await plant.addAsset()];
   expect(await device.pull()).toBe('restored');
   expect(device.idsOf('assets')).toEqual(sinceRestore.map(({ id }) => id).sort());

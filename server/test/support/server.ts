@@ -1,5 +1,5 @@
 import { manualClock } from '../../../dev/clocks';
-import { runSql, throwawayDatabase } from '../../../dev/databases';
+import { createDatabase, dropDatabase, runSql, throwawayDatabase } from '../../../dev/databases';
 import { createServer } from '../../src/create-server';
 import { readSettings } from '../../src/settings';
 import { client } from './client';
@@ -69,6 +69,17 @@ export async function startServer({ databaseUrl = undefined, ...options } = {}) 
       await whileDown();
       running = createServer(parts);
       await running.start();
+    },
+    /** Takes a backup, and returns the function that restores it. */
+    async backUp() {
+      let backup;
+      await this.restart(async () => (backup = await throwawayDatabase(database.url)));
+      return () =>
+        this.restart(async () => {
+          await dropDatabase(database.url);
+          await createDatabase(database.url, backup.url);
+          await backup.drop();
+        });
     },
     async stop() {
       await running.stop();

@@ -1,0 +1,79 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { createServer, type AddressInfo } from 'node:net';
+import { setTimeout as wait } from 'node:timers/promises';
+import proxy from '@fastify/http-proxy';
+import { notFound } from '@icm/domain/problems/general';
+import type { FastifyPluginAsync } from 'fastify';
+import WebSocket from 'ws';
+import { isApiAddress } from '../server/src/http/built-web-app';
+import { exitWith, StartupError } from '../server/src/startup-errors';
+
+const appFolder = new URL('../app/', import.meta.url);
+
+export function runExpo(args: string[]) {
+  return spawn(process.execPath, [createRequire(appFolder).resolve('expo/bin/cli'), ...args], {
+    cwd: appFolder,
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+export async function freePort(preferred = 0): Promise<number> {
+  const listener = createServer().listen(preferred);
+  try {
+    await once(listener, 'listening');
+  } catch {
+    return freePort();
+  }
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+function relay(browser: WebSocket, bundlerUrl: string) {
+  const bundler = new WebSocket(bundlerUrl);
+  browser.pause();
+  bundler.once('open', () => browser.resume());
+  for (const [from, to] of [
+    [browser, bundler],
+    [bundler, browser],
+  ] as const) {
+    from.on('message', (data, binary) => to.send(data, { binary }));
+    from.on('close', () => to.terminate()).on('error', () => to.terminate());
+  }
+}
+
+/** Runs Expo's bundler for as long as the server runs, and serves its app at the server's address. */
+export const bundledWebApp: FastifyPluginAsync = async (http) => {
+  const port = await freePort(8081);
+  const upstream = `http://localhost:${port}`;
+  const expo = runExpo(['start', '--port', String(port)]);
+  const onEarlyExit = () => exitWith(new StartupError(["Expo's bundler stopped."]));
+  // Expo's own greeting names its port, at which the app would find no server.
+  expo.stdout.on(
+    'data',
+    (text: Buffer) => /Bundl|error/i.test(text.toString()) && process.stdout.write(text),
+  );
+  expo.once('exit', (code) => code && onEarlyExit());
+  process.once('exit', () => expo.kill());
+
+  const answers = () =>
+    fetch(`${upstream}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  const ready = (async () => {
+    while (!(await answers())) await wait(200);
+  })();
+
+  for (const path of ['/hot', '/message']) {
+    http.get(path, { websocket: true }, (socket) => relay(socket, upstream + path));
+  }
+  http.addHook('onRequest', async (request) => {
+    if (isApiAddress(request)) throw notFound('address');
+    await ready;
+  });
+  await http.register(proxy, { upstream, httpMethods: ['GET', 'POST'] });
+};

@@ -1,0 +1,3 @@
+import type { Storyline } from './plant';
+
+export const handovers: Storyline = () => undefined;

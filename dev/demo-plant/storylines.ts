@@ -1,0 +1,16 @@
+import type { Storyline } from './plant';
+import { handovers } from './handovers';
+import { maintenance } from './maintenance';
+import { purchasing } from './purchasing';
+import { rounds } from './rounds';
+import { sensorReadings } from './sensor-readings';
+import { stores } from './stores';
+
+export const storylines: Storyline[] = [
+  sensorReadings,
+  rounds,
+  stores,
+  maintenance,
+  purchasing,
+  handovers,
+];

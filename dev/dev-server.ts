@@ -1,0 +1,25 @@
+import type { Clock } from '@icm/domain/time/clock';
+import { createServer, type ServerParts } from '../server/src/create-server';
+import { serve } from '../server/src/serve';
+import { environment, readSettings } from '../server/src/settings';
+import { systemClock } from '../server/src/system-clock';
+import { bundledWebApp } from './bundler';
+import { createDatabaseIfMissing } from './databases';
+
+const defaults = { JWT_SECRET: 'for development only, never for a real plant', LOG_LEVEL: 'warn' };
+
+export function developmentParts(databaseUrl: string, clock: Clock): ServerParts {
+  const settings = readSettings({ ...defaults, ...environment(), DATABASE_URL: databaseUrl });
+  return { settings, clock, logger: { level: settings.LOG_LEVEL } };
+}
+
+/** The real server with stand-ins handed in, and the app straight from its source. */
+export async function startDevServer(databaseUrl: string): Promise<string> {
+  const parts = developmentParts(databaseUrl, systemClock);
+  await createDatabaseIfMissing(databaseUrl);
+  const address = await serve(createServer({ ...parts, webApp: bundledWebApp }));
+  console.log(
+    `\nOpen ${address}\nThe first page takes a moment to bundle. Ctrl-C stops everything.\n`,
+  );
+  return address;
+}
