@@ -43,7 +43,9 @@ export const instant = z.iso
   .overwrite((value) => new Date(value).toISOString());
 
 /** A day on the site's calendar. */
-export const siteDate = z.iso.date('Give a real date, such as 2027-01-08.');
+export const siteDate = z.iso
+  .date({ abort: true, error: 'Give a real date, such as 2027-01-08.' })
+  .regex(/^(19|2)/, 'Give a date from 1900 to 2999.');
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const unstorable = /[\0\p{Surrogate}]/u;

@@ -17,8 +17,25 @@ export interface Author {
 interface AuditEntry {
   collection: string | null;
   record_id: string | null;
+  record_name: unknown;
   changes: FieldChanges;
   overruled?: Record<string, unknown>;
+}
+
+const namingFields = ['name', 'title', 'display_name', 'device_id', 'number'];
+
+function auditEntry(
+  collection: Collection | null,
+  record: { id: string } | null,
+  changes: FieldChanges,
+): AuditEntry {
+  const record_name = namingFields.map((field) => valueOf(record, field)).find(Boolean);
+  return {
+    collection: collection?.name ?? null,
+    record_id: record?.id ?? null,
+    record_name,
+    changes,
+  };
 }
 
 /** Beyond this many new records at once, the audit log holds their count, not a copy of each. */
@@ -51,8 +68,15 @@ export class Journal {
     if (touched.size > 0) this.touched.set(name, touched);
   }
 
-  audit(collection: Collection | null, recordId: string | null, changes: FieldChanges = {}) {
-    this.entries.push({ collection: collection?.name ?? null, record_id: recordId, changes });
+  /** Given the record and not just its id, the entry can be searched for by the record's name. */
+  audit(
+    collection: Collection | null,
+    record: { id: string } | string | null,
+    changes: FieldChanges = {},
+  ) {
+    this.entries.push(
+      auditEntry(collection, typeof record === 'string' ? { id: record } : record, changes),
+    );
   }
 
   /** Tells every server process once this write has committed. The data must be under 7 KB. */
@@ -70,7 +94,7 @@ export class Journal {
       return this.audit(collection, null, { created: { from: null, to: changes.length } });
     }
     for (const { before, after } of changes) {
-      this.audit(collection, after.id, changesBetween(before, after));
+      this.audit(collection, after, changesBetween(before, after));
     }
   }
 
@@ -99,12 +123,7 @@ export class Journal {
       }
     }
     if (Object.keys(overruled).length > 0) {
-      this.entries.push({
-        collection: collection.name,
-        record_id: current.id,
-        changes: {},
-        overruled,
-      });
+      this.entries.push({ ...auditEntry(collection, current, {}), overruled });
     }
     return Object.fromEntries(winners) as Partial<Fields>;
   }

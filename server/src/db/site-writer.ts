@@ -146,7 +146,7 @@ export class SiteWriter extends SiteReader {
     const table = sql.table(collection.name);
     await this.query(sql`delete from ${table} where ${this.owns(collection.name)} and id = ${id}`);
     this.journal.touch(collection, [id]);
-    this.journal.audit(collection, id, changesBetween(record, null));
+    this.journal.audit(collection, record, changesBetween(record, null));
     return record;
   }
 

@@ -30,6 +30,7 @@ export interface SiteTables {
     action: string;
     collection: string | null;
     record_id: string | null;
+    record_name: string | null;
     changes: Json<FieldChanges>;
     overruled: Json<Record<string, unknown>> | null;
   };

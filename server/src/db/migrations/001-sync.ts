@@ -56,6 +56,7 @@ create table audit_log (
   action text not null,
   collection text,
   record_id uuid,
+  record_name text,
   changes jsonb not null,
   overruled jsonb,
   primary key (site_id, at, id)

@@ -22,7 +22,11 @@ async function erasePerson(site: SiteWriter, id: string) {
   await site.journal.flush();
   await site
     .updateTable('audit_log')
-    .set({ changes: sql`changes - 'display_name' - 'username'`, overruled: null })
+    .set({
+      changes: sql`changes - 'display_name' - 'username'`,
+      overruled: null,
+      record_name: null,
+    })
     .where('collection', '=', users.name)
     .where('record_id', '=', id)
     .execute();

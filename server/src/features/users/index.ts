@@ -24,7 +24,7 @@ export const usersFeature: FeatureFactory = () => ({
       return commit(async (site) => {
         const user = await site.getLive(users, id);
         await replacePassword(site.global, id, passwordHash, sessionId);
-        site.journal.audit(users, id);
+        site.journal.audit(users, user);
         site.journal.signal(accessChanged, {});
         return user;
       });

@@ -1,0 +1,124 @@
+import { searchAuditLog, type AuditEntry } from '@icm/domain/audit/audit-log';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { DateBox } from '../../forms/date-boxes';
+import { Screen } from '../../navigation/screen';
+import { useSession } from '../../session/context';
+import { useSiteTime } from '../../session/hooks';
+import { ServerData } from '../../session/server-data';
+import { DataList } from '../../ui/data-list';
+import { Dialog } from '../../ui/dialog';
+import { EmptyState } from '../../ui/empty-state';
+import { Facts } from '../../ui/facts';
+import { SearchBox } from '../../ui/inputs/text-box';
+import { Columns } from '../../ui/layout';
+import { Hint } from '../../ui/text';
+import { TwoLines } from '../../ui/two-lines';
+import { PersonPicker, useUserName } from '../users/people';
+import { actionInWords, useEntryWords } from './describe-entry';
+
+function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReached: () => void }) {
+  const [siteTime, nameOf, words] = [useSiteTime(), useUserName(), useEntryWords()];
+  const [open, setOpen] = useState<AuditEntry>();
+  const summaryOf = (entry: AuditEntry) =>
+    words
+      .changesOf(entry)
+      .map((change) => change.join(': '))
+      .join(' · ');
+
+  return (
+    <>
+      <DataList
+        items={entries}
+        row={(entry) => ({
+          title: actionInWords(entry),
+          subtitle: [words.subjectOf(entry), nameOf(entry.user_id), siteTime(entry.acted_at)],
+        })}
+        columns={[
+          {
+            title: 'When',
+            value: (entry) => entry.acted_at,
+            cell: (entry) => siteTime(entry.acted_at, 'dateAndTime'),
+          },
+          { title: 'Who', value: (entry) => nameOf(entry.user_id) },
+          {
+            title: 'What',
+            flex: 1.6,
+            value: actionInWords,
+            cell: (entry) => (
+              <TwoLines title={actionInWords(entry)} subtitle={words.subjectOf(entry)} />
+            ),
+          },
+          {
+            title: 'Change',
+            flex: 2.4,
+            value: summaryOf,
+            cell: (entry) => <Hint numberOfLines={2}>{summaryOf(entry)}</Hint>,
+          },
+        ]}
+        onPress={setOpen}
+        onEndReached={onEndReached}
+        empty={<EmptyState title="Nothing matches." hint="Try fewer words, or a later date." />}
+      />
+      {open && (
+        <Dialog title={actionInWords(open)} onClose={() => setOpen(undefined)}>
+          <Facts
+            facts={[
+              ['Record', words.subjectOf(open)],
+              ['By', nameOf(open.user_id)],
+              ['Done', siteTime(open.acted_at, 'dateAndTime')],
+              ['Received', siteTime(open.at, 'dateAndTime')],
+              ...words.changesOf(open),
+            ]}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function AuditScreen() {
+  const { api } = useSession();
+  const [filter, setFilter] = useState<{ search?: string; user_id?: string; until?: string }>({});
+  const pages = useInfiniteQuery({
+    queryKey: [searchAuditLog.name, filter],
+    queryFn: ({ pageParam }) =>
+      api.call(searchAuditLog, { ...filter, after: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: ({ next }) => next,
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <Screen title="Settings" scroll={false}>
+      <SearchBox
+        label="Search names, fields and values"
+        maxLength={100}
+        value={filter.search}
+        onChange={(search) => setFilter({ ...filter, search })}
+      />
+      <Columns>
+        <PersonPicker
+          label="Person"
+          noneLabel="Anyone"
+          value={filter.user_id}
+          onChange={(id) => setFilter({ ...filter, user_id: id ?? undefined })}
+        />
+        <DateBox
+          label="Up to"
+          noneLabel="Now"
+          value={filter.until}
+          onChange={(date) => setFilter({ ...filter, until: date ?? undefined })}
+        />
+      </Columns>
+      <ServerData query={pages}>
+        {(data) => (
+          <Entries
+            entries={data.pages.flatMap(({ items }) => items)}
+            onEndReached={() => void pages.fetchNextPage({ cancelRefetch: false })}
+          />
+        )}
+      </ServerData>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { instant } from '@icm/domain/api/fields';
+import type { AuditEntry } from '@icm/domain/audit/audit-log';
+import { inWords } from '@icm/domain/text/in-words';
+import { useSiteTime } from '../../session/hooks';
+import { recordIn } from '../../store/cache';
+import { useStoreValue } from '../../store/hooks';
+
+interface Named {
+  name?: string;
+  title?: string;
+  display_name?: string;
+  asset_id?: string | null;
+  route_id?: string | null;
+}
+
+/** `work_orders.close` is "Close work order", and `users.reset_password` "Reset password". */
+export function actionInWords({ action }: AuditEntry): string {
+  const [nouns = '', verb = ''] = action.split('.');
+  return inWords(verb.includes('_') ? verb : `${verb}_${nouns.replace(/s$/, '')}`);
+}
+
+/** Puts entries into words, with names for ids and site times for instants. */
+export function useEntryWords() {
+  const tables = useStoreValue(({ cache }) => cache.tables);
+  const siteTime = useSiteTime();
+
+  const recordWith = (id: string | null | undefined) =>
+    Object.values(tables)
+      .map((table) => id && recordIn(table, id))
+      .find(Boolean) as Named | undefined;
+
+  function nameOf(id: string | null | undefined) {
+    const record = recordWith(id);
+    return record?.name ?? record?.title ?? record?.display_name;
+  }
+
+  function valueInWords(value: unknown): string {
+    if (typeof value === 'boolean') return value ? 'yes' : 'no';
+    if (typeof value === 'number') return String(value);
+    if (typeof value === 'string')
+      return instant.safeParse(value).success
+        ? siteTime(value, 'dateAndTime')
+        : (nameOf(value) ?? value);
+    if (Array.isArray(value)) return value.map(valueInWords).join('; ') || 'none';
+    const fields = Object.entries(value ?? {}).filter(
+      ([field, inner]) => field !== 'id' && inner !== null,
+    );
+    return (
+      fields.map(([field, inner]) => `${inWords(field)}: ${valueInWords(inner)}`).join(', ') ||
+      'none'
+    );
+  }
+
+  return {
+    subjectOf({ record_id, record_name, collection }: AuditEntry) {
+      const record = recordWith(record_id);
+      const own = record_name ?? nameOf(record_id) ?? inWords(collection?.replace(/s$/, '') ?? '');
+      return [nameOf(record?.asset_id ?? record?.route_id), own].filter(Boolean).join(' · ');
+    },
+    changesOf: ({ changes, overruled }: AuditEntry): [field: string, change: string][] => [
+      ...Object.entries(changes).map(([field, { from, to }]): [string, string] => [
+        inWords(field),
+        from === null ? valueInWords(to) : `${valueInWords(from)} → ${valueInWords(to)}`,
+      ]),
+      ...Object.entries(overruled ?? {}).map(([field, value]): [string, string] => [
+        inWords(field),
+        `${valueInWords(value)} (not applied: a newer change was kept)`,
+      ]),
+    ],
+  };
+}

@@ -1,0 +1,1 @@
+export const lowestRank = { 'GET /api/audit-log': 'admin' };
