@@ -1,0 +1,32 @@
+import type { Priority, WorkKind, WorkOrder, WorkStatus } from './work-order';
+
+export const priorityNames: Record<Priority, string> = {
+  low: 'Low',
+  medium: 'Medium',
+  high: 'High',
+  urgent: 'Urgent',
+};
+
+export const workStatusNames: Record<WorkStatus, string> = {
+  open: 'Open',
+  assigned: 'Assigned',
+  in_progress: 'In progress',
+  done: 'Done',
+  cancelled: 'Cancelled',
+};
+
+export const workKindNames: Record<WorkKind, string> = {
+  corrective: 'Corrective',
+  preventive: 'Preventive',
+};
+
+/** "WO-1042", or "New" until the server has numbered it. */
+export const workOrderCode = ({ number }: Pick<WorkOrder, 'number'>) =>
+  number === null ? 'New' : `WO-${number}`;
+
+/** "45 min", "2 h", "1 h 30 min". */
+export function formatMinutes(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  if (hours === 0) return `${rest} min`;
+  return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
+}
