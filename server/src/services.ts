@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Tokens } from './auth/tokens';
 import type { Bus } from './db/bus';
 import type { Database } from './db/database';
+import type { Analytics } from './services/analytics';
 import type { Settings } from './settings';
 import type { Sockets } from './sync/sockets';
 
@@ -15,4 +16,5 @@ export interface Services {
   bus: Bus;
   sockets: Sockets;
   tokens: Tokens;
+  analytics?: Analytics;
 }
