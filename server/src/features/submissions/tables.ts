@@ -1,0 +1,7 @@
+import type { Submission } from '@icm/domain/submissions/submission';
+
+declare module '../../db/tables' {
+  interface SiteTables {
+    submissions: Submission;
+  }
+}
