@@ -1,3 +1,40 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import type { Photos } from './photos';
 
-export const devicePhotos: Photos = {};
+/** Enough to read a nameplate, in a few hundred kilobytes. */
+const longestSide = 1600;
+const quality = 0.7;
+
+async function launchCamera() {
+  if ((await requestCameraPermissionsAsync()).granted) return launchCameraAsync();
+  throw new Error("Allow the camera in this device's settings, or choose a photo instead.");
+}
+
+/** Encoding afresh also drops the original's metadata, such as where it was taken. */
+async function shrink({ uri, width, height }: ImagePickerAsset) {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > longestSide)
+    context.resize(width > height ? { width: longestSide } : { height: longestSide });
+  const image = await context.renderAsync().finally(() => context.release());
+  const saved = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true })
+    .finally(() => image.release());
+  return saved.base64 ?? null;
+}
+
+export const devicePhotos: Photos = {
+  async take(source) {
+    const result = await (source === 'camera' ? launchCamera() : launchImageLibraryAsync());
+    const picture = result.assets?.[0];
+    if (!picture) return null;
+    return shrink(picture).catch((cause: unknown) => {
+      throw new Error('That picture could not be read. Try another.', { cause });
+    });
+  },
+};

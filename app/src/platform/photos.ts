@@ -1,1 +1,6 @@
-export type Photos = object;
+export type PhotoSource = 'camera' | 'library';
+
+export interface Photos {
+  /** A shrunk JPEG in base64, or null if the person backs out. Rejects in words for them. */
+  take(source: PhotoSource): Promise<string | null>;
+}
