@@ -6,7 +6,7 @@ import { sensorFields, sensors } from './sensor';
 export const createSensor = createCommand(
   sensors,
   admins,
-  sensorFields.partial({ channel: true }).extend({ id: id.optional() }),
+  sensorFields.partial({ channel: true, scale: true, offset: true }).extend({ id: id.optional() }),
 );
 
 export const updateSensor = updateCommand(sensors, admins, sensorFields.partial().extend({ id }));

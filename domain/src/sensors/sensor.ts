@@ -11,6 +11,12 @@ export const sensorFields = z.object({
   channel: optionalText(300),
   point_id: id,
   interval_s: z.int().min(1).max(secondsInAYear),
+  /** A reading is the value sent, times `scale`, plus `offset`. */
+  scale: z
+    .number()
+    .refine((scale) => scale !== 0, 'A scale of 0 would make every reading the same.')
+    .nullable(),
+  offset: z.number().nullable(),
 });
 
 /** `deleted_at` is when the sensor was retired. Its readings stay with the point. */
@@ -27,3 +33,11 @@ export const sensors = collection({
   readers: everyone,
   filters: ['point_id', 'device_id'],
 });
+
+/** The reading for a value that a sensor sent. */
+export function scaled({ scale, offset }: Pick<Sensor, 'scale' | 'offset'>, sent: number): number {
+  // Adding zero turns −0 into 0.
+  if (scale === null && offset === null) return sent + 0;
+  // Rounded, or 807 × 0.1 would not be the 80.7 of a limit.
+  return Number((sent * (scale ?? 1) + (offset ?? 0)).toPrecision(13));
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { everyone, planners } from '../api/access';
+import { pageOf, paging } from '../api/collection';
+import { endpoint } from '../api/endpoint';
+import { flag, id, instant, text } from '../api/fields';
+import { points } from '../points/point';
+import { manualReadingSchema, readingSchema } from './reading';
+
+export function rangeInOrder(range: { from?: string; to?: string }, context: z.RefinementCtx) {
+  if (range.from && range.to && Date.parse(range.to) < Date.parse(range.from)) {
+    context.addIssue({ code: 'custom', path: ['to'], message: 'The end is before the start.' });
+  }
+}
+
+export const listReadings = endpoint({
+  name: 'readings.list',
+  summary: "List a point's readings, oldest first",
+  method: 'GET',
+  path: `${points.path}/:id/readings`,
+  access: everyone,
+  input: paging
+    .extend({
+      id,
+      from: instant.optional(),
+      to: instant.optional(),
+      include_voided: flag.optional(),
+    })
+    .superRefine(rangeInOrder),
+  output: pageOf(readingSchema),
+});
+
+export const correctReading = endpoint({
+  name: 'readings.correct',
+  summary: 'Correct reading',
+  method: 'POST',
+  path: '/api/readings/:id/correct',
+  access: planners,
+  input: z.object({
+    id,
+    reason: text(500).min(3),
+    value: z.number().nullable().describe('Null voids the reading without replacing it.'),
+    replacement_id: id.optional(),
+  }),
+  output: z.object({ voided: manualReadingSchema, replacement: manualReadingSchema.nullable() }),
+});
