@@ -1,0 +1,46 @@
+import { pipeline, Readable } from 'node:stream';
+import { stringify as stringifier, type Options } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
+import { FileAnswer } from '../http/route';
+
+/** A number with exactly these digits, such as "30.00". It is never mistaken for text. */
+export interface Decimal {
+  decimal: string;
+}
+
+export type CsvCell = string | number | boolean | Decimal | null | undefined;
+export type CsvRow = readonly CsvCell[];
+
+const mediaType = 'text/csv; charset=utf-8';
+const unescaped = (value: string) => ({ value, escape_formulas: false });
+
+// Without the byte-order mark, Excel reads the file in the machine's own code page.
+const forSpreadsheets: Options = {
+  bom: true,
+  record_delimiter: 'windows',
+  // Where a semicolon or a tab separates cells, unquoted text after one would start a new cell.
+  quoted_match: /[\r\n;\t]/,
+  escape_formulas: true,
+  cast: {
+    boolean: String,
+    number: (value) => unescaped(String(value)),
+    object: (value) => unescaped((value as unknown as Decimal).decimal),
+  },
+};
+
+/** A CSV file in which text stays text: a spreadsheet runs none of it as a formula. */
+export const csvFile = (name: string, header: CsvRow, rows: readonly CsvRow[]) =>
+  new FileAnswer(name, mediaType, stringify([header, ...rows], forSpreadsheets));
+
+/** The same for any number of rows, which are asked for only as fast as the caller reads. */
+export function csvStream(
+  name: string,
+  header: CsvRow,
+  rows: AsyncIterable<CsvRow> | Iterable<CsvRow>,
+) {
+  const csv = stringifier(forSpreadsheets);
+  csv.write(header);
+  // A failure destroys `csv`, which breaks off the answer, so a cut file never looks whole.
+  pipeline(Readable.from(rows), csv, () => undefined);
+  return new FileAnswer(name, mediaType, csv);
+}
