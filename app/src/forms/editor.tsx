@@ -1,5 +1,5 @@
 import type { Collection, SiteRecord } from '@icm/domain/api/collection';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { useParams } from '../navigation/go';
 import { NotFound } from '../navigation/unavailable';
 import { useRecord } from '../store/hooks';
@@ -11,7 +11,11 @@ export function editorFor<Row extends SiteRecord>(
 ) {
   return function Editor() {
     const { id } = useParams();
-    const record = useRecord(collection, id);
+    const current = useRecord(collection, id);
+    // A reset of the cache takes the record away for a while, which must not close the form.
+    const [opened, setOpened] = useState(current);
+    if (current && !opened) setOpened(current);
+    const record = current ?? opened;
     return id && !record ? <NotFound /> : <Form record={record} />;
   };
 }

@@ -5,6 +5,7 @@ import { NumberBox } from '../ui/inputs/number-box';
 import { ChoiceBox, Picker } from '../ui/inputs/picker';
 import { TextBox } from '../ui/inputs/text-box';
 import { DateBox, DateTimeBox } from './date-boxes';
+import { listErrors, useShowsErrors } from './field-errors';
 
 interface Binding<Values extends FieldValues> {
   form: { control: Control<Values> };
@@ -19,10 +20,11 @@ export function asField<Props>(Input: ComponentType<Props>) {
     ...rest
   }: Binding<Values> & Omit<Props, 'value' | 'onChange' | 'error'>) {
     const { field, fieldState } = useController({ control: form.control, name });
+    useShowsErrors(form.control, name);
     const bound = {
       value: field.value,
       onChange: field.onChange,
-      error: fieldState.error?.message,
+      error: listErrors(fieldState.error)[0]?.message,
     };
     return <Input {...({ ...rest, ...bound } as unknown as Props & object)} />;
   };

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { SiteRecord } from '@icm/domain/api/collection';
 import type { Endpoint, InputOf } from '@icm/domain/api/endpoint';
 import { Problem } from '@icm/domain/problems/problem';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -45,7 +45,12 @@ export function useCommandForm<E extends Endpoint>(
       if (atFields.length === 0) form.setError('root', { message: (error as Error).message });
     }
   });
-  return { ...form, submit: () => submit() };
+  // Enter pressed twice, or Enter and then the button, must not save twice.
+  const underWay = useRef<Promise<void>>(undefined);
+  return {
+    ...form,
+    submit: () => (underWay.current ??= submit().finally(() => (underWay.current = undefined))),
+  };
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
+import { ConfirmProvider } from '../ui/confirm';
 import { useProvided } from '../ui/use-provided';
 import type { Device } from './device';
 import type { Session } from './session';
@@ -38,7 +39,9 @@ export function SessionProvider({ session, children }: { session: Session; child
   return (
     <SessionContext value={session}>
       <StoreProvider store={session.store}>
-        <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+        <QueryClientProvider client={queries}>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </QueryClientProvider>
       </StoreProvider>
     </SessionContext>
   );

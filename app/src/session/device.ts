@@ -107,6 +107,11 @@ export class Device {
   }
 
   private async openSession(person: RosterEntry) {
+    const open = this.sessions.get(person.account.id);
+    // They signed in again in another tab. Finishing the old sign-out would drop their new token.
+    if (open && this.leaving.has(open) && !person.isLeaving)
+      await this.closeSession(person.account.id);
+
     const session = this.sessions.get(person.account.id) ?? (await this.startSession(person));
     if (!session) return;
     session.account = person.account;

@@ -8,6 +8,8 @@ export interface Shelf<Value = unknown> {
   select: (state: State) => Readonly<Record<string, Value>>;
 }
 
+type Documents<Value> = Record<string, Value | null>;
+
 const nothingYet = {};
 
 export const shelf = <Value>(area: string): Shelf<Value> => ({
@@ -38,24 +40,30 @@ export class Shelves {
    * Sets documents, or removes those given as null, in one transaction with any `alongside`.
    * A failure rejects, and shows as a banner on every screen.
    */
-  save<Value>(
+  save<Value>(target: Shelf<Value>, documents: Documents<Value>, alongside: StorageChange[] = []) {
+    return this.update(target, () => documents, alongside);
+  }
+
+  /** Like `save`, for a change to what is there: `change` sees the result of every earlier call. */
+  update<Value>(
     target: Shelf<Value>,
-    documents: Record<string, Value | null>,
+    change: (current: Readonly<Record<string, Value>>) => Documents<Value>,
     alongside: StorageChange[] = [],
   ) {
     const { area } = target;
-    const entries = Object.entries(documents);
-    const changes = entries.map(([key, value]) => ({
-      area,
-      key,
-      value: value === null ? null : JSON.stringify(value),
-    }));
-
     return this.turn.runExclusive(async () => {
+      const current = target.select(this.store.getState());
+      const documents = change(current);
+      const changes = Object.entries(documents).map(([key, value]) => ({
+        area,
+        key,
+        value: value === null ? null : JSON.stringify(value),
+      }));
       if (changes.length + alongside.length === 0) return;
+
       await this.reportingFailure(this.storage.write([...changes, ...alongside]));
-      const contents = { ...target.select(this.store.getState()), ...documents };
-      for (const [key, value] of entries) if (value === null) delete contents[key];
+      const contents = { ...current, ...documents };
+      for (const { key, value } of changes) if (value === null) delete contents[key];
       this.store.dispatch(shelvesChanged({ [area]: contents }));
     });
   }

@@ -52,11 +52,17 @@ export class SyncEngine {
     const { platform, storage, store, shelves, link } = parts;
     const outbox = (this.outbox = new Outbox(store, shelves, storage));
     const disk = (this.disk = new CacheOnDisk(storage));
-    this.puller = new Puller({ ...parts, outbox, disk, isLeader: () => this.hasPulledAsLeader });
+    this.puller = new Puller({
+      ...parts,
+      outbox,
+      disk,
+      isLeader: () => this.isLeader && this.hasPulledAsLeader,
+    });
     this.socket = new LiveSocket(link, store, platform, () => void this.pull());
     this.sender = new Sender(outbox, link, platform.clock, {
       maySend: () => this.isLeader && link.status.link !== 'signed_out',
       onBackoffEnd: () => void this.sendNow(),
+      epochsSeen: () => this.puller.epochsSeen,
       wasRestored: async () => {
         const before = this.puller.epochsSeen;
         await this.pullOrFail();
@@ -105,7 +111,8 @@ export class SyncEngine {
   /** Sends and pulls at once, whatever wait was under way. Never rejects. */
   async syncNow() {
     if (this.isFollowing) this.socket.connect();
-    await Promise.all([this.sendNow(), this.pull()]);
+    const reloaded = this.outbox.reload().catch(alreadyShown);
+    await Promise.all([reloaded.then(() => this.sendNow()), this.pull()]);
   }
 
   readonly send: () => Promise<void> = oneAtATime(async () => {

@@ -9,6 +9,8 @@ import { Listeners } from './listeners';
 
 const linkAfterStatus: Record<number, Status['link']> = { 401: 'signed_out', 426: 'outdated' };
 
+const shortestWakeGapMs = 5 * second;
+
 /** One person's line to the server: their token, whether it answers, and what time it has. */
 export class Link {
   readonly api: Api;
@@ -16,6 +18,7 @@ export class Link {
   readonly onWake = new Listeners();
   readonly onSignedOut = new Listeners();
   private lastStamp = 0;
+  private wakeGap?: { isWakeOwed: boolean };
 
   constructor(
     server: string,
@@ -54,12 +57,31 @@ export class Link {
       this.become('offline');
   }
 
+  /** Whatever stops a pull also stops alerts, so the app must not go on saying that it is synced. */
+  noteFailedPull(error: unknown) {
+    this.become((error instanceof Problem && linkAfterStatus[error.status]) || 'offline');
+  }
+
   private become(link: Status['link']) {
     const was = this.status.link;
     if (link === was || was === 'signed_out') return;
     this.parts.store.dispatch(statusChanged({ link }));
-    if (link === 'online' && was !== 'connecting') void this.onWake.tell();
+    if (link === 'online' && was !== 'connecting') this.wakeOnReturn();
     if (link === 'signed_out') void this.onSignedOut.tell();
+  }
+
+  /** While one request fails and another succeeds, each wake would at once cause the next. */
+  private wakeOnReturn() {
+    if (this.wakeGap) {
+      this.wakeGap.isWakeOwed = true;
+      return;
+    }
+    const gap = (this.wakeGap = { isWakeOwed: false });
+    this.parts.platform.clock.after(shortestWakeGapMs, () => {
+      this.wakeGap = undefined;
+      if (gap.isWakeOwed && this.status.link === 'online') this.wakeOnReturn();
+    });
+    void this.onWake.tell();
   }
 
   private noteReply(response: Response, sentAt: number) {

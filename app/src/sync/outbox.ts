@@ -26,6 +26,7 @@ const queued = (item: OutboxItem): OutboxItem => ({
   problem: undefined,
   waitsFor: undefined,
 });
+const resent = (item: OutboxItem): OutboxItem => ({ ...queued(item), isResent: true });
 const byKey = (items: OutboxItem[]) => Object.fromEntries(items.map((item) => [item.key, item]));
 
 /** Every change of an outbox item's state. Only its author's `discard` ever drops unsent work. */
@@ -46,6 +47,20 @@ export class Outbox {
 
   refuse(item: OutboxItem, problem?: ProblemDocument, waitsFor?: string) {
     return this.put({ ...item, state: 'refused', problem, waitsFor });
+  }
+
+  countTry(key: string) {
+    return this.changeQueued(key, (item) => ({ ...item, tries: item.tries + 1 }));
+  }
+
+  /** Parks an item that keeps failing, so that the work behind it can go. */
+  setAside(key: string) {
+    return this.changeQueued(key, (item) => ({ ...item, state: 'refused' }));
+  }
+
+  /** Picks up what a tab wrote if it was closed before it could tell the others. */
+  reload() {
+    return this.shelves.load([outboxShelf.area]);
   }
 
   /** The refused item without which this one cannot succeed. */
@@ -84,8 +99,8 @@ export class Outbox {
 
   /** After a server restart, a receipt that no pull has borne out may be from a lost database. */
   doubtAccepted() {
-    return this.put(
-      ...selectAccepted(this.store.getState()).map((item) => ({ ...queued(item), isResent: true })),
+    return this.shelves.update(outboxShelf, () =>
+      byKey(selectAccepted(this.store.getState()).map(resent)),
     );
   }
 
@@ -98,7 +113,7 @@ export class Outbox {
     const again = [
       ...sent.map((item, index) => ({ ...item, order: firstOrder + index })),
       ...this.items.filter(({ state }) => state !== 'refused'),
-    ].map((item) => ({ ...queued(item), isResent: true }));
+    ].map(resent);
     await this.shelves.save(outboxShelf, byKey(again), [{ area: sentArea }]);
   }
 
@@ -113,6 +128,12 @@ export class Outbox {
   async forgetOldSent(now: number) {
     const old = (await this.readSent()).filter(({ sentAt }) => now - sentAt > keepSentMs);
     await this.storage.write(old.map(({ key }) => ({ area: sentArea, key, value: null })));
+  }
+
+  private changeQueued(key: string, change: (item: OutboxItem) => OutboxItem) {
+    return this.shelves.update(outboxShelf, ({ [key]: item }) =>
+      item?.state === 'queued' ? { [key]: change(item) } : {},
+    );
   }
 
   private async readSent() {

@@ -33,6 +33,7 @@ export class Sender {
     private readonly hooks: {
       maySend(): boolean;
       onBackoffEnd(): void;
+      epochsSeen(): number;
       /** Checks whether a refusal came from a database that has lost earlier work. */
       wasRestored(): Promise<boolean>;
     },
@@ -55,7 +56,10 @@ export class Sender {
     const blocker = this.outbox.blockerOf(item);
     if (blocker) return this.outbox.refuse(item, undefined, blocker.key);
     try {
+      const epochsBefore = this.hooks.epochsSeen();
       const { version, overruled } = await this.post(item);
+      // A slow receipt may be from a database that has been lost since, so the item goes again.
+      if (this.hooks.epochsSeen() !== epochsBefore) return;
       await this.outbox.put({ ...item, state: 'accepted', version });
       if (overruled && !item.isResent) void this.onOverruled.tell({ item, fields: overruled });
     } catch (error) {
@@ -88,6 +92,6 @@ export class Sender {
     // One slow or failing command says nothing about the connection, so it keeps its backoff.
     if (error instanceof Unreachable && !error.timedOut) this.link.noteFailure(error);
     void this.onFailed.tell({ item, error });
-    await this.outbox.put({ ...item, tries });
+    await this.outbox.countTry(item.key);
   }
 }

@@ -12,7 +12,10 @@ import { TextBox, verbatim } from '../../ui/inputs/text-box';
 function serverAt(typed: string) {
   const address = typed.trim().replace(/\/+$/, '');
   if (!address) throw new Error("Enter the server's address.");
-  return /^https?:\/\//i.test(address) ? address : `https://${address}`;
+  const scheme = /^https?:\/\//i;
+  return scheme.test(address)
+    ? address.replace(scheme, (typedScheme) => typedScheme.toLowerCase())
+    : `https://${address}`;
 }
 
 export function CredentialsForm({ isNew, knownServer }: { isNew: boolean; knownServer?: string }) {

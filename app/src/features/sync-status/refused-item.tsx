@@ -23,6 +23,13 @@ function entriesOf(value: unknown, path: string[] = []): Fact[] {
   );
 }
 
+function reasonFor({ problem, waitsFor }: OutboxItem) {
+  if (problem) return problem.detail;
+  return waitsFor
+    ? 'This depends on earlier work that was not accepted.'
+    : 'You set this aside because it could not be sent.';
+}
+
 export function RefusedItem({ item }: { item: OutboxItem }) {
   const { sync, platform } = useSession();
   const confirm = useConfirm();
@@ -55,9 +62,7 @@ export function RefusedItem({ item }: { item: OutboxItem }) {
   return (
     <Card gap="sm">
       <TwoLines title={label} subtitle={useSiteTime()(actedAt)} />
-      <Text color="alarm">
-        {problem?.detail ?? 'This depends on earlier work that was not accepted.'}
-      </Text>
+      <Text color="alarm">{reasonFor(item)}</Text>
       <Inline wrap gap="none">
         <Button kind="quiet" label="Read" onPress={() => setReading(true)} />
         <Button

@@ -1,10 +1,12 @@
 import { counted } from '@icm/domain/text/count';
+import { minute } from '@icm/domain/time/durations';
 import { Screen } from '../../navigation/screen';
 import { useSession } from '../../session/context';
-import { useSiteTime } from '../../session/hooks';
+import { useNow, useSiteTime } from '../../session/hooks';
 import { useStoreValue } from '../../store/hooks';
 import { selectQueued, selectRefused } from '../../store/outbox-items';
 import type { Status } from '../../store/store';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, RowCard, Section } from '../../ui/card';
 import { Facts } from '../../ui/facts';
@@ -22,11 +24,15 @@ const explanations: Record<Status['link'], string> = {
   signed_out: 'Sign in again to send your work.',
 };
 
+const triesBeforeSettingAside = 3;
+
 export function SyncScreen() {
-  const { link, api } = useSession();
+  const { link, api, sync } = useSession();
   const siteTime = useSiteTime();
   const status = useStoreValue((state) => state.status);
   const [queued, refused] = [useStoreValue(selectQueued), useStoreValue(selectRefused)];
+  const isInContact = useNow() - (status.lastContact ?? 0) < 2 * minute;
+  const stuck = isInContact && queued.find(({ tries }) => tries >= triesBeforeSettingAside);
 
   return (
     <Screen narrow actions={<Button label="Sync now" onPress={() => link.onWake.tell()} />}>
@@ -47,6 +53,17 @@ export function SyncScreen() {
         </Section>
       )}
       <Section title="Waiting to be sent">
+        {stuck && (
+          <Banner
+            tone="warning"
+            message={`"${stuck.label}" keeps failing, and later work waits behind it.`}
+          >
+            <Button
+              label="Set aside"
+              onPress={() => sync.outbox.setAside(stuck.key).then(() => sync.syncNow())}
+            />
+          </Banner>
+        )}
         <RowCard>
           {queued.map(({ key, label, actedAt, tries }) => (
             <Row
