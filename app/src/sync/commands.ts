@@ -2,6 +2,7 @@ import { requestFor, type Endpoint, type InputOf } from '@icm/domain/api/endpoin
 import { invalidInput } from '@icm/domain/problems/general';
 import { fieldErrors, Problem } from '@icm/domain/problems/problem';
 import { second, toInstant } from '@icm/domain/time/durations';
+import type { StorageChange } from '../platform/storage';
 import type { Session } from '../session/session';
 import { outboxShelf, type OutboxItem } from '../store/outbox-items';
 import { selectRecord } from '../store/records';
@@ -38,9 +39,18 @@ export class Commands {
     });
   }
 
-  /** Resolves once the command is on disk, and so can no longer be lost. For field work. */
-  async queue<E extends Endpoint>(command: E, input: InputOf<E>, label = command.summary) {
-    await this.add(this.itemFor(command, input, label));
+  /**
+   * Resolves once the command is on disk, and so can no longer be lost. For field work.
+   * `alongside` is written in the same transaction, such as the removal of a draft. It reaches only
+   * the disk, so load its shelf afterwards.
+   */
+  async queue<E extends Endpoint>(
+    command: E,
+    input: InputOf<E>,
+    label = command.summary,
+    alongside?: StorageChange[],
+  ) {
+    await this.add(this.itemFor(command, input, label), alongside);
   }
 
   /**
@@ -64,8 +74,8 @@ export class Commands {
     }
   }
 
-  private async add(item: OutboxItem) {
-    await this.session.sync.outbox.put(item);
+  private async add(item: OutboxItem, alongside?: StorageChange[]) {
+    await this.session.sync.outbox.add(item, alongside);
     void this.session.sync.send();
   }
 

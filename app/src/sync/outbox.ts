@@ -1,6 +1,6 @@
 import type { ProblemDocument } from '@icm/domain/problems/problem';
 import { day } from '@icm/domain/time/durations';
-import type { Storage } from '../platform/storage';
+import type { Storage, StorageChange } from '../platform/storage';
 import {
   dependsOn,
   idsMentionedBy,
@@ -39,6 +39,10 @@ export class Outbox {
 
   get items() {
     return selectOutbox(this.store.getState());
+  }
+
+  add(item: OutboxItem, alongside?: StorageChange[]) {
+    return this.shelves.save(outboxShelf, byKey([item]), alongside);
   }
 
   put(...items: OutboxItem[]) {
