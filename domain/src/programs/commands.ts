@@ -5,8 +5,9 @@ import { endpoint } from '../api/endpoint';
 import { id, instant, nothing } from '../api/fields';
 import { deleteCommand, updateCommand } from '../api/standard-commands';
 import { assets } from '../assets/asset';
-import { workOrderSchema } from '../work-orders/work-order';
-import { intervalError, programFields, programs, programSchema } from './program';
+import { withDefaults } from '../work-orders/rules';
+import { workOrders, workOrderSchema } from '../work-orders/work-order';
+import { intervalError, orderFieldsOf, programFields, programs, programSchema } from './program';
 
 const { asset_id, title } = programFields.shape;
 
@@ -52,6 +53,22 @@ export const updateProgram = updateCommand(
 );
 
 export const deleteProgram = deleteCommand(programs, planners);
+
+export const planProgramOrder = endpoint({
+  name: 'programs.plan_order',
+  summary: "Make a program's next work order ahead of its time",
+  method: 'POST',
+  path: `${programs.path}/:id/work-order`,
+  status: 201,
+  access: planners,
+  input: z.object({ id, work_order_id: id.optional(), due_at: instant, assignee_id: id.nullish() }),
+  output: workOrderSchema,
+  effects({ id: programId, work_order_id, ...plan }, context) {
+    const program = context.find(programs, programId);
+    const draft = program && { ...orderFieldsOf(program), ...plan, id: work_order_id };
+    return draft ? [created(workOrders, withDefaults(draft), context)] : [];
+  },
+});
 
 export const generateOrders = endpoint({
   name: 'programs.generate',

@@ -53,3 +53,9 @@ export function intervalError(program: Intervals): FieldError | null {
   }
   return null;
 }
+
+/** What a program hands on to each of its orders, besides the steps and parts. */
+export function orderFieldsOf(program: Program) {
+  const { id, asset_id, title, description, priority, assignee_id, estimated_min } = program;
+  return { program_id: id, asset_id, title, description, priority, assignee_id, estimated_min };
+}

@@ -3,13 +3,13 @@ import { everyone, planners } from '../api/access';
 import { created } from '../api/effects';
 import { endpoint } from '../api/endpoint';
 import { byId, id, optionalText, siteDate, text } from '../api/fields';
+import { photoIds } from '../photos/photo';
 import { listFields, storedLists, withPart, withTick } from './lists';
 import { orderCommand } from './order-command';
 import { consequencesOf, notCancelled, reopened, started, withDefaults } from './rules';
 import {
   findingFields,
   partLineSchema,
-  photoIds,
   planFields,
   unfinishedStatuses,
   workNotes,

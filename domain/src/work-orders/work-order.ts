@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { everyone } from '../api/access';
 import { collection, siteRecord } from '../api/collection';
 import { id, instant, name, optionalText, siteDate, text } from '../api/fields';
+import { partUseSchema } from '../parts/part';
+import { photoIds } from '../photos/photo';
 import { failureModeSchema } from './failure-modes';
 
 export const prioritySchema = z.enum(['low', 'medium', 'high', 'urgent']);
@@ -16,7 +18,6 @@ export type WorkKind = z.infer<typeof workKindSchema>;
 
 export const mostSteps = 200;
 export const mostParts = 200;
-export const mostPhotos = 10;
 
 export const stepText = text(500).min(1);
 
@@ -28,16 +29,8 @@ const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-export const partLineSchema = z.object({
-  id,
-  /** Null for a part that is not in the catalogue. */
-  part_id: id.nullable().default(null),
-  part: name,
-  qty: z.number().positive().max(1_000_000).multipleOf(0.001, 'Use at most 3 decimals.'),
-});
+export const partLineSchema = partUseSchema.extend({ id, part_id: id.nullable().default(null) });
 export type PartLine = z.infer<typeof partLineSchema>;
-
-export const photoIds = z.array(id).max(mostPhotos);
 
 /** What a planner decides. */
 export const planFields = z.object({

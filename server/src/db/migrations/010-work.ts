@@ -64,7 +64,8 @@ create table work_orders (
   external_id text,
   ${reference('asset_id', 'assets')},
   ${reference('assignee_id', 'users')},
-  ${reference('program_id', 'programs')}
+  ${reference('program_id', 'programs')},
+  ${reference('alert_id', 'alerts')}
 );
 create unique index on work_orders (site_id, number);
 create unique index work_orders_one_per_program on work_orders (site_id, program_id)
@@ -74,7 +75,7 @@ create unique index work_orders_one_per_alert on work_orders (site_id, alert_id)
 create index on work_orders (site_id, created_at, id);
 create index on work_orders (site_id, status, created_at, id);
 create index on work_orders (site_id, asset_id);
-create index on work_orders (site_id, program_id) where program_id is not null;
+create index on work_orders (site_id, program_id, closed_at) where program_id is not null;
 create index on work_orders (site_id, alert_id) where alert_id is not null;
 create index on work_orders (site_id, external_id) where external_id is not null;
 create index on work_orders (site_id, coalesce(closed_at, cancelled_at), id);
@@ -114,4 +115,5 @@ create table run_hours_log (
   primary key (site_id, asset_id, at, id),
   ${reference('asset_id', 'assets')}
 );
+create index on run_hours_log (site_id, asset_id, at, hours) where voided_by is null;
 `;

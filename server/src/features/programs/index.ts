@@ -1,3 +1,84 @@
-import type { FeatureFactory } from '../../feature';
+import { assets } from '@icm/domain/assets/asset';
+import { invalidInput } from '@icm/domain/problems/general';
+import { lastDoneInFuture } from '@icm/domain/problems/work';
+import {
+  createProgram,
+  deleteProgram,
+  generateOrders,
+  planProgramOrder,
+  updateProgram,
+} from '@icm/domain/programs/commands';
+import { intervalError, programs, type Program } from '@icm/domain/programs/program';
+import { counted } from '@icm/domain/text/count';
+import type { WorkOrder } from '@icm/domain/work-orders/work-order';
+import { sql } from 'kysely';
+import type { SiteReader } from '../../db/site-reader';
+import type { Dependent, Equipment, FeatureFactory } from '../../feature';
+import { onCommand, onMemberCall } from '../../http/handlers';
+import { source } from '../../sync/source';
+import { checkAssignee } from '../users/membership';
+import { draftFor, generateDueOrders, issue } from './generate';
+import { insertPrograms } from './insert-programs';
+import { programObservers } from './observers';
 
-export const programsFeature: FeatureFactory = () => ({});
+const runningOn = (site: SiteReader, { assetId }: Equipment) =>
+  site.where(programs, sql`asset_id = ${assetId} and not paused and deleted_at is null`);
+
+const pausedWithAsset: Dependent = {
+  async describe(site, equipment) {
+    const { length } = await runningOn(site, equipment);
+    return length > 0 ? `${counted(length, 'maintenance program')} will be paused.` : null;
+  },
+  async release(site, equipment) {
+    const running = await runningOn(site, equipment);
+    await site.updateMany(
+      programs,
+      running.map(({ id }) => ({ id, paused: true })),
+    );
+  },
+};
+
+async function checkPlan(
+  site: SiteReader,
+  plan: { assignee_id?: string | null; last_done_at?: string | null },
+) {
+  if (plan.last_done_at && plan.last_done_at > site.now) throw lastDoneInFuture();
+  await checkAssignee(site, plan.assignee_id);
+}
+
+export const programsFeature: FeatureFactory = () => ({
+  sources: [source(programs)],
+  observers: programObservers,
+  dependents: [pausedWithAsset],
+  sweeps: [{ name: 'generate work orders', lane: 'upkeep', run: generateDueOrders }],
+  routes: [
+    onCommand(createProgram, async (site, input) => {
+      await checkPlan(site, input);
+      return (await insertPrograms(site, [input]))[0] as Program;
+    }),
+
+    onCommand(updateProgram, async (site, edit) => {
+      await checkPlan(site, edit);
+      const program = await site.edit(programs, edit);
+      const error = intervalError(program);
+      if (error) throw invalidInput([error]);
+      if (!program.paused) await site.getLive(assets, program.asset_id);
+      return program;
+    }),
+
+    onCommand(deleteProgram, (site, { id }) => site.remove(programs, id)),
+
+    onCommand(planProgramOrder, async (site, { id, work_order_id, due_at, ...plan }, user) => {
+      const program = await site.getLive(programs, id);
+      await site.getLive(assets, program.asset_id);
+      await checkAssignee(site, plan.assignee_id);
+      const draft = { ...draftFor(program, due_at), ...plan, id: work_order_id };
+      return (await issue(site, [{ ...draft, created_by: user.id }]))[0] as WorkOrder;
+    }),
+
+    onMemberCall(generateOrders, async ({ site, commit }) => {
+      const items = await generateDueOrders(site);
+      return commit(() => Promise.resolve({ created: items.length, items }));
+    }),
+  ],
+});
