@@ -4,6 +4,7 @@ import type { SiteWriter } from './db/site-writer';
 import type { ConstraintProblems } from './http/errors';
 import type { Route } from './http/route';
 import type { Sweep } from './jobs/sweeps';
+import type { TaskWorker } from './jobs/tasks';
 import type { Services } from './services';
 import type { Source } from './sync/source';
 
@@ -28,6 +29,7 @@ export interface Feature {
   observers?: Observer[];
   dependents?: Dependent[];
   sweeps?: Sweep[];
+  workers?: TaskWorker[];
   start?(): Promise<void>;
   stop?(): Promise<void>;
 }
