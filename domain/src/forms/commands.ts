@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { planners } from '../api/access';
+import { changed, created } from '../api/effects';
+import { endpoint } from '../api/endpoint';
 import { id, name } from '../api/fields';
 import { createCommand, deleteCommand, updateCommand } from '../api/standard-commands';
 import { formFieldSchema } from './field';
@@ -22,17 +24,18 @@ const fields = z
 
 const content = z.object({ name, fields });
 
-export const createFormTemplate = createCommand(
-  formTemplates,
-  planners,
-  content.extend({ id: id.optional() }),
-);
+export const createFormTemplate = endpoint({
+  ...createCommand(formTemplates, planners, content.extend({ id: id.optional() })),
+  effects: (form, context) => [created(formTemplates, { ...form, version: 1 }, context)],
+});
 
 /** Any change makes the next version. */
-export const updateFormTemplate = updateCommand(
-  formTemplates,
-  planners,
-  content.partial().extend({ id }),
-);
+export const updateFormTemplate = endpoint({
+  ...updateCommand(formTemplates, planners, content.partial().extend({ id })),
+  effects(edit, { find }) {
+    const version = (find(formTemplates, edit.id)?.version ?? 0) + 1;
+    return [changed(formTemplates, edit.id, { ...edit, version })];
+  },
+});
 
 export const deleteFormTemplate = deleteCommand(formTemplates, planners);

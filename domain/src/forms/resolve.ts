@@ -35,3 +35,8 @@ export function fieldResolver(points: readonly Point[]): FieldResolver {
 /** Whether the field should record to a point, but has none at this stop. */
 export const lacksPoint = (field: StopField) =>
   namesPoint(field) && !(field.point && isLive(field.point));
+
+export const describeMissingPoint = ({ label, point_name }: FormField, assetTag: string) =>
+  point_name
+    ? `${assetTag} has no point named "${point_name}".`
+    : `The point of "${label}" has been deleted.`;

@@ -1,21 +1,12 @@
-import { z } from 'zod';
-import { findingSchema } from '../forms/rules';
 import {
   answersOf,
-  submissionFlagSchema,
+  exceptionKindSchema,
+  type ExceptionKind,
   type RecordedAnswer,
   type RecordedStop,
   type Submission,
 } from '../submissions/submission';
 
-export const exceptionKindSchema = z.enum([
-  ...findingSchema.options,
-  'skipped',
-  ...submissionFlagSchema.options,
-]);
-export type ExceptionKind = z.infer<typeof exceptionKindSchema>;
-
-/** In the order in which they deserve a planner's attention. */
 export const exceptionNames: Record<ExceptionKind, string> = {
   conflict: 'Conflict',
   alarm: 'Alarm',
@@ -38,3 +29,23 @@ export function findingsIn({ stops }: Pick<Submission, 'stops'>) {
 
 export const skipsIn = ({ stops }: Pick<Submission, 'stops'>) =>
   stops.filter((stop) => stop.skip_reason !== null);
+
+/** Counts what the stops hold together with the circumstances in which they were submitted. */
+export function countExceptions(stops: RecordedStop[], circumstances: ExceptionKind[]) {
+  const kinds = [
+    ...circumstances,
+    ...findingsIn({ stops }).flatMap(({ answer }) => answer.finding ?? []),
+    ...skipsIn({ stops }).map(() => 'skipped' as const),
+  ];
+  const counts: Submission['exceptions'] = {};
+  for (const kind of kinds) counts[kind] = (counts[kind] ?? 0) + 1;
+  return counts;
+}
+
+export function listExceptions({ exceptions }: Pick<Submission, 'exceptions'>) {
+  return exceptionKindSchema.options.flatMap((kind) => {
+    const count = exceptions[kind] ?? 0;
+    const name = exceptionNames[kind];
+    return count === 0 ? [] : { kind, label: count === 1 ? name : `${name} × ${count}` };
+  });
+}

@@ -12,10 +12,9 @@ export const planSchema = z
   .max(maxStops)
   .refine(haveOwnIds, 'Two stops have the same id.');
 
-/** A form that the server has not yet confirmed has no version, and will be given the first. */
 export function planOf(
   stops: readonly Omit<Stop, 'order'>[],
-  formOf: (id: string) => { version: number | null } | undefined,
+  formOf: (id: string) => { version: number } | undefined,
 ): PlannedStop[] {
   return stops.map(({ id, asset_id, form_template_id }) => ({
     id,

@@ -55,7 +55,7 @@ function effects(input: SubmissionInput, context: EffectContext): Effect[] {
     submitted_at: context.now,
     received_at: context.now,
     is_primary: round.status !== 'submitted',
-    flags: [],
+    exceptions: {},
     stops: pendingStops(input, context),
     corrections: [],
   };

@@ -42,16 +42,18 @@ const recordedStopSchema = z.object({
 });
 export type RecordedStop = z.infer<typeof recordedStopSchema>;
 
-/** Circumstances that a planner should know of. None of them refuses the work. */
-export const submissionFlagSchema = z.enum([
+/** What a planner should know of, in the order in which it deserves their attention. */
+export const exceptionKindSchema = z.enum([
   'conflict',
-  'reassigned',
-  'cancelled',
+  ...findingSchema.options,
+  'skipped',
   'equipment_deleted',
+  'cancelled',
+  'reassigned',
   'route_changed',
   'late',
 ]);
-export type SubmissionFlag = z.infer<typeof submissionFlagSchema>;
+export type ExceptionKind = z.infer<typeof exceptionKindSchema>;
 
 const correctionSchema = z.object({
   stop_id: id,
@@ -74,7 +76,8 @@ export const submissionSchema = siteRecord.extend({
   received_at: instant,
   /** The round's first submission, by which it is counted. */
   is_primary: z.boolean(),
-  flags: z.array(submissionFlagSchema),
+  /** How many of each kind it has. None of them refuses the work. */
+  exceptions: z.partialRecord(exceptionKindSchema, z.int()),
   /** Never changed. A correction is added beside the answer that it replaces. */
   stops: z.array(recordedStopSchema),
   corrections: z.array(correctionSchema),

@@ -105,7 +105,7 @@ create table submissions (
   submitted_at timestamptz not null,
   received_at timestamptz not null,
   is_primary boolean not null,
-  flags jsonb not null,
+  exceptions jsonb not null,
   stops jsonb not null,
   corrections jsonb not null,
   reviewed_by uuid,
