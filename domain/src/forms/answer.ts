@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { id, instant, optionalText, text } from '../api/fields';
+import { photoIds } from '../photos/photo';
 import { limitsSchema } from '../points/limits';
 import { fieldKey } from './field';
 
-export const maxPhotosPerAnswer = 10;
-
 /** A number in the point's own unit, an option or text, a yes or no, or the ids of photos. */
 export const answerValueSchema = z
-  .union([z.number(), text(4000), z.boolean(), z.array(id).max(maxPhotosPerAnswer)])
+  .union([z.number(), text(4000), z.boolean(), photoIds])
   .nullable();
 export type AnswerValue = z.infer<typeof answerValueSchema>;
 

@@ -49,5 +49,5 @@ export const roundNotYoursToDiscard = () =>
 export const submissionIncomplete = (errors: FieldError[]) =>
   listing('submission-incomplete', 'The round cannot be submitted.', errors);
 
-export const notCorrectable = () =>
-  problem(409, 'not-correctable', 'Only a number that the operator entered can be corrected.');
+export const roundNotSubmitted = () =>
+  problem(409, 'round-not-submitted', 'A round can be printed once it has been submitted.');

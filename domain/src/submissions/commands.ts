@@ -57,7 +57,6 @@ function effects(input: SubmissionInput, context: EffectContext): Effect[] {
     is_primary: round.status !== 'submitted',
     exceptions: {},
     stops: pendingStops(input, context),
-    corrections: [],
   };
   return [
     changed(rounds, round.id, submission.is_primary ? submitting(round, submission) : {}),

@@ -55,17 +55,6 @@ export const exceptionKindSchema = z.enum([
 ]);
 export type ExceptionKind = z.infer<typeof exceptionKindSchema>;
 
-const correctionSchema = z.object({
-  stop_id: id,
-  key: z.string(),
-  value: z.number(),
-  reason: z.string(),
-  corrected_by: id,
-  corrected_at: instant,
-  reading_id: id.nullable(),
-});
-export type Correction = z.infer<typeof correctionSchema>;
-
 export const submissionSchema = siteRecord.extend({
   round_id: id,
   route_id: id,
@@ -78,9 +67,8 @@ export const submissionSchema = siteRecord.extend({
   is_primary: z.boolean(),
   /** How many of each kind it has. None of them refuses the work. */
   exceptions: z.partialRecord(exceptionKindSchema, z.int()),
-  /** Never changed. A correction is added beside the answer that it replaces. */
+  /** Never changed. A correction voids and replaces an answer's reading. */
   stops: z.array(recordedStopSchema),
-  corrections: z.array(correctionSchema),
   reviewed_by: id.nullable(),
   reviewed_at: instant.nullable(),
   review_note: z.string().nullable(),
@@ -99,6 +87,5 @@ export const submissions = collection({
 export const answersOf = ({ answers }: RecordedStop) =>
   Object.values(answers).sort((a, b) => a.order - b.order);
 
-/** Oldest first, so the last one holds the value that stands. */
-export const correctionsTo = ({ corrections }: Submission, stopId: string, key: string) =>
-  corrections.filter((correction) => correction.stop_id === stopId && correction.key === key);
+export const photosAt = (stop: RecordedStop) =>
+  answersOf(stop).flatMap(({ value }) => (Array.isArray(value) ? value : []));

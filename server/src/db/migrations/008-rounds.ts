@@ -107,7 +107,6 @@ create table submissions (
   is_primary boolean not null,
   exceptions jsonb not null,
   stops jsonb not null,
-  corrections jsonb not null,
   reviewed_by uuid,
   reviewed_at timestamptz,
   review_note text,
