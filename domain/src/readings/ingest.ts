@@ -52,7 +52,7 @@ export interface SensorMessage {
 }
 
 const earliestBelievable = Date.UTC(2000, 0, 1);
-const furthestAhead = 5 * minute;
+export const furthestAhead = 5 * minute;
 
 export const isClockWrong = (at: number, receivedAt: number) =>
   !(at >= earliestBelievable && at <= receivedAt + furthestAhead);

@@ -23,7 +23,7 @@ create table reading_days (
   point_id uuid not null,
   day integer not null,
   count integer not null,
-  halves bytea,
+  halves bytea not null,
   hours bytea,
   readings bytea not null,
   primary key (site_id, point_id, day)
@@ -123,6 +123,7 @@ create unique index on alerts (site_id, point_id) where cleared_at is null and k
 create unique index on alerts (site_id, sensor_id) where cleared_at is null and kind = 'stale';
 create unique index on alerts (site_id, asset_id)
   where cleared_at is null and kind = 'early_warning';
+create index on alerts (site_id, point_id) where cleared_at is null;
 create index on alerts (site_id, point_id, ended_at);
 create index on alerts (site_id, asset_id);
 create index on alerts (site_id, raised_at, id);

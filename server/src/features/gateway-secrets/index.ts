@@ -1,8 +1,9 @@
 import { createGatewaySecret, revokeGatewaySecret } from '@icm/domain/gateway-secrets/commands';
 import { gatewaySecrets } from '@icm/domain/gateway-secrets/gateway-secret';
 import type { FeatureFactory } from '../../feature';
-import { onCommand, onMemberCall } from '../../http/handlers';
+import { onMemberCall } from '../../http/handlers';
 import { source } from '../../sync/source';
+import { knownGateways, secretRevoked } from './guard';
 import { hashSecret, randomSecret } from './secrets';
 
 export const gatewaySecretsFeature: FeatureFactory = () => ({
@@ -23,13 +24,18 @@ export const gatewaySecretsFeature: FeatureFactory = () => ({
       return { ...record, secret };
     }),
 
-    onCommand(revokeGatewaySecret, async (site, { id }) => {
-      await site.global
-        .deleteFrom('gateway_secret_hashes')
-        .where('site_id', '=', site.id)
-        .where('secret_id', '=', id)
-        .execute();
-      return site.remove(gatewaySecrets, id);
+    onMemberCall(revokeGatewaySecret, async ({ commit, services }, { id }) => {
+      const revoked = await commit(async (site) => {
+        await site.global
+          .deleteFrom('gateway_secret_hashes')
+          .where('site_id', '=', site.id)
+          .where('secret_id', '=', id)
+          .execute();
+        site.journal.signal(secretRevoked, {});
+        return site.remove(gatewaySecrets, id);
+      });
+      knownGateways(services).forget();
+      return revoked;
     }),
   ],
 });

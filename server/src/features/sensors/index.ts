@@ -8,6 +8,7 @@ import type { SiteReader } from '../../db/site-reader';
 import type { Dependent, Equipment, FeatureFactory } from '../../feature';
 import { onCommand } from '../../http/handlers';
 import { source } from '../../sync/source';
+import { oneWithHealth, withHealth } from './health';
 
 const sensorsOn = (site: SiteReader, { pointIds }: Equipment) =>
   site.where(sensors, sql`point_id = any(${pointIds}::uuid[]) and deleted_at is null`);
@@ -27,21 +28,23 @@ const retiredWithEquipment: Dependent = {
 };
 
 export const sensorsFeature: FeatureFactory = () => ({
-  sources: [source(sensors)],
+  sources: [source(sensors, { enrich: withHealth })],
   constraints: { sensors_live_channel: sensorTaken },
   dependents: [retiredWithEquipment],
   routes: [
     onCommand(createSensor, async (site, input) => {
       await site.getLive(points, input.point_id, 'point_id');
       // Silence counts from when the server could first have heard the sensor.
-      return site.insert(sensors, { ...input, created_at: site.now });
+      return oneWithHealth(site, await site.insert(sensors, { ...input, created_at: site.now }));
     }),
 
     onCommand(updateSensor, async (site, edit) => {
       if (edit.point_id) await site.getLive(points, edit.point_id, 'point_id');
-      return site.edit(sensors, edit);
+      return oneWithHealth(site, await site.edit(sensors, edit));
     }),
 
-    onCommand(retireSensor, (site, { id }) => site.remove(sensors, id)),
+    onCommand(retireSensor, async (site, { id }) =>
+      oneWithHealth(site, await site.remove(sensors, id)),
+    ),
   ],
 });

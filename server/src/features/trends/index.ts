@@ -1,3 +1,21 @@
+import { points } from '@icm/domain/points/point';
+import { notFound } from '@icm/domain/problems/general';
+import { getTrend, getTrends, type Trend } from '@icm/domain/trends/trend';
 import type { FeatureFactory } from '../../feature';
+import { onQuery } from '../../http/handlers';
+import { readTrends } from './read-trends';
 
-export const trendsFeature: FeatureFactory = () => ({});
+export const trendsFeature: FeatureFactory = () => ({
+  routes: [
+    onQuery(getTrend, async (site, query) => {
+      const { id } = await site.get(points, query.id);
+      return (await readTrends(site, [id], query))[0] as Trend;
+    }),
+
+    onQuery(getTrends, async (site, query) => {
+      const found = await site.findMany(points, query.point_ids);
+      if (found.length < new Set(query.point_ids).size) throw notFound(points.noun, 'point_ids');
+      return { trends: await readTrends(site, query.point_ids, query) };
+    }),
+  ],
+});

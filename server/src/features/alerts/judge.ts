@@ -1,0 +1,103 @@
+import { alerts } from '@icm/domain/alerts/alert';
+import { hasReached, judgeLate, judgeNewest } from '@icm/domain/alerts/lifecycle';
+import { heldBackSince } from '@icm/domain/alerts/on-delay';
+import { groupBy } from '@icm/domain/lists/group-by';
+import { breachOf, type Breach } from '@icm/domain/points/limits';
+import type { ManualReading } from '@icm/domain/readings/reading';
+import { toInstant } from '@icm/domain/time/durations';
+import { sql, type RawBuilder } from 'kysely';
+import { columnsOf } from '../../db/site-reader';
+import type { SiteWriter } from '../../db/site-writer';
+import { uuids } from '../readings/binary-arrays';
+import type { Feed } from '../readings/tables';
+import { isLate, LimitLedger, type Arrival, type LimitAlert } from './limit-ledger';
+import { clearAlerts } from './store';
+
+const alertColumns = sql`${columnsOf(alerts)}, watch, covers_from`;
+
+const alertsOn = (site: SiteWriter, pointIds: string[], condition: RawBuilder<unknown>) =>
+  site.query(sql<LimitAlert>`
+    select ${alertColumns} from alerts
+    where site_id = ${site.id} and point_id = any(${uuids([...new Set(pointIds)])})
+      and ${condition}`);
+
+/** The cleared alerts that may have stood at the time of a late breach. */
+async function clearedAround(site: SiteWriter, arrivals: Arrival[]) {
+  const late = arrivals.filter((one) => isLate(one) && breachOf(one.value, one.point));
+  if (late.length === 0) return [];
+  const times = late.map(({ at }) => at);
+  return alertsOn(
+    site,
+    late.map(({ point }) => point.id),
+    sql`ended_at >= ${toInstant(Math.min(...times))}
+      and covers_from <= ${toInstant(Math.max(...times))}`,
+  );
+}
+
+function covers({ watch, covers_from, ended_at }: LimitAlert, at: number, breach: Breach) {
+  if (!watch || !covers_from || !hasReached(watch, breach)) return false;
+  return at >= Date.parse(covers_from) && (!ended_at || at <= Date.parse(ended_at));
+}
+
+function verdictOn(arrival: Arrival, ledger: LimitLedger) {
+  const { point, feed, at, value } = arrival;
+  const watch = ledger.watchOf(point.id);
+  if (isLate(arrival)) {
+    const breach = breachOf(value, point);
+    if (!breach) return null;
+    const wasCovered = ledger.alertsOf(point.id).some((alert) => covers(alert, at, breach));
+    return judgeLate(watch, breach, wasCovered);
+  }
+  if (feed) {
+    feed.breach_since = watch ? null : heldBackSince(feed.breach_since, arrival, point);
+    if (feed.breach_since !== null) return null;
+  }
+  return judgeNewest(watch, value, point);
+}
+
+/**
+ * Raises, escalates and clears limit alerts for readings in the order that they came, and clears
+ * the stale alerts of the sensors `heard`. Feeds can change, so save them afterwards.
+ */
+export async function judgeReadings(site: SiteWriter, arrivals: Arrival[], heard: Feed[] = []) {
+  const pointIds = [...arrivals.map(({ point }) => point.id), ...heard.map((one) => one.point_id)];
+  if (pointIds.length === 0) return;
+  const active = await alertsOn(site, pointIds, sql`cleared_at is null`);
+
+  const stale = active.filter(({ kind }) => kind === 'stale');
+  const heardIds = new Set<string | null>(
+    stale.length > 0 ? heard.map((one) => one.source_id) : [],
+  );
+  const resumed = stale.filter(({ sensor_id }) => heardIds.has(sensor_id));
+  await clearAlerts(site, resumed);
+
+  const known = [...active, ...(await clearedAround(site, arrivals))];
+  const limitAlerts = known.filter(({ kind }) => kind === 'limit');
+  const ledger = new LimitLedger(
+    site,
+    groupBy(limitAlerts, ({ point_id }) => point_id),
+  );
+  for (const arrival of arrivals) {
+    const verdict = verdictOn(arrival, ledger);
+    if (verdict) ledger.apply(arrival, verdict);
+  }
+  await ledger.save();
+}
+
+/** Clears the alert that rests on nothing but a reading which has now been voided. */
+export async function withdrawAlertOf(site: SiteWriter, voided: ManualReading) {
+  const raisedByIt = await alertsOn(
+    site,
+    [voided.point_id],
+    sql`cleared_at is null and kind = 'limit' and sensor_id is null
+      and taken_at = ${voided.taken_at} and value = ${voided.value}`,
+  );
+  for (const alert of raisedByIt.filter(({ watch }) => !watch?.confirmed)) {
+    await clearAlerts(site, [alert], { note: 'Its reading was corrected.' });
+    await site
+      .updateTable('alerts')
+      .set({ covers_from: null })
+      .where('id', '=', alert.id)
+      .execute();
+  }
+}

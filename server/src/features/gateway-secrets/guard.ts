@@ -1,0 +1,58 @@
+import { nothing } from '@icm/domain/api/fields';
+import { wrongGatewaySecret } from '@icm/domain/problems/equipment';
+import { signal } from '@icm/domain/sync/signals';
+import { accessChanged } from '../../auth/callers';
+import { guardedBy } from '../../http/handlers';
+import { bearerToken, type Exchange } from '../../http/route';
+import { perServer } from '../../per-server';
+import { hashSecret } from './secrets';
+
+interface Gateway {
+  siteId: string;
+  secretId: string;
+}
+
+export type GatewayCall = Exchange & Gateway;
+
+export const secretRevoked = signal('secret-revoked', nothing);
+
+/** Spares each message a query. A secret is checked again in the write that stores its readings. */
+export const knownGateways = perServer(({ bus, database }) => {
+  const byHash = new Map<string, Promise<Gateway>>();
+  const forget = () => byHash.clear();
+  bus.on(secretRevoked, forget);
+  bus.on(accessChanged, forget);
+  bus.onLoss(forget);
+  bus.onReconnect(forget);
+
+  async function lookUp(hash: string) {
+    try {
+      return await database.global
+        .selectFrom('gateway_secret_hashes')
+        .select(['site_id as siteId', 'secret_id as secretId'])
+        .where('hash', '=', hash)
+        .executeTakeFirstOrThrow(() => wrongGatewaySecret());
+    } catch (error) {
+      byHash.delete(hash);
+      throw error;
+    }
+  }
+
+  function holderOf(secret: string) {
+    const hash = hashSecret(secret);
+    let gateway = byHash.get(hash);
+    if (!gateway) byHash.set(hash, (gateway = lookUp(hash)));
+    return gateway;
+  }
+
+  return { holderOf, forget };
+});
+
+export const onGatewayCall = guardedBy<'gateway', GatewayCall>(
+  async (_endpoint, { request, reply, services }) => {
+    const secret = bearerToken(request);
+    if (!secret) throw wrongGatewaySecret();
+    const { siteId, secretId } = await knownGateways(services).holderOf(secret);
+    return { request, reply, services, siteId, secretId };
+  },
+);

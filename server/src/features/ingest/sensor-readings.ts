@@ -1,0 +1,81 @@
+import type { Point } from '@icm/domain/points/point';
+import { isClockWrong, type SensorMessage } from '@icm/domain/readings/ingest';
+import type { PointSample } from '@icm/domain/readings/reading';
+import { sensibleBattery, sensibleSignal } from '@icm/domain/sensors/health';
+import { scaled, type Sensor } from '@icm/domain/sensors/sensor';
+import type { SiteWriter } from '../../db/site-writer';
+import { judgeReadings } from '../alerts/judge';
+import type { Arrival } from '../alerts/limit-ledger';
+import { Feeds } from '../readings/feeds';
+import { storeUnlessRetried } from '../readings/retries';
+import type { Feed } from '../readings/tables';
+
+/** A message of a registered sensor. */
+export interface Heard {
+  message: SensorMessage;
+  receivedAt: number;
+  sensor: Sensor;
+  point: Point;
+}
+
+type SensorArrival = Arrival & PointSample & { feed: Feed };
+
+const longestError = 300;
+
+/** The time to store a reading under, or null when a sensor with a wrong clock repeats itself. */
+function timeOf(feed: Feed, { message, receivedAt }: Heard, value: number): number | null {
+  const sentAt = Math.trunc(message.at);
+  const claimed = Number.isSafeInteger(sentAt) ? sentAt : 0;
+  // Asked first, because a time that was too far ahead may have come near enough since.
+  if (claimed === feed.wrong_at && value === feed.wrong_value) return null;
+  if (!isClockWrong(claimed, receivedAt)) {
+    feed.wrong_at = feed.wrong_value = feed.restamped_at = null;
+    return claimed;
+  }
+  feed.wrong_at = claimed;
+  feed.wrong_value = value;
+  // Readings received in the same millisecond must not be taken for retries of one another.
+  return (feed.restamped_at = Math.max(receivedAt, (feed.restamped_at ?? 0) + 1));
+}
+
+/** Notes what a message says of its sensor's health. Returns its reading, if that is usable. */
+function noteHealth(feed: Feed, { message, receivedAt, sensor }: Heard): number | null {
+  feed.battery_pct = sensibleBattery(message.battery_pct) ?? feed.battery_pct;
+  feed.rssi = sensibleSignal(message.rssi) ?? feed.rssi;
+  if (message.value === null) {
+    feed.last_error = message.error?.replaceAll('\0', '').slice(0, longestError) ?? feed.last_error;
+    return null;
+  }
+  const value = scaled(sensor, message.value);
+  if (!Number.isFinite(value)) {
+    feed.last_error = `The value ${message.value} is out of range.`;
+    return null;
+  }
+  feed.last_error = null;
+  feed.last_seen = receivedAt;
+  return value;
+}
+
+/** Stores a group of messages, and raises and clears their alerts, in the caller's write. */
+export async function recordSensorReadings(site: SiteWriter, group: Heard[]) {
+  if (group.length === 0) return;
+  const pointIds = group.map(({ point }) => point.id);
+  const feeds = await Feeds.of(site, pointIds);
+
+  const alive: Feed[] = [];
+  const readings: SensorArrival[] = [];
+  for (const heard of group) {
+    const { point, sensor } = heard;
+    const feed = feeds.open(point.id, sensor.id);
+    const value = noteHealth(feed, heard);
+    if (value === null) continue;
+    alive.push(feed);
+    const at = timeOf(feed, heard, value);
+    if (at !== null) readings.push({ pointId: point.id, at, value, point, feed, newestBefore: at });
+  }
+
+  const fresh = await storeUnlessRetried(site, feeds, readings);
+  for (const reading of fresh) reading.newestBefore = feeds.advanceUnpacked(reading.feed, reading);
+  await judgeReadings(site, fresh, alive);
+  await feeds.save();
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { recordManualReadings } from '../../src/features/ingest/manual-readings';
+
+/** Stores a reading as a submitted round does, and returns its id. */
+export async function enterReading(server, plant, point_id, value, taken_at = server.now()) {
+  const reading = { id: randomUUID(), point_id, value, taken_at, taken_by: plant.operator.id };
+  const { database } = server.running.services;
+  await database.site(plant.site.id).write((site) => recordManualReadings(site, [reading]));
+  return reading.id;
+}
+
+/** A point (warning at 60, alarm at 80, unless changed) with a sensor and a gateway to feed it. */
+export async function sensedPoint(server, plant, pointFields = {}, sensorFields = {}) {
+  const point = await plant.addPoint(pointFields);
+  const sensor = await plant.addSensor({ point_id: point.id, ...sensorFields });
+  const gateway = await plant.addGateway();
+  const message = (value, ts = server.now(), more = {}) => ({
+    device_id: sensor.device_id,
+    ts,
+    value,
+    ...more,
+  });
+  const post = (...parts) => gateway.post('/ingest', message(...parts));
+  const alerts = () => plant.operator.list(`/api/alerts?point_id=${point.id}`);
+
+  return {
+    point,
+    sensor,
+    gateway,
+    message,
+    post,
+    /** Sends each value a second after the one before. */
+    async send(...values) {
+      for (const value of values) {
+        server.skip(1000);
+        await post(value);
+      }
+    },
+    enter: (value, at?) => enterReading(server, plant, point.id, value, at),
+    alerts,
+    /** The point's newest alert. */
+    alert: async () => (await alerts()).at(-1),
+    readings: () => plant.operator.list(`/api/points/${point.id}/readings`),
+    health: () => plant.operator.get(`/api/sensors/${sensor.id}`),
+  };
+}
