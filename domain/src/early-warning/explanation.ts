@@ -1,0 +1,38 @@
+import { formatNumber } from '../numbers/format-number';
+import { formatSiteTime, type TimeStyle } from '../time/site-time';
+import type { DisplayUnit } from '../units/units';
+import type { Deviation } from './detector-state';
+
+export interface Wording {
+  name: string;
+  unit: DisplayUnit;
+  timezone: string;
+  timeStyle?: TimeStyle;
+}
+
+/** Scales whose zero is a convention, on which a percentage means nothing. */
+const arbitraryZero = /°|℃|℉|^deg|^db|^ph$|^[cf]$/i;
+
+/** "38% above", or "6 °C above" where a percentage would mislead. */
+export function describeDistance(value: number, normal: number, unit: DisplayUnit): string {
+  const distance = Math.abs(value - normal);
+  const percent = Math.round((100 * distance) / normal);
+  const rounded = Number(unit.differenceFromStored(distance).toPrecision(2));
+  const amount =
+    percent >= 2 && percent < 1000 && !arbitraryZero.test(unit.symbol)
+      ? `${percent}%`
+      : `${formatNumber(rounded)} ${unit.symbol}`.trim();
+  return `${amount} ${value < normal ? 'below' : 'above'}`;
+}
+
+export function explainDeviation(
+  { level, peak, normal, since, settled }: Omit<Deviation, 'pointId' | 'namedAt'>,
+  { name, unit, timezone, timeStyle = 'dayAndTime' }: Wording,
+): string {
+  const from = formatSiteTime(since, timezone, timeStyle);
+  const distance = describeDistance(settled ? peak : level, normal, unit);
+  const comparison = `${distance} its normal of ${unit.format(normal)}`;
+  return settled
+    ? `${name} was up to ${comparison}, from ${from}.`
+    : `${name} is ${comparison}, and has been unusual since ${from}.`;
+}

@@ -1,0 +1,110 @@
+import { clamp, normalFrom, type Lesson, type Normal } from './lesson';
+import { parameters } from './parameters';
+import { calmStreak, extend, type Streak } from './streak';
+
+/** One point, compared reading by reading with its normal. */
+export interface Watch {
+  normal: Normal;
+  learnedUntil: number;
+  count: number;
+  recent: [number, number];
+  /** The smoothed error of prediction, in usual errors, less `bias`. */
+  surprise: number;
+  bias: number;
+  surpriseVariance: number;
+  /** The smoothed distance from the normal mean, with wild readings clipped. */
+  offset: number;
+  bandVariance: number;
+  /** The smoothed value, for telling people. */
+  level: number;
+  streak: Streak;
+}
+
+/** Of a value that has never moved, a change of up to this share may be one step of the gauge. */
+const coarsestStep = 0.05;
+
+function leastSurpriseVariance({ count }: Normal) {
+  const weight = parameters.surpriseSmoothing;
+  return weight / (2 - weight) + 1 / count;
+}
+
+export function beginWatch(lesson: Lesson, learnedUntil: number): Watch {
+  const normal = normalFrom(lesson);
+  return {
+    normal,
+    learnedUntil,
+    count: normal.count,
+    recent: lesson.recent,
+    surprise: 0,
+    bias: 0,
+    surpriseVariance: leastSurpriseVariance(normal),
+    offset: 0,
+    bandVariance: normal.deviation ** 2,
+    level: normal.mean,
+    streak: calmStreak(learnedUntil),
+  };
+}
+
+/** The smoothed surprise, in its own standard deviations. */
+export const surpriseOf = (watch: Watch) =>
+  Math.abs(watch.surprise) / Math.sqrt(watch.surpriseVariance);
+
+const spreadOf = (watch: Watch) => Math.max(Math.sqrt(watch.bandVariance), watch.normal.deviation);
+
+export function bandOf(watch: Watch) {
+  const { mean } = watch.normal;
+  const reach = parameters.bandWidth * spreadOf(watch);
+  return { mean, low: mean - reach, high: mean + reach };
+}
+
+/** The worse of the two tests, as a share of its threshold. */
+export function scoreOf(watch: Watch, usesBand: boolean): number {
+  const bySurprise = surpriseOf(watch) / parameters.surpriseThreshold;
+  if (!usesBand || watch.offset === 0) return bySurprise;
+  return Math.max(bySurprise, Math.abs(watch.offset) / (parameters.bandWidth * spreadOf(watch)));
+}
+
+export function judge(watch: Watch, value: number, at: number, usesBand: boolean) {
+  const { normal, recent } = watch;
+  const { clip, surpriseSmoothing, levelSmoothing } = parameters;
+  const distance = value - normal.mean;
+  if (normal.error === 0) {
+    if (distance === 0) return;
+    const step = Math.abs(normal.mean) * coarsestStep || Math.abs(distance);
+    normal.error = normal.deviation = Math.min(Math.abs(distance), step);
+  }
+
+  const expected =
+    normal.carry[0] * (recent[0] - normal.mean) + normal.carry[1] * (recent[1] - normal.mean);
+  const error = (distance - expected) / normal.error - watch.bias;
+  const largestError = clip * Math.sqrt(watch.surpriseVariance / leastSurpriseVariance(normal));
+  const furthest = clip * spreadOf(watch);
+
+  watch.surprise +=
+    surpriseSmoothing * (clamp(error, -largestError, largestError) - watch.surprise);
+  watch.offset += levelSmoothing * (clamp(distance, -furthest, furthest) - watch.offset);
+  watch.level += surpriseSmoothing * (value - watch.level);
+  watch.recent = [value, recent[0]];
+  extend(watch.streak, scoreOf(watch, usesBand), at);
+}
+
+/** Takes the reading just judged as one more example of normal running. */
+export function adapt(watch: Watch) {
+  const { normal, surprise, surpriseVariance, bandVariance } = watch;
+  const { biasAdaptation, varianceAdaptation, adaptationClip, clip, bandGrowth } = parameters;
+  watch.count += 1;
+  watch.bias += biasAdaptation * surprise;
+
+  const square = Math.min(surprise ** 2, adaptationClip ** 2 * surpriseVariance);
+  watch.surpriseVariance = Math.max(
+    surpriseVariance + varianceAdaptation * (square - surpriseVariance),
+    leastSurpriseVariance(normal),
+  );
+
+  const distance = Math.min(Math.abs(watch.recent[0] - normal.mean), clip * spreadOf(watch));
+  watch.bandVariance = clamp(
+    bandVariance + Math.min(biasAdaptation, 1 / watch.count) * (distance ** 2 - bandVariance),
+    normal.deviation ** 2,
+    (bandGrowth * normal.deviation) ** 2,
+  );
+}
