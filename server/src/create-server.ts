@@ -16,7 +16,10 @@ import { errorHandler, sendProblem } from './http/errors';
 import { registerRoutes } from './http/register-routes';
 import { withServiceRoutes } from './http/service-routes';
 import { Sweeper, type Lane } from './jobs/sweeps';
+import { TaskQueue } from './jobs/task-queue';
 import type { Services } from './services';
+import { NetworkGuard } from './services/network-guard';
+import type { OutsideServices } from './services/outside-services';
 import type { Settings } from './settings';
 import { collectionRoutes } from './sync/collection-routes';
 import { beginEpochEverywhere, beginEpochsAfterOutages } from './sync/epochs';
@@ -24,7 +27,7 @@ import { pullRoute } from './sync/pull';
 import { registerSocketRoute } from './sync/socket-route';
 import { Sockets } from './sync/sockets';
 
-export interface ServerParts {
+export interface ServerParts extends OutsideServices {
   settings: Settings;
   clock: Clock;
   logger: FastifyServerOptions['logger'];
@@ -34,7 +37,7 @@ export interface ServerParts {
 
 export type Server = ReturnType<typeof createServer>;
 
-export function createServer({ settings, clock, logger, webApp }: ServerParts) {
+export function createServer({ settings, clock, logger, webApp, ...outside }: ServerParts) {
   const http = fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -45,6 +48,7 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
   const bus = new Bus(settings.DATABASE_URL, http.log);
   const tokens = new Tokens(settings.JWT_SECRET, clock);
   const services: Services = {
+    ...outside,
     settings,
     clock,
     log: http.log,
@@ -52,6 +56,7 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
     bus,
     tokens,
     sockets: new Sockets(),
+    networkGuard: new NetworkGuard(settings.ALLOWED_PRIVATE_NETWORKS),
   };
 
   const features = createFeatures(services);
@@ -64,6 +69,8 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
   const constraints = features.flatMap((feature) => Object.entries(feature.constraints ?? {}));
   const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
   const sweeper = new Sweeper(sweeps, services);
+  const workers = features.flatMap((feature) => feature.workers ?? []);
+  const tasks = new TaskQueue(workers, services);
   database.addObservers(features.flatMap((feature) => feature.observers ?? []));
 
   async function prepareDatabase() {
@@ -89,7 +96,7 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
 
   async function stop() {
     await closeHttp(http, clock);
-    await sweeper.stop();
+    await Promise.all([sweeper.stop(), tasks.stop()]);
     for (const feature of features.toReversed()) await feature.stop?.();
     await bus.close();
     await database.close();
@@ -102,6 +109,7 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
       await prepareHttp();
       for (const feature of features) await feature.start?.();
       sweeper.start();
+      tasks.start();
       return await http.listen({ host: settings.HOST, port: settings.PORT });
     } catch (error) {
       await stop();
@@ -109,5 +117,5 @@ export function createServer({ settings, clock, logger, webApp }: ServerParts) {
     }
   }
 
-  return { start, stop, sweep: (lane?: Lane) => sweeper.run(lane), routes, services, http };
+  return { start, stop, sweep: (lane?: Lane) => sweeper.run(lane), runTasks: () => tasks.drain(), routes, services, http };
 }

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createServer } from './create-server';
 import { builtWebApp } from './http/built-web-app';
 import { serve } from './serve';
+import { outsideServices } from './services/outside-services';
 import { environment, readSettings } from './settings';
 import { exitWith, StartupError } from './startup-errors';
 import { systemClock } from './system-clock';
@@ -15,6 +16,7 @@ async function main() {
 
   await serve(
     createServer({
+      ...outsideServices(settings),
       settings,
       clock: systemClock,
       logger: { level: settings.LOG_LEVEL },

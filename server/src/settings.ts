@@ -2,6 +2,15 @@ import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { StartupError } from './startup-errors';
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'Start it with https:// or http://' });
+
+const networks = z
+  .string()
+  .transform((list) => list.split(',').map((network) => network.trim()))
+  .pipe(
+    z.array(z.union([z.cidrv4(), z.cidrv6()], 'List networks such as 10.20.0.0/16,127.0.0.1/32')),
+  );
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -14,6 +23,24 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   ALLOW_NEW_SITES: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  /** Where people open the app, for links in e-mails and webhooks. */
+  PUBLIC_URL: webAddress.optional(),
+  /** The private networks that a site's webhooks and brokers may be on. */
+  ALLOWED_PRIVATE_NETWORKS: networks.default([]),
+  EXPO_PUSH: z.stringbool().default(false),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: "Set it to the mail server's address, such as smtps://user:password@mail.example.com",
+    })
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  MIXPANEL_TOKEN: z.string().optional(),
+  MIXPANEL_URL: webAddress.default('https://api.mixpanel.com'),
+}).refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+  path: ['MAIL_FROM'],
+  error: 'With SMTP_URL, set it to the sender of e-mails, such as alerts@example.com',
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

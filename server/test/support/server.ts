@@ -1,20 +1,23 @@
 import { manualClock } from '../../../dev/clocks';
 import { createDatabase, dropDatabase, runSql, throwawayDatabase } from '../../../dev/databases';
 import { createServer } from '../../src/create-server';
+import { outsideServices } from '../../src/services/outside-services';
 import { readSettings } from '../../src/settings';
 import { client } from './client';
 
 /** Friday, 07:00 in New York. */
 export const startOfTests = '2027-01-08T12:00:00.000Z';
 
-export function testParts(databaseUrl, { settings = {}, ...parts } = {}) {
+export function testParts(databaseUrl, { settings: values = {}, ...parts } = {}) {
+  const settings = readSettings({
+    DATABASE_URL: databaseUrl,
+    JWT_SECRET: 'a secret that only tests use',
+    PORT: '0',
+    ...values,
+  });
   return {
-    settings: readSettings({
-      DATABASE_URL: databaseUrl,
-      JWT_SECRET: 'a secret that only tests use',
-      PORT: '0',
-      ...settings,
-    }),
+    ...outsideServices(settings),
+    settings,
     clock: manualClock(startOfTests),
     logger: { level: 'error' },
     ...parts,
@@ -61,6 +64,8 @@ export async function startServer({ databaseUrl = undefined, ...options } = {}) 
     sql: (text, values?) => runSql(database.url, text, values),
     tablesContaining: (text) => tablesContaining(database.url, text),
     sweep: (lane?) => running.sweep(lane),
+    /** Finishes the queued tasks that are due, such as deliveries. */
+    runTasks: () => running.runTasks(),
     /** Moves the clock on without running any job. */
     skip: (ms) => parts.clock.set(parts.clock.now() + ms),
     /** Stops, does whatever should happen while no server runs, and starts on the same port. */

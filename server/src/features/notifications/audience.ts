@@ -1,0 +1,40 @@
+import type { Channel } from '@icm/domain/notifications/channel';
+import { noticeSchema, type Notice } from '@icm/domain/notifications/notice';
+import { sql } from 'kysely';
+import type { SiteReader } from '../../db/site-reader';
+import type { Device } from './devices';
+import type { Audience } from './queue-notices';
+
+export interface StoredNotice extends Notice {
+  /** Counts a site's notices in the order of their commits. */
+  position: number;
+  audience: Audience | null;
+}
+
+/** Leaves out what only the server needs. */
+export const forSending = (stored: StoredNotice): Notice => noticeSchema.parse(stored);
+
+export function isForDevice({ audience, category, created_at }: StoredNotice, device: Device) {
+  return (
+    created_at >= device.since &&
+    !device.muted_categories.includes(category) &&
+    (audience?.user_ids.includes(device.user_id) ?? true)
+  );
+}
+
+export function isForChannel({ audience, category }: StoredNotice, channel: Channel) {
+  if (!channel.enabled && category !== 'test') return false;
+  if (audience) return audience.channel_ids?.includes(channel.id) ?? false;
+  return channel.categories.some((taken) => taken === category);
+}
+
+/** The notices that these tasks are about, by id. */
+export async function noticesOf(site: SiteReader, tasks: { payload: { notice_id: string } }[]) {
+  const ids = tasks.map(({ payload }) => payload.notice_id);
+  const notices = await site
+    .selectFrom('notices')
+    .selectAll()
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
+  return new Map<string, StoredNotice>(notices.map((notice) => [notice.id, notice]));
+}
