@@ -13,7 +13,7 @@ const stepFields = z.object({
     .int()
     .gt(reminderAfterMin)
     .max(24 * 60)
-    .describe('Minutes since people were first told of the alarm.'),
+    .describe('Minutes since the alarm was raised, or last reopened.'),
   user_ids: z.array(id).max(100),
   channel_ids: z.array(id).max(100),
 });

@@ -21,6 +21,8 @@ export const noticeSchema = z.object({
   data: z.object({
     alert_id: id.optional(),
     alert_count: z.int().optional(),
+    /** On a reminder, the minutes for which the alarm has gone unacknowledged. */
+    open_min: z.int().optional(),
     work_order_id: id.optional(),
   }),
   created_at: instant,

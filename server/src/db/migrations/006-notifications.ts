@@ -71,9 +71,9 @@ create table escalation_steps (
 create table alert_notices (
   ${siteColumn},
   alert_id uuid not null,
-  state text not null,
-  since timestamptz not null,
+  is_held boolean not null,
   reminded_after_min integer not null,
-  primary key (site_id, alert_id)
+  primary key (site_id, alert_id),
+  ${reference('alert_id', 'alerts')}
 );
 `;

@@ -3,6 +3,7 @@ import { listDeliveries } from '@icm/domain/notifications/commands';
 import type { Delivery } from '@icm/domain/notifications/delivery';
 import { invalidPage } from '@icm/domain/problems/general';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { onQuery } from '../../http/handlers';
 import { opaqueText } from '../../sync/opaque-text';
 import { deliveryKinds } from './routing';
