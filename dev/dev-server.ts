@@ -22,7 +22,9 @@ export async function startDevServer(databaseUrl: string): Promise<string> {
   await createDatabaseIfMissing(databaseUrl);
   const outside = outsideServices(parts.settings);
   const pushSenders = [...outside.pushSenders, logPushSender()];
-  const address = await serve(createServer({ ...parts, ...outside, pushSenders, webApp: bundledWebApp }));
+  const address = await serve(
+    createServer({ ...parts, ...outside, pushSenders, webApp: bundledWebApp }),
+  );
   console.log(
     `\nOpen ${address}\nThe first page takes a moment to bundle. Ctrl-C stops everything.\n`,
   );

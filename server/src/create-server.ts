@@ -117,5 +117,13 @@ export function createServer({ settings, clock, logger, webApp, ...outside }: Se
     }
   }
 
-  return { start, stop, sweep: (lane?: Lane) => sweeper.run(lane), runTasks: () => tasks.drain(), routes, services, http };
+  return {
+    start,
+    stop,
+    sweep: (lane?: Lane) => sweeper.run(lane),
+    runTasks: () => tasks.drain(),
+    routes,
+    services,
+    http,
+  };
 }

@@ -6,11 +6,13 @@ import { reporterFor } from './support/notices';
 import { createPlant } from './support/plant';
 import { startServer } from './support/server';
 
-const closing = (open) => async ({}, use) => {
-  const mock = await open();
-  await use(mock);
-  mock.close();
-};
+const closing =
+  (open) =>
+  async ({}, use) => {
+    const mock = await open();
+    await use(mock);
+    mock.close();
+  };
 
 const test = base.extend({
   expo: closing(mockExpo),
@@ -42,12 +44,15 @@ const addWebhook = ({ admin }, address, fields = {}, headers = {}) =>
   admin.post(channelsPath, { name: 'Pager', kind: 'webhook', address, ...fields }, headers);
 const addMailbox = ({ admin }) =>
   admin.post(channelsPath, { name: 'On call', kind: 'email', address: 'on-call@example.com' });
-const register = (person, push_token = phoneToken) => person.put('/api/me/push-token', { push_token });
+const register = (person, push_token = phoneToken) =>
+  person.put('/api/me/push-token', { push_token });
 const logOf = ({ admin }) => admin.list('/api/notifications/deliveries');
 const reachOf = ({ admin }) => admin.get('/api/notifications/reach');
 
 async function raise(server, plant, value = 85) {
-  await (await reporterFor(server, plant))(value);
+  await (
+    await reporterFor(server, plant)
+  )(value);
   await server.runTasks();
 }
 
@@ -56,7 +61,13 @@ async function runAfter(server, ms) {
   await server.runTasks();
 }
 
-test('with the app closed, an alarm reaches each channel through an outage and a restart', async ({ server, plant, expo, smtp, hook }) => {
+test('with the app closed, an alarm reaches each channel through an outage and a restart', async ({
+  server,
+  plant,
+  expo,
+  smtp,
+  hook,
+}) => {
   const { secret } = await addWebhook(plant, `${hook.url}/pager?team=7`);
   await addMailbox(plant);
   await register(plant.operator);
@@ -95,12 +106,18 @@ test('with the app closed, an alarm reaches each channel through an outage and a
 });
 
 describe('the queue', () => {
-  test('a hanging channel delays no other, and its delivery outlives its server', async ({ server, plant, hook }) => {
+  test('a hanging channel delays no other, and its delivery outlives its server', async ({
+    server,
+    plant,
+    hook,
+  }) => {
     const hanging = await mockHttp(() => new Promise(() => undefined));
     onTestFinished(hanging.close);
     await addWebhook(plant, hanging.url);
     await addWebhook(plant, hook.url);
-    await (await reporterFor(server, plant))(85);
+    await (
+      await reporterFor(server, plant)
+    )(85);
     const statuses = async () => (await logOf(plant)).map(({ status }) => status).sort();
     await expect.poll(statuses, patiently).toEqual(['delivered', 'waiting']);
     await expect.poll(() => hanging.requests, patiently).toHaveLength(1);
@@ -122,7 +139,9 @@ describe('the queue', () => {
       await addWebhook(plant, hook.url);
       const report = await reporterFor(server, plant);
       for (let count = 0; count < 2; count++) await report(85, 50, 50, 50);
-      await expect.poll(async () => (await logOf(plant)).map(({ status }) => status), patiently).toEqual(['delivered', 'delivered']);
+      await expect
+        .poll(async () => (await logOf(plant)).map(({ status }) => status), patiently)
+        .toEqual(['delivered', 'delivered']);
       await Promise.all([server.runTasks(), other.runTasks()]);
       expect(hook.requests).toHaveLength(2);
     } finally {
@@ -143,19 +162,26 @@ describe('the queue', () => {
 });
 
 describe('push tokens', () => {
-  test.for(['ticketErrors', 'receiptErrors'])('one that is unregistered in %s is cleared', async (errors, { server, plant, expo, logLines }) => {
-    await register(plant.operator);
-    await register(plant.planner, 'ExponentPushToken[planner-phone]');
-    expo[errors][phoneToken] = 'DeviceNotRegistered';
-    await raise(server, plant);
-    await runAfter(server, 15 * minute);
-    expect(await reachOf(plant)).toMatchObject({ phones: 1 });
-    expect(await server.tablesContaining(phoneToken)).toEqual([]);
-    expect(logLines.join()).toContain('The phone no longer takes notifications.');
-    expect(logLines.join()).not.toContain(phoneToken);
-  });
+  test.for(['ticketErrors', 'receiptErrors'])(
+    'one that is unregistered in %s is cleared',
+    async (errors, { server, plant, expo, logLines }) => {
+      await register(plant.operator);
+      await register(plant.planner, 'ExponentPushToken[planner-phone]');
+      expo[errors][phoneToken] = 'DeviceNotRegistered';
+      await raise(server, plant);
+      await runAfter(server, 15 * minute);
+      expect(await reachOf(plant)).toMatchObject({ phones: 1 });
+      expect(await server.tablesContaining(phoneToken)).toEqual([]);
+      expect(logLines.join()).toContain('The phone no longer takes notifications.');
+      expect(logLines.join()).not.toContain(phoneToken);
+    },
+  );
 
-  test("an old token's receipt does not clear the phone's new one", async ({ server, plant, expo }) => {
+  test("an old token's receipt does not clear the phone's new one", async ({
+    server,
+    plant,
+    expo,
+  }) => {
     await register(plant.operator);
     expo.receiptErrors[phoneToken] = 'DeviceNotRegistered';
     await raise(server, plant);
@@ -164,7 +190,11 @@ describe('push tokens', () => {
     expect(await reachOf(plant)).toMatchObject({ phones: 1 });
   });
 
-  test('a shared phone is told once, and not after signing out', async ({ server, plant, expo }) => {
+  test('a shared phone is told once, and not after signing out', async ({
+    server,
+    plant,
+    expo,
+  }) => {
     await register(plant.planner);
     await register(plant.operator);
     await raise(server, plant);
@@ -177,7 +207,11 @@ describe('push tokens', () => {
 });
 
 describe('channels', () => {
-  test('take their own categories, tests, and the steps that name them', async ({ server, plant, hook }) => {
+  test('take their own categories, tests, and the steps that name them', async ({
+    server,
+    plant,
+    hook,
+  }) => {
     const { id } = await addWebhook(plant, hook.url, { categories: ['warning'] });
     await plant.admin.post('/api/escalation-steps', { after_min: 20, channel_ids: [id] });
     await raise(server, plant, 85);
@@ -196,7 +230,11 @@ describe('channels', () => {
     expect([...items, ...rest.items]).toEqual(await logOf(plant));
   });
 
-  test('a redirect is not followed, and 410 turns the channel off', async ({ server, plant, hook }) => {
+  test('a redirect is not followed, and 410 turns the channel off', async ({
+    server,
+    plant,
+    hook,
+  }) => {
     const { id } = await addWebhook(plant, `${hook.url}/first`);
     hook.answer = () => ({ status: 307, headers: { location: `${hook.url}/second` } });
     await raise(server, plant);
@@ -206,7 +244,12 @@ describe('channels', () => {
     expect(await plant.admin.get(`${channelsPath}/${id}`)).toMatchObject({ enabled: false });
   });
 
-  test("a webhook's secret and path are stored in one table, and never logged", async ({ server, plant, hook, logLines }) => {
+  test("a webhook's secret and path are stored in one table, and never logged", async ({
+    server,
+    plant,
+    hook,
+    logLines,
+  }) => {
     const add = () => addWebhook(plant, `${hook.url}/hidden-path`, {}, { 'idempotency-key': 'k' });
     const { id, secret, address } = await add();
     expect(address).toBe(hook.url);
@@ -224,7 +267,11 @@ describe('channels', () => {
     expect(await server.tablesContaining(secret)).toEqual([]);
   });
 
-  test('a private network that the host no longer allows is not called', async ({ server, plant, hook }) => {
+  test('a private network that the host no longer allows is not called', async ({
+    server,
+    plant,
+    hook,
+  }) => {
     await addWebhook(plant, hook.url);
     await server.restart(() => (server.running.services.settings.ALLOWED_PRIVATE_NETWORKS = []));
     await raise(server, plant);

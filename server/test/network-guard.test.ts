@@ -7,7 +7,16 @@ const resolvingTo = (...addresses) =>
   vi.fn(async () => addresses.map((address) => ({ address, family: 4 })));
 
 test('only public addresses may be reached by default', () => {
-  const version4 = ['0.0.0.0', '10.1.2.3', '100.64.0.1', '127.0.0.1', '169.254.7.7', '172.16.0.1', '192.168.1.1', '224.0.0.1'];
+  const version4 = [
+    '0.0.0.0',
+    '10.1.2.3',
+    '100.64.0.1',
+    '127.0.0.1',
+    '169.254.7.7',
+    '172.16.0.1',
+    '192.168.1.1',
+    '224.0.0.1',
+  ];
   const version6 = ['::', '::1', 'fd00::1', 'fe80::1'];
   const wrapped = ['::ffff:10.1.2.3', '::a01:203', '64:ff9b::a01:203', '2002:a01:203::1'];
   expect([...version4, ...version6, ...wrapped].filter((ip) => mayReach(ip, []))).toEqual([]);

@@ -19,7 +19,9 @@ async function connect(server, person) {
 
   async function notices() {
     const marker = { category: 'test', title: randomUUID(), body: '', data: {} };
-    await server.running.services.database.site(site_id).write((site) => queueNotices(site, [marker]));
+    await server.running.services.database
+      .site(site_id)
+      .write((site) => queueNotices(site, [marker]));
     await expect.poll(() => all().at(-1)?.title, patiently).toBe(marker.title);
     return all().filter(({ category }) => category !== 'test');
   }
@@ -39,13 +41,18 @@ const warning = 'Warning: Pump P-101';
 const alarm = 'Alarm: Pump P-101';
 
 describe('devices', () => {
-  test('a phone and a desktop are both told, and a signed-out phone is not', async ({ server, plant }) => {
+  test('a phone and a desktop are both told, and a signed-out phone is not', async ({
+    server,
+    plant,
+  }) => {
     const desktop = await onAnotherDevice(server, plant.operator);
     const [phone, desk, left] = await Promise.all(
       [plant.operator, desktop, plant.planner].map((person) => connect(server, person)),
     );
     await plant.planner.post('/api/sign-out', {});
-    await (await reporterFor(server, plant))(65);
+    await (
+      await reporterFor(server, plant)
+    )(65);
 
     const told = {
       category: 'warning',
@@ -59,9 +66,15 @@ describe('devices', () => {
     expect(left.received('push')).toEqual([]);
   });
 
-  test('muting a category silences it for one person, and hides no alert', async ({ server, plant }) => {
+  test('muting a category silences it for one person, and hides no alert', async ({
+    server,
+    plant,
+  }) => {
     await plant.operator.patch('/api/me/settings', { muted_categories: ['warning'] });
-    const [muted, other] = [await connect(server, plant.operator), await connect(server, plant.admin)];
+    const [muted, other] = [
+      await connect(server, plant.operator),
+      await connect(server, plant.admin),
+    ];
     const report = await reporterFor(server, plant);
     await report(65);
     expect(await plant.operator.list('/api/alerts')).toHaveLength(1);
@@ -70,8 +83,13 @@ describe('devices', () => {
     expect(await other.titles()).toEqual([warning, alarm]);
   });
 
-  test('a notice waits through a restart, and comes until it is confirmed', async ({ server, plant }) => {
-    await (await reporterFor(server, plant))(85);
+  test('a notice waits through a restart, and comes until it is confirmed', async ({
+    server,
+    plant,
+  }) => {
+    await (
+      await reporterFor(server, plant)
+    )(85);
     await server.restart();
     const first = await connect(server, plant.operator);
     const [notice] = await first.notices();
@@ -89,7 +107,9 @@ describe('devices', () => {
     const other = await startServer({ databaseUrl: server.databaseUrl, clock: server.clock });
     try {
       const device = await connect(other, plant.operator);
-      await (await reporterFor(server, plant))(85);
+      await (
+        await reporterFor(server, plant)
+      )(85);
       await expect.poll(() => device.received('push'), patiently).toHaveLength(1);
       expect(await device.titles()).toEqual([alarm]);
     } finally {
@@ -98,7 +118,9 @@ describe('devices', () => {
   });
 
   test('signing in brings none of the past', async ({ server, plant }) => {
-    await (await reporterFor(server, plant))(85);
+    await (
+      await reporterFor(server, plant)
+    )(85);
     server.skip(second);
     const device = await connect(server, await onAnotherDevice(server, plant.operator));
     expect(await device.titles()).toEqual([]);
@@ -127,7 +149,9 @@ describe('devices', () => {
     const server = await startServer({ pushSenders: [logPushSender((line) => lines.push(line))] });
     try {
       const plant = await createPlant(server);
-      await (await reporterFor(server, plant))(65);
+      await (
+        await reporterFor(server, plant)
+      )(65);
       await server.runTasks();
       expect(lines).toEqual([expect.stringContaining(`Push to 3 devices: {"title":"${warning}"`)]);
       expect(await (await connect(server, plant.operator)).titles()).toEqual([warning]);
@@ -150,7 +174,10 @@ describe('an alert that changes', () => {
     expect(await (await connect(server, plant.operator)).titles()).toEqual(titles);
   });
 
-  test('is silent while shelved, and told at the end if still active', async ({ server, plant }) => {
+  test('is silent while shelved, and told at the end if still active', async ({
+    server,
+    plant,
+  }) => {
     const report = await reporterFor(server, plant);
     const device = await connect(server, plant.operator);
     await report(65);
@@ -199,13 +226,18 @@ describe('floods', () => {
 describe('escalation', () => {
   const stillOpen = (minutes) => `${alarm}, not acknowledged for ${minutes} min`;
 
-  test("an open alarm is told again after 15 minutes, then by the site's steps", async ({ server, plant }) => {
+  test("an open alarm is told again after 15 minutes, then by the site's steps", async ({
+    server,
+    plant,
+  }) => {
     const { admin, planner, operator } = plant;
     await planner.patch('/api/me/settings', { muted_categories: ['alarm'] });
     await admin.post('/api/escalation-steps', { after_min: 30, user_ids: [planner.id] });
     await admin.post('/api/escalation-steps', { after_min: 60 });
     const [crew, supervisor] = [await connect(server, operator), await connect(server, planner)];
-    await (await reporterFor(server, plant))(85);
+    await (
+      await reporterFor(server, plant)
+    )(85);
 
     await sweepAfter(server, 15 * minute - second);
     expect(await crew.titles()).toEqual([alarm]);
@@ -220,21 +252,31 @@ describe('escalation', () => {
   });
 
   test('a step whose person has left tells everyone', async ({ server, plant }) => {
-    await plant.admin.post('/api/escalation-steps', { after_min: 30, user_ids: [plant.planner.id] });
+    await plant.admin.post('/api/escalation-steps', {
+      after_min: 30,
+      user_ids: [plant.planner.id],
+    });
     await plant.admin.patch(`/api/users/${plant.planner.id}`, { active: false });
-    await (await reporterFor(server, plant))(85);
+    await (
+      await reporterFor(server, plant)
+    )(85);
     await sweepAfter(server, 30 * minute);
     const device = await connect(server, plant.operator);
     expect(await device.titles()).toEqual([alarm, stillOpen(15), stillOpen(30)]);
   });
 
   test('warnings and cleared alarms are not told again', async ({ server, plant }) => {
-    await (await reporterFor(server, plant))(85, 50, 50, 50, 65);
+    await (
+      await reporterFor(server, plant)
+    )(85, 50, 50, 50, 65);
     await sweepAfter(server, hour);
     expect(await (await connect(server, plant.operator)).titles()).toEqual([alarm, warning]);
   });
 
-  test("a step cannot come before the reminder, or name another site's people", async ({ server, plant }) => {
+  test("a step cannot come before the reminder, or name another site's people", async ({
+    server,
+    plant,
+  }) => {
     const add = (step) => plant.admin.status('POST', '/api/escalation-steps', step);
     const { admin: stranger } = await createPlant(server);
     expect(await add({ after_min: 15 })).toBe(400);

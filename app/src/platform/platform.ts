@@ -1,6 +1,7 @@
 import type { Clock } from '@icm/domain/time/clock';
 import type { ComponentType } from 'react';
 import type { Files } from './files';
+import type { Notifications } from './notifications';
 import type { Photos } from './photos';
 import type { Secrets, Storage } from './storage';
 
@@ -31,6 +32,7 @@ export interface Platform {
   secrets: Secrets;
   files: Files;
   photos: Photos;
+  notifications: Notifications;
   copy: (text: string) => Promise<unknown>;
   Scanner: ComponentType<ScannerProps>;
   toast: (toast: Toast) => void;

@@ -3,7 +3,7 @@ import { byId, id, instant } from '../api/fields';
 import { signal } from '../sync/signals';
 import { notificationCategorySchema } from '../users/user';
 
-/** The categories that a person can mute, and two that nobody can. */
+/** Most pressing first. Nobody can mute the first or the last. */
 export const noticeCategorySchema = z.enum([
   'escalation',
   ...notificationCategorySchema.options,

@@ -10,7 +10,8 @@ const longestError = 300;
 
 /** The task as it stands after a try. */
 export function afterTry(task: Task, outcome: Outcome<unknown>, now: number): Task {
-  if (outcome.is === 'done') return { ...task, status: 'done', error: null, due_at: toInstant(now) };
+  if (outcome.is === 'done')
+    return { ...task, status: 'done', error: null, due_at: toInstant(now) };
   if (outcome.is === 'unfinished') {
     const { payload, afterMs } = outcome;
     return { ...task, payload, error: null, due_at: toInstant(now + afterMs) };

@@ -20,9 +20,8 @@ export function socketPushSender(connections: Connection[]): PushSender {
         byToken.get(token)?.forEach((connection) => connection.send(pushed, { notices }));
       }
       return Promise.resolve(
-        messages.map(
-          ({ token }): PushResult =>
-            byToken.has(token) ? { is: 'sent' } : { is: 'failed', reason: 'Not connected.' },
+        messages.map(({ token }): PushResult =>
+          byToken.has(token) ? { is: 'sent' } : { is: 'failed', reason: 'Not connected.' },
         ),
       );
     },

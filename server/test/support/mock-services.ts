@@ -64,7 +64,10 @@ export async function mockSmtp() {
     onConnect: (_session, done) =>
       done(smtp.isDown ? Object.assign(new Error('Try later'), { responseCode: 421 }) : undefined),
     async onData(stream, { envelope }, done) {
-      smtp.mails.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+      smtp.mails.push({
+        to: envelope.rcptTo.map(({ address }) => address),
+        raw: await text(stream),
+      });
       done();
     },
   });

@@ -3,7 +3,10 @@ import { password } from './plant';
 
 /** A function that posts values a second apart, from a new sensor that is slow to go stale. */
 export async function reporterFor(server, plant) {
-  const [gateway, { device_id }] = await Promise.all([plant.addGateway(), plant.addSensor({ interval_s: 86_400 })]);
+  const [gateway, { device_id }] = await Promise.all([
+    plant.addGateway(),
+    plant.addSensor({ interval_s: 86_400 }),
+  ]);
   return async (...values) => {
     for (const value of values) {
       server.skip(1000);

@@ -6,6 +6,7 @@ import type { Platform } from '../platform';
 import type { Storage } from '../storage';
 import { browserFiles } from './files';
 import { indexedDbStorage } from './indexeddb-storage';
+import { browserNotifications } from './notifications';
 
 // By default the reader comes from a CDN, which neither a plant's network nor our policy allows.
 prepareZXingModule({ overrides: { locateFile: () => barcodeReader } });
@@ -19,6 +20,7 @@ export const browserPlatform: Platform = {
   ...commonPlatform,
   ownServer: location.origin,
   files: browserFiles,
+  notifications: browserNotifications,
   Toaster: () => <Toaster position="top-center" theme="system" />,
 
   openStorage(name) {

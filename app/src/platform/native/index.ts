@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { commonPlatform } from '../common';
 import type { Platform } from '../platform';
 import { nativeFiles } from './files';
+import { nativeNotifications } from './notifications';
 import { sqliteStorage } from './sqlite-storage';
 
 // The app probes its own server. NetInfo would otherwise call a public address.
@@ -16,6 +17,7 @@ export const nativePlatform: Platform = {
   ...commonPlatform,
   ownServer: null,
   files: nativeFiles,
+  notifications: nativeNotifications,
   openStorage: async (name) => sqliteStorage(await openDatabaseAsync(`${name}.db`)),
 
   secrets: {

@@ -13,7 +13,9 @@ const floodPerMinute = 10;
 /** This runs inside ingest's transaction, so it is two statements whatever has happened. */
 export const firstNotices = observe(alerts, async (site, changes) => {
   const now = Date.parse(site.now);
-  const ids = changes.flatMap(({ before, after }) => (mustNotify(before, after, now) ? after.id : []));
+  const ids = changes.flatMap(({ before, after }) =>
+    mustNotify(before, after, now) ? after.id : [],
+  );
   if (ids.length === 0) return;
 
   const toTell = await site.query(sql<NamedAlert>`

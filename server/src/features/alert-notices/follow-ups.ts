@@ -55,7 +55,9 @@ async function reminders(site: SiteReader, alarms: Followed[], steps: Escalation
     const wordings = at(step.after_min);
     if (wordings.length === 0) continue;
     const audience = await audienceOf(site, step);
-    notices.push(...wordings.map((wording) => ({ ...wording, category: 'escalation' as const, audience })));
+    notices.push(
+      ...wordings.map((wording) => ({ ...wording, category: 'escalation' as const, audience })),
+    );
   }
   return notices;
 }

@@ -22,7 +22,8 @@ import { followUpSweep } from './follow-ups';
 async function checkRecipients(site: SiteReader, step: Partial<EscalationStep>) {
   async function check(records: Collection, field: 'user_ids' | 'channel_ids') {
     const ids = [...new Set(step[field])];
-    if ((await site.findMany(records, ids)).length < ids.length) throw notFound(records.noun, field);
+    if ((await site.findMany(records, ids)).length < ids.length)
+      throw notFound(records.noun, field);
   }
   await check(users, 'user_ids');
   await check(channels, 'channel_ids');

@@ -53,7 +53,11 @@ function outcomeOf({ task, token, result }: Push, now: number): Outcome<PushDeli
     case 'sent': {
       if (!result.ticket) return { is: 'done' };
       const awaited = { ticket: result.ticket, token_hash: hashOf(token) };
-      return { is: 'unfinished', afterMs: receiptAfterMs, payload: { ...unsent, receipt: awaited } };
+      return {
+        is: 'unfinished',
+        afterMs: receiptAfterMs,
+        payload: { ...unsent, receipt: awaited },
+      };
     }
     case undefined:
       if (!receipt) return { is: 'hopeless', error: 'The phone was signed out or lost its token.' };

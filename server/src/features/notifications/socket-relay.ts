@@ -55,7 +55,10 @@ export class SocketRelay {
     const bySession = groupBy(connections, ({ sessionId }) => sessionId);
     const devices = (await findDevices(site, [...bySession.keys()])).map((device) => {
       const sent = bySession.get(device.session_id)?.map((own) => this.sentUpTo.get(own) ?? 0);
-      return { ...device, position: Math.max(device.confirmed_position, Math.min(...(sent ?? []))) };
+      return {
+        ...device,
+        position: Math.max(device.confirmed_position, Math.min(...(sent ?? []))),
+      };
     });
     if (devices.length === 0) return;
 
@@ -88,7 +91,9 @@ export class SocketRelay {
       const lastShown = this.unsaved.get(site_id);
       if (!lastShown) return;
       this.unsaved.delete(site_id);
-      await this.services.database.site(site_id).write((site) => saveConfirmations(site, lastShown));
+      await this.services.database
+        .site(site_id)
+        .write((site) => saveConfirmations(site, lastShown));
     });
   }
 }
