@@ -7,7 +7,7 @@ import { Pool } from 'undici';
 import { expoPushSender } from '../../src/services/expo-push-sender';
 
 /** A server on loopback that keeps its `requests`. Replace `answer` to change what it says. */
-export async function mockHttp(answer = (_request) => ({})) {
+export async function mockHttp(answer = () => ({})) {
   const server = createServer(async (incoming, response) => {
     const bytes = await buffer(incoming);
     const { url, headers } = incoming;

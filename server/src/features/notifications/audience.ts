@@ -25,7 +25,8 @@ export function isForDevice({ audience, category, created_at }: StoredNotice, de
 export function isForChannel({ audience, category }: StoredNotice, channel: Channel) {
   if (!channel.enabled && category !== 'test') return false;
   if (audience) return audience.channel_ids?.includes(channel.id) ?? false;
-  return channel.categories.some((taken) => taken === category);
+  const told = category === 'escalation' ? 'alarm' : category;
+  return channel.categories.some((taken) => taken === told);
 }
 
 /** The notices that these tasks are about, by id. */
