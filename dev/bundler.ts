@@ -7,7 +7,7 @@ import proxy from '@fastify/http-proxy';
 import { notFound } from '@icm/domain/problems/general';
 import type { FastifyPluginAsync } from 'fastify';
 import WebSocket from 'ws';
-import { isApiAddress } from '../server/src/http/built-web-app';
+import { isApiAddress, wantsPage } from '../server/src/http/built-web-app';
 import { exitWith, StartupError } from '../server/src/startup-errors';
 
 const appFolder = new URL('../app/', import.meta.url);
@@ -75,5 +75,11 @@ export const bundledWebApp: FastifyPluginAsync = async (http) => {
     if (isApiAddress(request)) throw notFound('address');
     await ready;
   });
-  await http.register(proxy, { upstream, httpMethods: ['GET', 'POST'] });
+  await http.register(proxy, {
+    upstream,
+    httpMethods: ['GET', 'POST'],
+    // The bundler would take a screen under /assets for one of its own files.
+    handler: (request, reply, path, options) =>
+      reply.from(wantsPage(request) ? '/' : path, options),
+  });
 };

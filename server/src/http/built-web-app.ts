@@ -21,6 +21,9 @@ const hashedName = /[.-][0-9a-f]{32}\./;
 
 export const isApiAddress = ({ url }: FastifyRequest) => /^\/(api|ingest)(\/|\?|$)/.test(url);
 
+export const wantsPage = ({ headers, url }: FastifyRequest) =>
+  url === '/' || headers.accept?.includes('text/html');
+
 /** Serves the exported web app from a folder. Every screen's address gets the same page. */
 export function builtWebApp(root: string): FastifyPluginAsync {
   return async (http) => {
@@ -38,8 +41,7 @@ export function builtWebApp(root: string): FastifyPluginAsync {
       },
     });
     http.get('/*', (request, reply) => {
-      const wantsPage = request.headers.accept?.includes('text/html') && !isApiAddress(request);
-      if (!wantsPage) throw notFound('address');
+      if (isApiAddress(request) || !wantsPage(request)) throw notFound('address');
       return reply.sendFile('index.html');
     });
   };
