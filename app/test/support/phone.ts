@@ -26,6 +26,14 @@ export async function startPhone(server, person, { extensions = [], ...parts } =
     fetch: (url, init) => phone.network(url, init),
     ...parts,
   });
+  const { openStorage } = platform;
+  // An app that has been killed writes nothing more, whatever replies it was still waiting for.
+  platform.openStorage = async (name) => {
+    const storage = await openStorage(name);
+    const refuse = () => Promise.reject(new Error('The store is closed.'));
+    const { close } = storage;
+    return Object.assign(storage, { close: () => ((storage.write = refuse), close()) });
+  };
 
   const phone = {
     clock,
