@@ -11,6 +11,8 @@ import { RowCard } from '../../ui/card';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/row';
 import { ChangePasswordDialog, DeleteAccountDialog } from './account-dialogs';
+import { SharedDevice } from './shared-device';
+import { OthersOnDevice } from './switch-person';
 
 function useSignOut() {
   const [device, session, confirm] = [useDevice(), useSession(), useConfirm()];
@@ -49,6 +51,8 @@ export function AccountScreen() {
         <Row title="Change password" onPress={() => setDialog('password')} />
         <Row title="Delete account" onPress={() => setDialog('delete')} />
       </RowCard>
+      <OthersOnDevice />
+      <SharedDevice />
       <Button label="Sign out" onPress={signOut} />
       {dialog === 'password' && <ChangePasswordDialog onClose={close} />}
       {dialog === 'delete' && <DeleteAccountDialog onClose={close} />}

@@ -8,6 +8,7 @@ import { useDeviceState } from '../../session/hooks';
 import { Api } from '../../sync/api';
 import { Button } from '../../ui/button';
 import { TextBox, verbatim } from '../../ui/inputs/text-box';
+import { pinOf } from './pins';
 
 function serverAt(typed: string) {
   const address = typed.trim().replace(/\/+$/, '');
@@ -18,17 +19,29 @@ function serverAt(typed: string) {
     : `https://${address}`;
 }
 
-export function CredentialsForm({ isNew, knownServer }: { isNew: boolean; knownServer?: string }) {
+interface Props {
+  isNew?: boolean;
+  knownServer?: string;
+  username?: string;
+}
+
+export function CredentialsForm({ isNew, knownServer, username }: Props) {
   const device = useDevice();
   const { ownServer } = device.platform;
   const { lastServer, ended } = useDeviceState();
   const [typedServer, setTypedServer] = useState(knownServer ?? lastServer ?? '');
 
   const command = isNew ? createAccount : signIn;
-  const blank = { display_name: '', username: isNew ? '' : (ended?.username ?? ''), password: '' };
+  const blank = {
+    display_name: '',
+    username: isNew ? '' : (username ?? ended?.username ?? ''),
+    password: '',
+  };
   const form = useCommandForm(command, blank, async (input) => {
     const api = new Api(ownServer ?? serverAt(typedServer), device.platform);
-    await device.signedIn(api.server, await api.call(command, input));
+    const signedIn = await api.call(command, input);
+    await pinOf(device.platform.secrets, signedIn.user.id).unlock();
+    await device.signedIn(api.server, signedIn);
   });
 
   return (

@@ -1,6 +1,8 @@
 import type { AppFeature } from '../../feature';
 import { addresses } from '../../navigation/addresses';
+import { backgroundSlot } from '../../navigation/shell-slots';
 import { AccountScreen } from './account-screen';
+import { OfferPin } from './shared-device';
 
 export const entranceFeature: AppFeature = {
   screens: [
@@ -12,4 +14,5 @@ export const entranceFeature: AppFeature = {
       component: AccountScreen,
     },
   ],
+  fills: [backgroundSlot.fill(OfferPin)],
 };

@@ -13,6 +13,7 @@ import { Heading, Text } from '../../ui/text';
 import { readInviteLink, type InviteLink } from '../invites/invite-link';
 import { ScanDialog } from '../scanning/scan-dialog';
 import { CredentialsForm } from './credentials-form';
+import { OthersOnDevice } from './switch-person';
 
 function SessionEnded() {
   const { ended } = useDeviceState();
@@ -73,6 +74,7 @@ export function SignIn({
         </Text>
       </Stack>
       <SessionEnded />
+      <OthersOnDevice />
       <Button kind="primary" large label="Sign in" onPress={() => setStep('sign-in')} />
       {!ownServer && (
         <Button label="Scan an invite" icon={ScanLine} onPress={() => setStep('scan')} />

@@ -11,7 +11,14 @@ export type TextBoxProps = InputProps<string> & Omit<TextInputProps, 'value' | '
 export const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 export const secret = { ...verbatim, secureTextEntry: true };
 
-function BareInput({ label, error, value, onChange, style, ...rest }: Omit<TextBoxProps, 'hint'>) {
+export function BareInput({
+  label,
+  error,
+  value,
+  onChange,
+  style,
+  ...rest
+}: Omit<TextBoxProps, 'hint'>) {
   const styles = useBoxStyles();
   const tall = rest.multiline && ({ minHeight: 96, textAlignVertical: 'top' } as const);
   return (
