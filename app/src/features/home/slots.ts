@@ -12,3 +12,6 @@ export const homeActionSlot = createSlot<{ style: ViewStyle }>();
 
 /** A `SetupStep` for each thing that a new site needs. */
 export const setupSlot = createSlot();
+
+/** A `Stat` for each headline figure of the plant overview, in a view with this style. */
+export const statSlot = createSlot<{ style: ViewStyle }>();

@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../feature';
+import { followLatest } from './follow-latest';
 
-export const readingsFeature: AppFeature = {};
+export const readingsFeature: AppFeature = { whileInUse: followLatest };

@@ -1,0 +1,114 @@
+import { formatExactly } from '@icm/domain/numbers/format-number';
+import type { Limits } from '@icm/domain/points/limits';
+import type { DisplayUnit } from '@icm/domain/units/units';
+import { scaleLinear } from 'd3-scale';
+import { View } from 'react-native';
+import { Text } from '../../ui/text';
+import { themedStyles, useColors } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+import { describeLimits } from './describe-limits';
+import { colorOfValue, limitZones } from './limit-zones';
+
+type Zone = ReturnType<typeof limitZones>[number];
+
+/** The limits alone fix the scale, so the bar holds still while a value is typed. */
+function percentScale(lowest: Zone, highest: Zone) {
+  const spread = highest.limit - lowest.limit;
+  const normalRoom = (limit: number) => Math.max(Math.abs(limit), 2 * spread) || 1;
+  const start = lowest.limit - (lowest.side === 'low' ? 0 : normalRoom(lowest.limit));
+  const end = highest.limit + (highest.side === 'high' ? 0 : normalRoom(highest.limit));
+  const beyond = (end - start) / 5;
+  return scaleLinear(
+    [lowest.side === 'low' ? start - beyond : start, highest.side === 'high' ? end + beyond : end],
+    [0, 100],
+  ).clamp(true);
+}
+
+/** In percent of the bar. Numbers that are closer than this lean away from each other. */
+const labelWidth = 24;
+const crowdedWithin = 11;
+
+function labelPlace(at: number, before = -Infinity, after = Infinity) {
+  if (after - at < crowdedWithin)
+    return { left: at - labelWidth - 0.5, textAlign: 'right' } as const;
+  if (at - before < crowdedWithin) return { left: at + 0.5, textAlign: 'left' } as const;
+  return { left: at - labelWidth / 2, textAlign: 'center' } as const;
+}
+
+interface Props {
+  limits: Limits;
+  unit: DisplayUnit;
+  /** In the point's own unit. */
+  value?: number | null;
+  /** An earlier value, drawn as a small dot. */
+  last?: number | null;
+}
+
+/** Where a value stands between its limits. With no limits it draws nothing. */
+export function LimitBar({ limits, unit, value = null, last = null }: Props) {
+  const [styles, colors] = [useStyles(), useColors()];
+  const zones = limitZones(limits).filter(({ limit, end }) => limit !== end);
+  const [lowest, highest] = [zones[0], zones.at(-1)];
+  if (!lowest || !highest) return null;
+  const percent = percentScale(lowest, highest);
+  const places = zones.map(({ limit }) => percent(limit));
+
+  return (
+    <View accessible role="img" aria-label={describeLimits(limits, unit)} style={styles.frame}>
+      <View style={styles.track}>
+        {zones.map(({ name, limit, end, severity }) => {
+          const [left, right] = [percent(Math.min(limit, end)), percent(Math.max(limit, end))];
+          const place = { left: `${left}%`, width: `${right - left}%` } as const;
+          return (
+            <View key={name} style={[styles.zone, place, { backgroundColor: colors[severity] }]} />
+          );
+        })}
+      </View>
+      {last !== null && <View style={[styles.last, { left: `${percent(last)}%` }]} />}
+      {value !== null && (
+        <View
+          style={[
+            styles.needle,
+            { left: `${percent(value)}%`, backgroundColor: colors[colorOfValue(value, limits)] },
+          ]}
+        />
+      )}
+      {zones.map(({ name, limit }, index) => {
+        const { left, textAlign } = labelPlace(
+          percent(limit),
+          places[index - 1],
+          places[index + 1],
+        );
+        return (
+          <Text
+            key={name}
+            variant="tiny"
+            color="muted"
+            tabular
+            maxFontSizeMultiplier={1.3}
+            style={[styles.label, { left: `${left}%`, textAlign }]}
+          >
+            {formatExactly(unit.shownLimit(limit))}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const pin = { position: 'absolute', borderRadius: radius.full } as const;
+  return {
+    frame: { height: 34, paddingTop: 5 },
+    track: {
+      height: 8,
+      borderRadius: radius.full,
+      backgroundColor: colors.sunken,
+      overflow: 'hidden',
+    },
+    zone: { position: 'absolute', height: '100%', opacity: 0.5 },
+    needle: { ...pin, top: 0, width: 4, height: 18, marginLeft: -2 },
+    last: { ...pin, top: 6, width: 6, height: 6, marginLeft: -3, backgroundColor: colors.muted },
+    label: { position: 'absolute', top: 19, width: `${labelWidth}%` },
+  };
+});

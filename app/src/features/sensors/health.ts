@@ -1,0 +1,49 @@
+import { sensorHealthOf, type SensorRow } from '@icm/domain/readings/latest';
+import { isStale, neverHeard, type SensorHealth } from '@icm/domain/sensors/health';
+import { sensors, type Sensor } from '@icm/domain/sensors/sensor';
+import { useMemo } from 'react';
+import { useSession } from '../../session/context';
+import { perSession, type Session } from '../../session/session';
+import { useRecords } from '../../store/hooks';
+import { useLiveLookup, useLiveRow } from '../../store/live-hooks';
+import { LiveRows } from '../../store/live-rows';
+
+export const lastCheck = 'last';
+
+/** Kept up to date by the readings feature. */
+export const healthOf = perSession(() => ({
+  rows: new LiveRows<SensorRow>('sensor-health'),
+  /**
+   * When the server last told of every sensor, and the cursor from which to ask again. Staleness
+   * is judged at that time, or a phone with no signal would watch the whole plant go stale.
+   */
+  check: new LiveRows<[id: typeof lastCheck, at: number, cursor: string]>('latest-check'),
+}));
+
+export type SensorStatus = Sensor & SensorHealth & { isStale: boolean };
+
+function statusOf(sensor: Sensor, row: SensorRow | undefined, checkedAt = 0): SensorStatus {
+  const health = row ? sensorHealthOf(row) : neverHeard;
+  return { ...sensor, ...health, isStale: isStale(sensor, health.last_seen, checkedAt) };
+}
+
+export function readSensorStatus(session: Session, sensor: Sensor) {
+  const { rows, check } = healthOf(session);
+  return statusOf(sensor, rows.get(sensor.id), check.get(lastCheck)?.[1]);
+}
+
+/** The time as of which the device knows the plant's values. Undefined until it first does. */
+export const useCheckedAt = () => useLiveRow(healthOf(useSession()).check, lastCheck)?.[1];
+
+export const useSensorStatus = (sensor: Sensor) =>
+  statusOf(sensor, useLiveRow(healthOf(useSession()).rows, sensor.id), useCheckedAt());
+
+/** Every sensor that is not retired. */
+export function useSensorStatuses() {
+  const [all, checkedAt] = [useRecords(sensors), useCheckedAt()];
+  const rowOf = useLiveLookup(healthOf(useSession()).rows);
+  return useMemo(
+    () => all.map((sensor) => statusOf(sensor, rowOf(sensor.id), checkedAt)),
+    [all, rowOf, checkedAt],
+  );
+}
