@@ -24,17 +24,18 @@ function videoOf(text) {
   ]);
 }
 
+/** Takes effect the next time that the camera is opened. Returns the video's path. */
+export function pointCameraAt(text, { project, workerIndex }) {
+  const file = path.join(project.outputDir, `camera-${workerIndex}.y4m`);
+  mkdirSync(project.outputDir, { recursive: true });
+  writeFileSync(file, videoOf(text));
+  return file;
+}
+
 /** For `test.use`: a browser whose camera is pointed at a QR code of this text. */
 export const cameraShowing = (text) => ({
-  launchOptions: async ({}, use, { project, workerIndex }) => {
-    const file = path.join(project.outputDir, `camera-${workerIndex}.y4m`);
-    mkdirSync(project.outputDir, { recursive: true });
-    writeFileSync(file, videoOf(text));
-    await use(
-      chromiumOptions([
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${file}`,
-      ]),
-    );
+  launchOptions: async ({}, use, worker) => {
+    const video = `--use-file-for-fake-video-capture=${pointCameraAt(text, worker)}`;
+    await use(chromiumOptions(['--use-fake-device-for-media-stream', video]));
   },
 });

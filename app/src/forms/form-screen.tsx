@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useGo } from '../navigation/go';
 import { discardQuestion, useLeaveGuard } from '../navigation/leave-guard';
-import { Screen } from '../navigation/screen';
+import { Screen, type ScreenProps } from '../navigation/screen';
 import { Button } from '../ui/button';
 import { useConfirm } from '../ui/confirm';
 import { Dialog } from '../ui/dialog';
@@ -40,12 +40,19 @@ function SaveButton<Values extends FieldValues>({
 
 /** A screen that is one form. It asks before typed text is left, and by default goes back once saved. */
 export function FormScreen<Values extends FieldValues>(
-  props: Props<Values> & { eyebrow?: string; onSaved?: () => void },
+  props: Props<Values> &
+    Pick<ScreenProps, 'eyebrow' | 'narrow' | 'scroll'> & { onSaved?: () => void },
 ) {
   const go = useGo();
   useLeaveGuard(useUnsaved(props.form, props.onSaved ?? (() => go.back())));
   return (
-    <Screen narrow title={props.title} eyebrow={props.eyebrow} footer={<SaveButton {...props} />}>
+    <Screen
+      narrow={props.narrow ?? true}
+      scroll={props.scroll}
+      title={props.title}
+      eyebrow={props.eyebrow}
+      footer={<SaveButton {...props} />}
+    >
       {props.children}
     </Screen>
   );

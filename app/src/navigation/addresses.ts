@@ -5,6 +5,8 @@ export const addresses = {
   trend: (pointId: string) => `/points/${pointId}/trend`,
   alert: (id: string) => `/alerts/${id}`,
   round: (id: string) => `/rounds/${id}`,
+  roundPlan: (id: string) => `/rounds/${id}/plan`,
+  submission: (id: string) => `/submissions/${id}`,
   workOrder: (id: string) => `/work-orders/${id}`,
   reportProblem: (assetId = '') => `/report-problem?asset=${assetId}`,
   program: (id: string) => `/programs/${id}`,
