@@ -1,7 +1,7 @@
 import { mostPhotos } from '@icm/domain/photos/photo';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { PhotoSource } from '../../platform/photos';
 import { useSession } from '../../session/context';
 import { Button } from '../../ui/button';
@@ -22,14 +22,11 @@ export function PhotoButtons({ label, value, onChange, large }: Props) {
   const ids = value ?? [];
 
   // Shrinking takes a moment, in which another photo can be added or removed.
-  const latest = useRef({ ids, onChange });
-  useEffect(() => void (latest.current = { ids, onChange }));
+  const append = useLatestCallback((id: string) => onChange([...ids, id]));
 
   async function add(source: PhotoSource) {
     const picture = await session.platform.photos.take(source);
-    if (picture === null) return;
-    const id = await keepPhoto(session, picture, label);
-    await latest.current.onChange([...latest.current.ids, id]);
+    if (picture !== null) await append(await keepPhoto(session, picture, label));
   }
 
   const look = { large, style: { flexGrow: 1 } };

@@ -1,3 +1,4 @@
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { findMissingPhotos, mostPhotosChecked, uploadPhoto } from '@icm/domain/photos/commands';
 import { photoMediaType } from '@icm/domain/photos/photo';
 import { day, minute } from '@icm/domain/time/durations';
@@ -105,8 +106,7 @@ class PhotoQueue {
   private async requeueLost() {
     const { session, epoch } = this;
     const doubted = this.photos('sent').filter(({ confirmedIn }) => epoch && confirmedIn !== epoch);
-    while (doubted.length > 0) {
-      const batch = doubted.splice(0, mostPhotosChecked);
+    for (const batch of chunksOf(doubted, mostPhotosChecked)) {
       const ids = batch.map(({ id }) => id);
       const { missing } = await session.api.call(findMissingPhotos, { ids });
       const isLost = ({ id }: KeptPhoto) => missing.includes(id);

@@ -55,7 +55,6 @@ export function RefusedPhotos() {
   if (refused.length === 0) return null;
 
   async function discard(photo: KeptPhoto) {
-    setOpen(false);
     const isSure = await confirm({
       title: 'Discard this photo?',
       message: 'It exists only on this device, and will be gone for good.',

@@ -1,3 +1,20 @@
 import type { AppFeature } from '../../feature';
+import { pointCardSlot } from '../points/slots';
+import { takeReadingAddress } from '../rounds/rounds-screen';
+import { RunScreen } from './run-screen';
+import { TakeReadingButton, TakeReadingScreen } from './take-reading';
 
-export const roundRunFeature: AppFeature = {};
+const withKeypad = { section: 'rounds', fullScreen: true } as const;
+
+export const roundRunFeature: AppFeature = {
+  screens: [
+    { path: '/rounds/:id/run', title: 'Round', component: RunScreen, ...withKeypad },
+    {
+      path: takeReadingAddress,
+      title: 'Take a reading',
+      component: TakeReadingScreen,
+      ...withKeypad,
+    },
+  ],
+  fills: [pointCardSlot.fill(TakeReadingButton, 50)],
+};

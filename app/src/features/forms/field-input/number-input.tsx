@@ -1,0 +1,103 @@
+import { formatExactly } from '@icm/domain/numbers/format-number';
+import { parseNumber } from '@icm/domain/numbers/parse-number';
+import { longestNumber, textOf } from '@icm/domain/round-run/typing';
+import type { DisplayUnit } from '@icm/domain/units/units';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { Button } from '../../../ui/button';
+import { groupingMark, WhichNumber } from '../../../ui/inputs/number-box';
+import { Columns, Inline, Stack } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useColors } from '../../../ui/theme';
+import { textStyles, touch, type ColorName } from '../../../ui/tokens';
+import type { FieldProps } from './use-filling';
+
+type Props = FieldProps & { unit: DisplayUnit };
+
+const digitWidth = 21;
+
+/** A real text box, for a hardware keyboard and a screen reader, that opens no keyboard of its own. */
+export function NumberInput(props: Props & { color: ColorName; hasKeypad: boolean }) {
+  const { field, answer, actions, unit, color, hasKeypad } = props;
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const box = useRef<TextInput>(null);
+  const text = textOf(answer, unit);
+
+  // In a browser each key of the keypad takes the focus, so it is fetched back after each.
+  useEffect(() => {
+    if (hasKeypad) box.current?.focus();
+  }, [hasKeypad, text]);
+
+  return (
+    <Inline gap="xs" align="baseline" style={styles.figure}>
+      <TextInput
+        ref={box}
+        aria-label={field.label}
+        aria-invalid={color === 'alarm'}
+        inputMode="none"
+        autoComplete="off"
+        autoCorrect={false}
+        blurOnSubmit={false}
+        selectTextOnFocus={Boolean(answer?.carried_from)}
+        maxLength={longestNumber}
+        placeholder={hasKeypad ? undefined : '—'}
+        placeholderTextColor={colors.muted}
+        value={text}
+        onChangeText={(typed) => actions.type(field, typed)}
+        onFocus={() => actions.focus(field)}
+        onSubmitEditing={actions.next}
+        style={[
+          styles.box,
+          { color: colors[color], width: Math.max(3, text.length) * digitWidth * fontScale },
+        ]}
+      />
+      {unit.symbol !== '' && <Text color="muted">{unit.symbol}</Text>}
+    </Inline>
+  );
+}
+
+/** Asks about a number that has two meanings, or that is far from what its point can read. */
+export function NumberQuestion({ field, answer, actions, unit }: Props) {
+  const text = textOf(answer, unit);
+  if (answer?.value === null) {
+    return (
+      <WhichNumber
+        parsed={parseNumber(text, groupingMark)}
+        onPick={(meant) => actions.type(field, formatExactly(meant), null)}
+      />
+    );
+  }
+  if (!answer?.is_doubted) return null;
+  return (
+    <Stack gap="sm">
+      <Text role="alert">
+        <Text variant="strong">Are you sure?</Text> {`${text} ${unit.symbol}`.trim()} is far from
+        what this usually reads.
+      </Text>
+      <Columns gap="sm">
+        <Button large label="Type it again" onPress={() => actions.type(field, '')} />
+        <Button
+          large
+          label="It is right"
+          onPress={() => actions.answer(field, { ...answer, is_doubted: false })}
+        />
+      </Columns>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { marginLeft: 'auto', maxWidth: '100%' },
+  box: {
+    ...textStyles.figure,
+    flexShrink: 1,
+    minHeight: touch.normal,
+    padding: 0,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+    // The whole card shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,79 @@
+import { formFieldSchema } from '@icm/domain/forms/field';
+import { limitsSchema } from '@icm/domain/points/limits';
+import type { Point } from '@icm/domain/points/point';
+import { emptyEntry, hasOwnAnswers } from '@icm/domain/round-run/entry';
+import { takeReading } from '@icm/domain/submissions/take-reading';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useMemo, useState } from 'react';
+import { useGo, useParams } from '../../navigation/go';
+import { useLeaveGuard } from '../../navigation/leave-guard';
+import { Screen } from '../../navigation/screen';
+import { useSession } from '../../session/context';
+import { useUnits } from '../../session/hooks';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useAction } from '../../ui/use-action';
+import { FieldInputs } from '../forms/field-input/field-input';
+import { Keypad } from '../forms/field-input/keypad';
+import { RevealingScroll } from '../forms/field-input/revealing-scroll';
+import { useFilling } from '../forms/field-input/use-filling';
+import { PointPicker, usePointLookup } from '../points/point-picker';
+import { takeReadingAddress } from '../rounds/rounds-screen';
+
+const key = 'reading';
+
+const fieldFor = (point: Point) => ({
+  ...formFieldSchema.parse({ key, label: point.name, kind: 'number', required: true }),
+  point,
+});
+
+/** One reading outside any round, by the same rules as on one. */
+export function TakeReadingScreen() {
+  const { commands, platform } = useSession();
+  const unitOf = useUnits();
+  const [pointId, setPointId] = useState(useParams<'point'>().point ?? null);
+  const { point, asset } = usePointLookup()(pointId);
+  const fields = useMemo(() => (point ? [fieldFor(point)] : []), [point]);
+  const [entry, setEntry] = useState(emptyEntry);
+  const [saved, setSaved] = useState<string>();
+  useLeaveGuard(hasOwnAnswers(entry));
+
+  async function save() {
+    const { value, comment } = entry.answers[key] ?? {};
+    if (!point || typeof value !== 'number') return;
+    const label = `${asset?.name}, ${point.name}: ${unitOf(point.unit).format(value)}`;
+    const seen = { point_id: point.id, limits: limitsSchema.parse(point) };
+    await commands.queue(takeReading, { id: platform.randomId(), value, comment, ...seen }, label);
+    setEntry(emptyEntry);
+    setSaved(label);
+  }
+
+  function pick(id: string | null) {
+    setPointId(id);
+    setEntry(emptyEntry);
+  }
+
+  const onDone = useAction(save).run;
+  const filling = useFilling({ id: pointId ?? '', fields, entry, onChange: setEntry, onDone });
+  return (
+    <Screen narrow scroll={false} footer={point && <Keypad filling={filling} nextLabel="Save" />}>
+      <RevealingScroll>
+        <PointPicker label="Point" value={pointId} onChange={pick} />
+        {saved !== undefined && entry === emptyEntry && <Banner message={`Saved ${saved}`} />}
+        <FieldInputs filling={filling} />
+      </RevealingScroll>
+    </Screen>
+  );
+}
+
+export function TakeReadingButton({ point }: { point: Point }) {
+  const go = useGo();
+  return (
+    <Button
+      label="Take a reading"
+      aria-label={`Take a reading of ${point.name}`}
+      icon={Gauge}
+      onPress={() => go.to(`${takeReadingAddress}?point=${point.id}`)}
+    />
+  );
+}

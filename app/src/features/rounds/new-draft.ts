@@ -1,0 +1,44 @@
+import { assets } from '@icm/domain/assets/asset';
+import { formTemplates, formVersions } from '@icm/domain/forms/form-template';
+import { fieldResolver } from '@icm/domain/forms/resolve';
+import { points } from '@icm/domain/points/point';
+import type { Draft } from '@icm/domain/round-run/draft';
+import type { FormMode } from '@icm/domain/round-run/entry';
+import { historyIn } from '@icm/domain/round-run/quick';
+import { planOf, type PlannedStop } from '@icm/domain/rounds/plan';
+import type { Round } from '@icm/domain/rounds/round';
+import { routes } from '@icm/domain/routes/route';
+import { submissions } from '@icm/domain/submissions/submission';
+import { selectRecord, selectRecordsWhere } from '../../store/records';
+import type { State } from '../../store/store';
+
+function needed<Found>(found: Found | undefined): Found {
+  if (found) return found;
+  throw new Error('Part of this round has not reached the device yet. Connect and try again.');
+}
+
+function fieldsAt(state: State, { asset_id, form_template_id, form_version }: PlannedStop) {
+  const versions = selectRecordsWhere(state, formVersions, 'form_template_id', form_template_id);
+  const { fields } = needed(
+    versions.find(({ version }) => version === form_version) ??
+      selectRecord(state, formTemplates, form_template_id),
+  );
+  const named = fields.flatMap(({ point_id }) => selectRecord(state, points, point_id) ?? []);
+  const own = selectRecordsWhere(state, points, 'asset_id', asset_id);
+  return fieldResolver([...own, ...named])(fields, asset_id);
+}
+
+/** Copies everything that a round needs out of the cache. */
+export function newDraft(state: State, round: Round, mode: FormMode, submissionId: string): Draft {
+  const route = needed(selectRecord(state, routes, round.route_id));
+  const plan = round.plan ?? planOf(route.stops, (id) => selectRecord(state, formTemplates, id));
+  const historyAt = historyIn(selectRecordsWhere(state, submissions, 'route_id', route.id));
+  if (plan.length === 0) throw new Error('This route has no stops left. Tell a planner.');
+
+  const stops = plan.map((planned) => {
+    const { name, tag } = needed(selectRecord(state, assets, planned.asset_id));
+    const fields = fieldsAt(state, planned);
+    return { planned, name, tag, fields, history: historyAt(planned, fields) };
+  });
+  return { round, route_name: route.name, submission_id: submissionId, mode, stops };
+}
