@@ -27,7 +27,6 @@ const test = base.extend({
         SMTP_URL: smtp.url,
         MAIL_FROM: 'alerts@example.com',
         PUBLIC_URL: 'https://plant.example.com',
-        ALLOWED_PRIVATE_NETWORKS: '127.0.0.1/32',
       },
     });
     await use(server);
@@ -133,8 +132,7 @@ describe('the queue', () => {
 
   test('two servers deliver each notice once', async ({ server, plant, hook }) => {
     const { databaseUrl, clock } = server;
-    const settings = { ALLOWED_PRIVATE_NETWORKS: '127.0.0.1/32' };
-    const other = await startServer({ databaseUrl, clock, settings });
+    const other = await startServer({ databaseUrl, clock });
     try {
       await addWebhook(plant, hook.url);
       const report = await reporterFor(server, plant);

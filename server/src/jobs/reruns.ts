@@ -1,6 +1,11 @@
+interface Turns {
+  isWanted: boolean;
+  finished?: Promise<void>;
+}
+
 /** Runs the work of each key one turn at a time. Requests during a turn share the next one. */
 export class Reruns {
-  private readonly running = new Map<string, { isWanted: boolean; finished?: Promise<void> }>();
+  private readonly running = new Map<string, Turns>();
 
   constructor(private readonly onError: (error: unknown) => void) {}
 
@@ -8,7 +13,7 @@ export class Reruns {
     const current = this.running.get(key);
     if (current) return void (current.isWanted = true);
 
-    const turns: { isWanted: boolean; finished?: Promise<void> } = { isWanted: true };
+    const turns: Turns = { isWanted: true };
     this.running.set(key, turns);
     turns.finished = (async () => {
       while (turns.isWanted) {

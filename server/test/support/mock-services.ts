@@ -15,6 +15,7 @@ export async function mockHttp(answer = () => ({})) {
     const request = { url, headers, body };
     mock.requests.push(request);
     const reply = await mock.answer(request);
+    if (reply.hangsUp) return response.destroy();
     response.writeHead(reply.status ?? 200, reply.headers).end(JSON.stringify(reply.body));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');

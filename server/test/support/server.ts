@@ -13,6 +13,8 @@ export function testParts(databaseUrl, { settings: values = {}, ...parts } = {})
     DATABASE_URL: databaseUrl,
     JWT_SECRET: 'a secret that only tests use',
     PORT: '0',
+    // Where the mocks of webhooks and brokers listen.
+    ALLOWED_PRIVATE_NETWORKS: '127.0.0.1/32',
     ...values,
   });
   return {

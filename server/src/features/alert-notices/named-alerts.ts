@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
 
-/** A site's alerts, each with the fields of a `NamedAlert`, for a statement to select from. */
+/**
+ * A site's alerts, each with the fields of a `NamedAlert`, for a statement to select from. Names
+ * are looked up by key, because a join planned just after an import can scan the whole site.
+ */
 export const namedAlerts = (siteId: string) => sql`(
-  select alerts.*, assets.name as asset_name, points.name as point_name, points.unit
-  from alerts
-  join assets on assets.site_id = alerts.site_id and assets.id = alerts.asset_id
-  join points on points.site_id = alerts.site_id and points.id = alerts.point_id
-  where alerts.site_id = ${siteId}
+  select *,
+    (select name from assets where site_id = ${siteId} and id = alerts.asset_id) as asset_name,
+    (select name from points where site_id = ${siteId} and id = alerts.point_id) as point_name,
+    (select unit from points where site_id = ${siteId} and id = alerts.point_id)
+  from alerts where site_id = ${siteId}
 ) as alerts`;

@@ -60,12 +60,14 @@ export class SocketRelay {
         position: Math.max(device.confirmed_position, Math.min(...(sent ?? []))),
       };
     });
-    if (devices.length === 0) return;
+    const [earliest] = devices.map(({ since }) => since).sort();
+    if (!earliest) return;
 
     const newestFirst = await site
       .selectFrom('notices')
       .selectAll()
       .where('position', '>', Math.min(...devices.map(({ position }) => position)))
+      .where('created_at', '>=', earliest)
       .orderBy('position', 'desc')
       .limit(mostNoticesRead)
       .execute();
