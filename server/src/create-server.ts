@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import { notFound, unreadableRequest } from '@icm/domain/problems/general';
 import type { Clock } from '@icm/domain/time/clock';
+import { hour } from '@icm/domain/time/durations';
 import fastify, {
   LogController,
   type FastifyPluginAsync,
@@ -40,6 +41,8 @@ export type Server = ReturnType<typeof createServer>;
 export function createServer({ settings, clock, logger, webApp, ...outside }: ServerParts) {
   const http = fastify({
     logger,
+    // Long enough for the largest import on a slow link.
+    requestTimeout: hour,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: (error, _request, reply) =>
       void sendProblem(reply, unreadableRequest(error.message)),

@@ -24,6 +24,7 @@ const settingsSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     ALLOW_NEW_SITES: z.stringbool().default(true),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    METRICS_TOKEN: z.string().min(16).optional(),
     /** Where people open the app, for links in e-mails and webhooks. */
     PUBLIC_URL: webAddress.optional(),
     /** The private networks that a site's webhooks and brokers may be on. */
