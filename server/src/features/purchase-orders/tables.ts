@@ -1,0 +1,7 @@
+import type { PurchaseOrder } from '@icm/domain/purchase-orders/purchase-order';
+
+declare module '../../db/tables' {
+  interface SiteTables {
+    purchase_orders: PurchaseOrder;
+  }
+}
