@@ -33,3 +33,12 @@ export const currencySchema = z
 
 /** How many decimals the currency has: 2 for USD, 0 for JPY, 3 for KWD. */
 export const exponentOf = (currency: string) => exponents.get(currency) ?? 2;
+
+/** The currency that these records named most recently. */
+export function usualCurrency(records: readonly { currency: string | null; created_at: string }[]) {
+  let latest = { currency: firstCurrency, created_at: '' };
+  for (const { currency, created_at } of records) {
+    if (currency && created_at > latest.created_at) latest = { currency, created_at };
+  }
+  return latest.currency;
+}

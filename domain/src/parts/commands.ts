@@ -1,4 +1,4 @@
-import { everyone, planners } from '../api/access';
+import { planners } from '../api/access';
 import { pageOf, paging } from '../api/collection';
 import { changed } from '../api/effects';
 import { endpoint } from '../api/endpoint';
@@ -14,7 +14,7 @@ export const createPart = createCommand(
   partFields.partial().extend({
     id: id.optional(),
     name: partFields.shape.name,
-    stock: signedQuantity.min(0).default(0),
+    stock: signedQuantity.default(0),
   }),
 );
 
@@ -43,7 +43,7 @@ export const listStockMovements = endpoint({
   summary: "List a part's stock movements, newest first",
   method: 'GET',
   path: `${parts.path}/:id/movements`,
-  access: everyone,
+  access: planners,
   input: paging.extend({ id }),
   output: pageOf(stockMovementSchema),
 });

@@ -16,7 +16,7 @@ const forEachReport = (value) =>
 export const lowestRank = {
   ...reading('/api/parts', 'operator'),
   ...writing('/api/parts', 'planner'),
-  'GET /api/parts/:id/movements': 'operator',
+  'GET /api/parts/:id/movements': 'planner',
   'POST /api/parts/:id/movements': 'planner',
   ...reading('/api/purchase-orders', 'planner'),
   'POST /api/purchase-orders': 'planner',

@@ -1,3 +1,24 @@
+import { planners } from '@icm/domain/api/access';
 import type { AppFeature } from '../../feature';
+import { AlertReport } from './alert-report';
+import { BacklogReport } from './backlog-report';
+import { ComplianceReport } from './compliance-report';
+import { MtbfReport } from './mtbf-report';
+import { OverdueReport } from './overdue-report';
 
-export const reportsFeature: AppFeature = {};
+const reports = [
+  { path: '/reports/round-compliance', title: 'Compliance', component: ComplianceReport },
+  { path: '/reports/overdue-maintenance', title: 'Overdue', component: OverdueReport },
+  { path: '/reports/mtbf', title: 'MTBF', component: MtbfReport },
+  { path: '/reports/backlog', title: 'Backlog', component: BacklogReport },
+  { path: '/reports/alert-counts', title: 'Alert counts', component: AlertReport },
+];
+
+export const reportsFeature: AppFeature = {
+  screens: reports.map((screen, listedAt) => ({
+    ...screen,
+    listedAt,
+    section: 'reports',
+    access: planners,
+  })),
+};

@@ -2,7 +2,7 @@ import type { StockMovement } from '@icm/domain/parts/movement';
 import { parts } from '@icm/domain/parts/part';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
-import { newestFirst, type PageQuery } from './newest-first';
+import { newestFirst, type PageQuery } from '../../sync/newest-first';
 
 export async function pageOfMovements(site: SiteReader, query: PageQuery & { id: string }) {
   await site.get(parts, query.id);

@@ -1,7 +1,7 @@
 import { purchaseOrders, type PurchaseOrder } from '@icm/domain/purchase-orders/purchase-order';
 import { sql } from 'kysely';
 import { columnsOf, type SiteReader } from '../../db/site-reader';
-import { newestFirst, type PageQuery } from '../parts/newest-first';
+import { newestFirst, type PageQuery } from '../../sync/newest-first';
 
 export const isFinished = sql`status in ('received', 'cancelled')`;
 

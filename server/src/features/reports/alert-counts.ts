@@ -17,7 +17,7 @@ import { minute, toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { onQuery } from '../../http/handlers';
-import { newestFirst } from '../parts/newest-first';
+import { newestFirst } from '../../sync/newest-first';
 import { onReport, spanAt } from './on-report';
 import { countEach, epochMs, periodOf, sumsByPeriod, type InPeriod } from './periods';
 

@@ -16,7 +16,7 @@ const deferredOrders = (site: SiteReader, { through }: Span) => sql`
   select put_off.* from work_orders put_off
   join programs on programs.site_id = put_off.site_id and programs.id = put_off.program_id
   where put_off.site_id = ${site.id} and status = 'cancelled' and cancelled_at <= ${through}
-    and coalesce(programs.deleted_at > ${through}, true)
+    and put_off.deferred_until is not null and coalesce(programs.deleted_at > ${through}, true)
     and not (last_done_at > cancelled_at and last_done_at <= ${through})
     and not exists (
       select from work_orders done
@@ -44,22 +44,22 @@ async function unmadeOrders(site: SiteReader, span: Span) {
 }
 
 export const overdueRoute = onReport(overdueMaintenance, async (site, span) => {
-  // A program shows once: as its latest order, overdue since the first date that it let pass.
+  // A program shows once, as its latest order.
   const owed = sql`
-    select distinct on (coalesce(program_id, id)) *,
-      min(due_at) over (partition by coalesce(program_id, id), id is null) as first_due_at
-    from (
+    select distinct on (coalesce(program_id, id)) * from (
       ${unfinishedOrders(site, span)} and kind = 'preventive'
       union all ${deferredOrders(site, span)}
       union all ${await unmadeOrders(site, span)}
     ) as owed
     order by coalesce(program_id, id), number desc nulls last`;
   const columns = sql`
-    program_id, job.id as work_order_id, number, status, deferred_until, first_due_at as due_at,
-    ${daysSince(sql`first_due_at`, span)} as days_overdue`;
+    program_id, job.id as work_order_id, number, status, deferred_until, due_at,
+    ${daysSince(sql`due_at`, span)} as days_overdue`;
   const rows = await site.query(sql<OverdueRow>`
     ${selectNamed(columns, owed)}
-    where assets.site_id = ${site.id} and first_due_at < ${span.asOf} order by first_due_at, number`);
+    where assets.site_id = ${site.id} and coalesce(assets.deleted_at > ${span.through}, true)
+      and due_at < ${span.asOf}
+    order by due_at, number`);
   const deferred = rows.filter(({ deferred_until }) => deferred_until).length;
   return { as_of: span.asOf, rows, totals: { overdue: rows.length, deferred } };
 });

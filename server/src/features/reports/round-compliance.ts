@@ -16,7 +16,7 @@ import { compareText } from '@icm/domain/text/search';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { onQuery } from '../../http/handlers';
-import { newestFirst } from '../parts/newest-first';
+import { newestFirst } from '../../sync/newest-first';
 import { onReport, spanAt } from './on-report';
 import { countEach, periodOf, sumsByPeriod, type InPeriod } from './periods';
 

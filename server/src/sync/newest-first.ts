@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { SiteReader } from '../../db/site-reader';
-import { pagePosition } from '../../sync/collection-routes';
+import type { SiteReader } from '../db/site-reader';
+import { pagePosition } from './collection-routes';
 
 export interface PageQuery {
   limit: number;
