@@ -1,3 +1,4 @@
+import { chunksOf } from '../lists/chunks';
 import { groupBy } from '../lists/group-by';
 import { sumOfQuantities } from '../money/quantity';
 import { isLow, type Part, type PartUse } from '../parts/part';
@@ -61,10 +62,10 @@ export function draftsFor(
     priced,
     ({ supplier, line }) => line.currency + (supplier ?? '').toLowerCase(),
   );
-  return [...groups.values()].flatMap((group) =>
-    Array.from({ length: Math.ceil(group.length / mostLines) }, (_, index) => ({
+  return [...groups.values()]
+    .flatMap((group) => chunksOf(group, mostLines))
+    .map((group) => ({
       supplier: group[0]?.supplier ?? null,
-      lines: group.slice(index * mostLines, (index + 1) * mostLines).map(({ line }) => line),
-    })),
-  );
+      lines: group.map(({ line }) => line),
+    }));
 }

@@ -1,3 +1,4 @@
+import { chunksOf } from '@icm/domain/lists/chunks';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
 
 export type { Content as PdfContent };
@@ -17,8 +18,8 @@ const gap = 10;
 
 function inRowsOf(count: number, cells: Content[]): Content {
   const width = (contentWidth - gap * (count - 1)) / count;
-  return Array.from({ length: Math.ceil(cells.length / count) }, (_, row) => ({
-    columns: cells.slice(row * count, (row + 1) * count).map((cell) => ({ stack: [cell], width })),
+  return chunksOf(cells, count).map((row) => ({
+    columns: row.map((cell) => ({ stack: [cell], width })),
     columnGap: gap,
     marginBottom: gap,
   }));
@@ -82,7 +83,7 @@ export function pdfTable(columns: PdfColumn[], rows: Content[][]): Content {
   };
 }
 
-/** JPEG or PNG pictures, side by side. */
+/** JPEG pictures, side by side. */
 export function pdfImages(images: Buffer[], perRow = 3): Content {
   const side = contentWidth / perRow - gap;
   return inRowsOf(

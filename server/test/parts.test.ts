@@ -1,0 +1,71 @@
+import { hour } from '@icm/domain/time/durations';
+import { expect, test } from './support/fixtures';
+import { actedAt, addOrder, orderPath } from './support/work';
+
+async function addPart({ planner }, fields) {
+  const { id, name } = await planner.post('/api/parts', { name: 'Bearing oil', ...fields });
+  const path = `/api/parts/${id}`;
+  return {
+    path,
+    use: (qty) => ({ part_id: id, part: name, qty }),
+    stock: async () => (await planner.get(path)).stock,
+  };
+}
+
+test('stock is the sum of its movements, in whatever order they arrive', async ({
+  plant,
+  server,
+}) => {
+  const { planner, operator } = plant;
+  const oil = await addPart(plant, { stock: 1 });
+  const first = await addOrder(plant, { parts: [oil.use(0.1), { part: 'Rags', qty: 3 }] });
+  const second = await addOrder(plant, { parts: [oil.use(0.2)] });
+
+  server.skip(3 * hour);
+  await planner.post(`${oil.path}/movements`, { qty: -0.9, note: 'Spilt' });
+  await operator.post(orderPath(second, 'close'), {}, actedAt(server.now(-hour)));
+  await operator.post(orderPath(first, 'close'), {}, actedAt(server.now(-2 * hour)));
+
+  expect(await oil.stock()).toBe(-0.2);
+  const newer = await planner.get(`${oil.path}/movements?limit=3`);
+  const older = await planner.get(`${oil.path}/movements?after=${newer.next}`);
+  expect([...newer.items, ...older.items]).toMatchObject([
+    { reason: 'adjusted', qty: -0.9, note: 'Spilt', user_id: planner.id },
+    { reason: 'used', qty: -0.2, order_id: second.id, user_id: operator.id },
+    { reason: 'used', qty: -0.1, order_id: first.id },
+    { reason: 'counted', qty: 1 },
+  ]);
+});
+
+test('closing an order twice uses its stock once, and reopening returns it', async ({ plant }) => {
+  const oil = await addPart(plant, { stock: 10 });
+  const order = await addOrder(plant, { parts: [oil.use(2), oil.use(1)] });
+  const stockAfter = async (action) => {
+    await plant.planner.post(orderPath(order, action), {});
+    return oil.stock();
+  };
+  expect(await stockAfter('close')).toBe(7);
+  expect(await stockAfter('close')).toBe(7);
+  expect(await stockAfter('reopen')).toBe(10);
+  expect(await stockAfter('close')).toBe(7);
+});
+
+test('a part number belongs to one live part, and a price needs its currency', async ({
+  plant,
+}) => {
+  const refusalOf = async (fields) =>
+    (await plant.planner.request('POST', '/api/parts', { name: 'Oil', ...fields })).body;
+  const { path } = await addPart(plant, { part_number: 'OIL-68' });
+  expect(await refusalOf({ part_number: 'oil-68' })).toMatchObject({
+    status: 409,
+    errors: [{ field: 'part_number' }],
+  });
+  expect(await refusalOf({ unit_price_minor: 715 })).toMatchObject({
+    status: 400,
+    errors: [{ field: 'currency' }],
+  });
+
+  await plant.planner.delete(path);
+  expect(await plant.planner.status('POST', `${path}/movements`, { qty: 1 })).toBe(404);
+  expect(await (await addPart(plant, { part_number: 'OIL-68' })).stock()).toBe(0);
+});
