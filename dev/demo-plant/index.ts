@@ -28,6 +28,7 @@ export async function buildDemoPlant(parts: ServerParts, days = 90) {
       machines,
       start,
       end,
+      now: clock.now,
       sweep: server.sweep,
       machine(tag) {
         const machine = machines.find((candidate) => candidate.tag === tag);
@@ -55,6 +56,7 @@ export async function buildDemoPlant(parts: ServerParts, days = 90) {
       clock.set(next.time);
       await next.event();
     }
+    return plant;
   } finally {
     await server.stop();
   }

@@ -10,6 +10,7 @@ export interface DemoPlant extends Awaited<ReturnType<typeof foundSite>> {
   /** When the plant's past begins, and the real present, at which it ends. */
   start: number;
   end: number;
+  now: () => number;
   /** Has something happen at a time. Times outside the plant's past are left out. */
   at: (time: number, event: () => Promise<unknown>) => void;
   /** Runs the server's jobs, which its timers do not do while the past is being made. */
