@@ -16,6 +16,7 @@ export const lowestRank = {
   [`PATCH ${order}`]: 'planner',
   [`POST ${order}/cancel`]: 'planner',
   [`POST ${order}/reopen`]: 'planner',
+  'POST /api/alerts/:id/work-order': 'operator',
   ...reading('/api/work-notes', 'operator'),
   'POST /api/work-notes': 'operator',
   ...reading('/api/programs', 'operator'),

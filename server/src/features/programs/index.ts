@@ -16,6 +16,7 @@ import type { SiteReader } from '../../db/site-reader';
 import type { Dependent, Equipment, FeatureFactory } from '../../feature';
 import { onCommand, onMemberCall } from '../../http/handlers';
 import { source } from '../../sync/source';
+import { readMeters } from '../run-hours/read-meters';
 import { checkAssignee } from '../users/membership';
 import { draftFor, generateDueOrders, issue } from './generate';
 import { insertPrograms } from './insert-programs';
@@ -77,6 +78,7 @@ export const programsFeature: FeatureFactory = () => ({
     }),
 
     onMemberCall(generateOrders, async ({ site, commit }) => {
+      await readMeters(site);
       const items = await generateDueOrders(site);
       return commit(() => Promise.resolve({ created: items.length, items }));
     }),

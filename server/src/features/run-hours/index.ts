@@ -19,6 +19,7 @@ import { onCommand, onQuery } from '../../http/handlers';
 import { pagePosition } from '../../sync/collection-routes';
 import { source } from '../../sync/source';
 import { logEdits, recordHours } from './log';
+import { readMeters } from './read-meters';
 
 const metersOn = (site: SiteReader, { pointIds }: Equipment) =>
   site.where(hourMeters, sql`point_id = any(${pointIds}::uuid[])`);
@@ -58,6 +59,7 @@ export const runHoursFeature: FeatureFactory = () => ({
   constraints: { hour_meters_one_per_asset: meterTaken },
   observers: [logEdits],
   dependents: [unlinkedWithPoint],
+  sweeps: [{ name: 'read hour meters', lane: 'upkeep', run: readMeters }],
   routes: [
     logRoute,
 

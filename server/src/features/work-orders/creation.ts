@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { alerts } from '@icm/domain/alerts/alert';
 import { planners } from '@icm/domain/api/access';
 import { assets } from '@icm/domain/assets/asset';
+import { points } from '@icm/domain/points/point';
 import { onlyPlannersAssign } from '@icm/domain/problems/work';
 import { createWorkOrder } from '@icm/domain/work-orders/commands';
+import { createOrderFromAlert, draftFromAlert } from '@icm/domain/work-orders/from-alert';
 import { storedLists } from '@icm/domain/work-orders/lists';
 import type { WorkOrderDraft } from '@icm/domain/work-orders/rules';
-import { type WorkOrder } from '@icm/domain/work-orders/work-order';
+import { workOrders, type WorkOrder } from '@icm/domain/work-orders/work-order';
+import { sql } from 'kysely';
 import type { Member } from '../../auth/callers';
 import type { SiteWriter } from '../../db/site-writer';
 import { onCommand } from '../../http/handlers';
 import { checkAssignee } from '../users/membership';
 import { insertWorkOrders } from './insert-orders';
 import { notifyAssignees } from './notify-assignees';
+import { unfinishedOrders } from './queries';
 
 async function raise(site: SiteWriter, draft: WorkOrderDraft, user: Member) {
   const isPlanner = planners.includes(user.role);
@@ -30,5 +35,18 @@ export const creationRoutes = [
     await site[input.is_request ? 'get' : 'getLive'](assets, input.asset_id, 'asset_id');
     const { steps, parts } = storedLists(input, [], randomUUID);
     return raise(site, { ...input, steps, parts }, user);
+  }),
+
+  onCommand(createOrderFromAlert, async (site, { id, work_order_id }, user) => {
+    const alert = await site.get(alerts, id);
+    const [existing] = await unfinishedOrders(site, sql`alert_id = ${id}`);
+    if (existing) {
+      if (!work_order_id || work_order_id === existing.id) return existing;
+      const merged_ids = [...existing.merged_ids, work_order_id];
+      return site.update(workOrders, { id: existing.id, merged_ids });
+    }
+    const point = await site.get(points, alert.point_id);
+    await site.getLive(assets, point.asset_id);
+    return raise(site, { ...draftFromAlert(alert, point), id: work_order_id }, user);
   }),
 ];
