@@ -1,3 +1,4 @@
+import { conditionsOn, isSameCondition } from './conditions';
 import { namesPoint, pickableAnswers, type FormField } from './field';
 
 type Fault = [property: keyof FormField, message: string];
@@ -6,13 +7,8 @@ function conditionFault({ shown_when: condition }: FormField, earlier: FormField
   if (!condition) return null;
   const source = earlier.find(({ key }) => key === condition.key);
   if (!source) return 'A field can depend only on one above it.';
-  if (condition.test === 'is' && !pickableAnswers(source).some((one) => one === condition.value)) {
-    return `Choose an answer that "${source.label}" has.`;
-  }
-  if (condition.test === 'abnormal' && source.abnormal.length === 0 && !namesPoint(source)) {
-    return `"${source.label}" has no limits and no abnormal answer.`;
-  }
-  return null;
+  const canHold = conditionsOn(source).some((possible) => isSameCondition(possible, condition));
+  return canHold ? null : `"${source.label}" can never meet this condition.`;
 }
 
 /** What would keep a field from working, given the fields above it. */

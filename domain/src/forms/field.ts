@@ -46,7 +46,7 @@ export const formFieldSchema = z.object({
   /** Answers that need a comment and go to review. */
   abnormal: z.array(pickedAnswer).max(50).default([]),
   shown_when: conditionSchema.nullable().default(null),
-  /** Whether the field stays when the operator marks the asset as not running. */
+  /** Whether it stays when the asset is not running. A conditional field follows its source. */
   asked_when_stopped: z.boolean().default(false),
 });
 export type FormField = z.infer<typeof formFieldSchema>;

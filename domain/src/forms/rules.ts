@@ -33,12 +33,12 @@ function isMet({ test, value }: Condition, source: StopField, answer: Answer | u
 export function visibleFields(fields: readonly StopField[], entry: Entered): StopField[] {
   const visible = new Map<string, StopField>();
   for (const field of fields) {
-    if (entry.not_running && !field.asked_when_stopped) continue;
     const condition = field.shown_when;
     const source = condition && visible.get(condition.key);
-    if (!condition || (source && isMet(condition, source, entry.answers[source.key]))) {
-      visible.set(field.key, field);
-    }
+    const applies = condition
+      ? source && isMet(condition, source, entry.answers[source.key])
+      : !entry.not_running || field.asked_when_stopped;
+    if (applies) visible.set(field.key, field);
   }
   return [...visible.values()];
 }

@@ -40,8 +40,8 @@ async function checkRule(
 
 async function checkEditedRule(site: SiteReader, edit: Partial<RoundSchedule> & { id: string }) {
   const current = await site.getLive(roundSchedules, edit.id);
-  const { rrule = current.rrule, starts_on } = edit;
-  if (rrule === current.rrule && (starts_on ?? current.starts_on) === current.starts_on) return {};
+  const { rrule = current.rrule, starts_on = current.starts_on } = edit;
+  if (rrule === current.rrule && starts_on === current.starts_on) return {};
   return (await checkRule(site, { rrule, starts_on }, Date.parse(site.now))).rule;
 }
 

@@ -1,3 +1,4 @@
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { rounds } from '@icm/domain/rounds/round';
 import { isOverdue } from '@icm/domain/rounds/timing';
 import { sql } from 'kysely';
@@ -17,9 +18,7 @@ export const missedSweep: Sweep = {
   name: 'missed rounds',
   lane: 'upkeep',
   async run(access) {
-    const found = await access.read(overdueAmong);
-    while (found.length > 0) {
-      const ids = found.splice(0, roundsPerWrite);
+    for (const ids of chunksOf(await access.read(overdueAmong), roundsPerWrite)) {
       await access.write(async (site) => {
         // One may have been submitted or moved since it was read.
         const missed = await overdueAmong(site, sql`id = any(${ids}::uuid[])`);

@@ -1,3 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { isLive } from '@icm/domain/api/collection';
+import { formTemplates } from '@icm/domain/forms/form-template';
+import { commentNeeded, isComment } from '@icm/domain/forms/rules';
+import { breachOf } from '@icm/domain/points/limits';
+import { points } from '@icm/domain/points/point';
+import { invalidField } from '@icm/domain/problems/general';
+import { formInUse } from '@icm/domain/problems/rounds';
+import { submitRound } from '@icm/domain/submissions/commands';
+import { submissions } from '@icm/domain/submissions/submission';
+import { takeReading } from '@icm/domain/submissions/take-reading';
+import { sql } from 'kysely';
+import { observe } from '../../db/observer';
 import type { FeatureFactory } from '../../feature';
+import { onCommand } from '../../http/handlers';
+import { source } from '../../sync/source';
+import { recordManualReadings } from '../ingest/manual-readings';
+import { startOfRecentPast } from '../rounds/index';
+import { submit } from './submit';
 
-export const submissionsFeature: FeatureFactory = () => ({});
+const usedFormsStay = observe(formTemplates, async (site, changes) => {
+  for (const { after } of changes.filter((change) => !isLive(change.after))) {
+    const usesIt = sql`stops @> ${JSON.stringify([{ form_template_id: after.id }])}::jsonb`;
+    const [user] = await site.where(submissions, usesIt, sql`limit 1`);
+    if (user) throw formInUse('submitted rounds');
+  }
+});
+
+// Quick mode prefills from this one, however old it is.
+const isNewestOfRoute = sql`not exists (
+  select from submissions as later
+  where later.site_id = submissions.site_id and later.route_id = submissions.route_id
+    and later.submitted_at > submissions.submitted_at)`;
+
+export const submissionsFeature: FeatureFactory = () => ({
+  sources: [
+    source(submissions, {
+      isCurrent: (now) => sql`submitted_at >= ${startOfRecentPast(now)} or ${isNewestOfRoute}`,
+    }),
+  ],
+  observers: [usedFormsStay],
+  routes: [
+    onCommand(submitRound, (site, input, user) => submit(site, input, user.id)),
+
+    onCommand(takeReading, async (site, input, user) => {
+      const { id = randomUUID(), point_id, value, comment = null, limits } = input;
+      const point = await site.get(points, point_id, 'point_id');
+      if (breachOf(value, limits ?? point) && !isComment(comment)) {
+        throw invalidField('comment', commentNeeded);
+      }
+      const reading = { id, point_id, value, comment, taken_at: site.actedAt, taken_by: user.id };
+      await recordManualReadings(site, [reading]);
+      return reading;
+    }),
+  ],
+});
