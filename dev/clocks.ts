@@ -40,8 +40,8 @@ export interface ShiftedClock extends Clock {
 }
 
 /** Runs at the real rate, from whatever time it is set to. */
-export function shiftedClock(): ShiftedClock {
-  let shift = 0;
+export function shiftedClock(start: number | string = Date.now()): ShiftedClock {
+  let shift = toMs(start) - Date.now();
   return {
     now: () => Date.now() + shift,
     after: systemClock.after,

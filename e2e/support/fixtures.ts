@@ -19,7 +19,7 @@ const webApp = builtWebApp(fileURLToPath(new URL('../../app/dist', import.meta.u
 export const test = base.extend({
   workerServer: [
     async ({}, use) => {
-      const server = await startServer({ clock: shiftedClock(), webApp });
+      const server = await startServer({ clock: shiftedClock(startOfTests), webApp });
       await use(server);
       await server.stop();
     },

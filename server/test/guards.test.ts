@@ -14,7 +14,7 @@ const endpointsOf = (server) => server.running.routes.map(({ endpoint }) => endp
 
 function refusalFor(rank, lowest) {
   if (lowest === 'nobody' || rank === lowest) return null;
-  if (lowest === 'gateway' || rank === 'gateway' || rank === 'nobody') return 401;
+  if (!ranks.includes(lowest) || rank === 'gateway' || rank === 'nobody') return 401;
   return ranks.indexOf(rank) < ranks.indexOf(lowest) ? 403 : null;
 }
 

@@ -14,9 +14,11 @@ export const everyone: Roles = ['operator', 'planner', 'admin'];
 export const planners: Roles = ['planner', 'admin'];
 export const admins: Roles = ['admin'];
 
-/** Who may call: anybody, any signed-in account, a gateway's secret, or members in these roles. */
-export type Access = 'public' | 'account' | 'gateway' | Roles;
+/** Who may call: anybody, any signed-in account, a gateway, the host's scraper, or these roles. */
+export type Access = 'public' | 'account' | 'gateway' | 'metrics' | Roles;
 
 export function allows(access: Access, role: Role): boolean {
-  return typeof access === 'string' ? access !== 'gateway' : access.includes(role);
+  return typeof access === 'string'
+    ? ['public', 'account'].includes(access)
+    : access.includes(role);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { nothing } from './fields';
+import { flag, nothing } from './fields';
 
 export const getHealth = endpoint({
   name: 'service.health',
@@ -8,7 +8,9 @@ export const getHealth = endpoint({
   method: 'GET',
   path: '/health',
   access: 'public',
-  input: nothing,
+  input: z.object({
+    sweeps: flag.default(true).describe('False leaves the sweeps out, for a load balancer.'),
+  }),
   output: z.object({ status: z.literal('ok') }),
 });
 
@@ -20,4 +22,15 @@ export const getOpenApi = endpoint({
   access: 'public',
   input: nothing,
   output: z.looseObject({ openapi: z.string() }),
+});
+
+export const getMetrics = endpoint({
+  name: 'service.metrics',
+  summary: 'Read Prometheus metrics',
+  method: 'GET',
+  path: '/metrics',
+  access: 'metrics',
+  input: nothing,
+  output: z.never(),
+  produces: ['text/plain'],
 });

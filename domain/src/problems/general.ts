@@ -48,3 +48,18 @@ export const databaseUnavailable = () =>
   problem(503, 'database-unavailable', 'The server cannot reach its database. Try again shortly.', {
     retryAfterSeconds: 5,
   });
+
+export const sweepsStopped = () =>
+  problem(
+    503,
+    'sweeps-stopped',
+    "The server's background checks have stopped, so silent sensors, early warnings and due work may go unnoticed. Tell whoever hosts it.",
+  );
+
+export const tooBusy = () =>
+  problem(429, 'too-busy', 'The server has too much waiting. Try again in a moment.', {
+    retryAfterSeconds: 1,
+  });
+
+export const wrongMetricsToken = () =>
+  problem(401, 'wrong-metrics-token', "Send the host's METRICS_TOKEN as the bearer token.");

@@ -30,6 +30,8 @@ export class Database {
   private readonly preludes: ((site: SiteWriter) => Promise<void>)[] = [];
   /** Writers wait here, not on a connection, so that one busy site cannot fill the pool. */
   private readonly writers = new KeyedQueue();
+  /** People's commands join the writers one at a time, so a flood of them cannot hold up alarms. */
+  private readonly commands = new KeyedQueue();
 
   constructor(
     readonly url: string,
@@ -52,21 +54,27 @@ export class Database {
           .setIsolationLevel('repeatable read')
           .setAccessMode('read only')
           .execute((transaction) => work(new SiteReader(transaction, id, now()))),
-      write: (work, author) =>
-        this.writers.run(id, () =>
-          this.db.transaction().execute(async (transaction) => {
-            await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(
-              transaction,
-            );
-            const journal = new Journal(transaction, id, now(), author);
-            const site = new SiteWriter(transaction, journal, this.observers);
-            for (const prelude of this.preludes) await prelude(site);
-            const result = await work(site);
-            await journal.flush();
-            return result;
-          }),
-        ),
+      write: (work, author) => {
+        const write = () => this.writers.run(id, () => this.underLock(id, work, author));
+        return author ? this.commands.run(id, write) : write();
+      },
     };
+  }
+
+  private underLock<Result>(
+    id: string,
+    work: (site: SiteWriter) => Promise<Result>,
+    author?: Author,
+  ) {
+    return this.db.transaction().execute(async (transaction) => {
+      await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction);
+      const journal = new Journal(transaction, id, toInstant(this.clock.now()), author);
+      const site = new SiteWriter(transaction, journal, this.observers);
+      for (const prelude of this.preludes) await prelude(site);
+      const result = await work(site);
+      await journal.flush();
+      return result;
+    });
   }
 
   async allSites(): Promise<SiteAccess[]> {

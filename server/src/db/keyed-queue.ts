@@ -1,4 +1,7 @@
+import { tooBusy } from '@icm/domain/problems/general';
 import { Mutex } from 'async-mutex';
+
+const mostWaiting = 1000;
 
 /** Runs work that shares a key one piece at a time, in order of arrival. */
 export class KeyedQueue {
@@ -6,6 +9,7 @@ export class KeyedQueue {
 
   async run<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
     const queue = this.queues.get(key) ?? { mutex: new Mutex(), length: 0 };
+    if (queue.length >= mostWaiting) throw tooBusy();
     this.queues.set(key, queue);
     queue.length++;
     try {

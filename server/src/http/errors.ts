@@ -54,7 +54,7 @@ export function errorHandler(constraints: ConstraintProblems) {
   return (error: Error, request: FastifyRequest, reply: FastifyReply) => {
     const problem = problemFor(error, request, constraints);
     // The stack only: a database error also carries the values of the row that it refused.
-    if (problem.status >= 500) {
+    if (problem.status >= 500 && problem !== error) {
       request.log.error(
         { route: request.routeOptions.url, stack: error.stack },
         'A request failed',

@@ -55,7 +55,7 @@ function operationOf(endpoint: Endpoint) {
     tags: name.split('.', 1),
     description: typeof access === 'string' ? undefined : `Roles: ${access.join(', ')}.`,
     security:
-      access === 'public' ? [] : [{ [access === 'gateway' ? 'gatewaySecret' : 'token']: [] }],
+      access === 'public' ? [] : [{ [typeof access === 'string' ? access : 'account']: [] }],
     ...inputsOf(endpoint),
     responses: {
       [status]: {
@@ -84,8 +84,9 @@ export function openApiDocument(endpoints: Endpoint[]) {
     paths,
     components: {
       securitySchemes: {
-        token: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
-        gatewaySecret: { type: 'http', scheme: 'bearer' },
+        account: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+        gateway: { type: 'http', scheme: 'bearer', description: 'A gateway secret' },
+        metrics: { type: 'http', scheme: 'bearer', description: "The host's METRICS_TOKEN" },
       },
       parameters: {
         IdempotencyKey: {

@@ -1,9 +1,11 @@
 import { headers, protocolVersion } from '@icm/domain/api/protocol';
 import { protocolMismatch, tooLarge } from '@icm/domain/problems/general';
+import { second } from '@icm/domain/time/durations';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import { inputOf } from './input';
+import { metricsOf } from './metrics';
 import { FileAnswer, type Respond, type Route } from './route';
 
 declare module 'fastify' {
@@ -14,6 +16,7 @@ declare module 'fastify' {
 
 function addRoute(http: FastifyInstance, route: Route, services: Services) {
   const { endpoint } = route;
+  const metrics = services.settings.METRICS_TOKEN ? metricsOf(services) : undefined;
   http.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -43,6 +46,14 @@ function addRoute(http: FastifyInstance, route: Route, services: Services) {
       if (!(answer instanceof FileAnswer)) return answer;
       reply.type(answer.mediaType).header('content-disposition', contentDisposition(answer.name));
       return answer.content;
+    },
+
+    onResponse(_request, { statusCode, elapsedTime }, done) {
+      metrics?.requestSeconds.observe(
+        { operation: endpoint.name, status: statusCode },
+        elapsedTime / second,
+      );
+      done();
     },
   });
 }

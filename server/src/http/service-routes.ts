@@ -1,7 +1,8 @@
 import { getHealth, getOpenApi } from '@icm/domain/api/service';
-import { databaseUnavailable } from '@icm/domain/problems/general';
-import { sql } from 'kysely';
+import { databaseUnavailable, sweepsStopped } from '@icm/domain/problems/general';
+import { sweepAges } from '../jobs/sweep-ages';
 import { onPublicCall } from './handlers';
+import { metricsRoute } from './metrics';
 import { openApiDocument } from './openapi';
 import type { Route } from './route';
 
@@ -10,11 +11,13 @@ export function withServiceRoutes(featureRoutes: Route[]): Route[] {
   let document: ReturnType<typeof openApiDocument> | undefined;
   const routes: Route[] = [
     ...featureRoutes,
+    metricsRoute,
 
-    onPublicCall(getHealth, async ({ services }) => {
-      await sql`select 1`.execute(services.database.global).catch(() => {
+    onPublicCall(getHealth, async ({ services }, { sweeps }) => {
+      const lanes = await sweepAges(services).catch(() => {
         throw databaseUnavailable();
       });
+      if (sweeps && lanes.some(({ hasStopped }) => hasStopped)) throw sweepsStopped();
       return { status: 'ok' as const };
     }),
 

@@ -2,6 +2,7 @@ import { repeat } from '@icm/domain/time/clock';
 import { minute, second, toInstant } from '@icm/domain/time/durations';
 import { Mutex } from 'async-mutex';
 import type { SiteAccess } from '../db/database';
+import { perServer } from '../per-server';
 import type { Services } from '../services';
 
 /** Each lane has its own timer and lock, so that slow work never holds up an alarm. */
@@ -20,6 +21,8 @@ export interface Sweep {
   run(site: SiteAccess, now: number): Promise<unknown>;
 }
 
+export const sweepingSince = perServer(({ clock }) => clock.now());
+
 export class Sweeper {
   private readonly turns = new Map(lanes.map((lane) => [lane, new Mutex()]));
   private cancelTimers: (() => void)[] = [];
@@ -32,6 +35,7 @@ export class Sweeper {
 
   start() {
     const { clock, log } = this.services;
+    sweepingSince(this.services);
     this.cancelTimers = [...this.turns].map(([lane, turn]) =>
       repeat(clock, laneIntervals[lane], () => {
         if (turn.isLocked()) return;

@@ -2,6 +2,7 @@ import { reading } from '../support/guard-lists';
 
 export const lowestRank = {
   'GET /health': 'nobody',
+  'GET /metrics': 'host',
   'GET /api/openapi.json': 'nobody',
   'POST /api/accounts': 'nobody',
   'POST /api/sign-in': 'nobody',

@@ -1,11 +1,10 @@
 import { searchAuditLog, type AuditEntry } from '@icm/domain/audit/audit-log';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { DateBox } from '../../forms/date-boxes';
 import { Screen } from '../../navigation/screen';
-import { useSession } from '../../session/context';
 import { useSiteTime } from '../../session/hooks';
 import { ServerData } from '../../session/server-data';
+import { useServerPages } from '../../session/server-pages';
 import { DataList } from '../../ui/data-list';
 import { Dialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
@@ -17,7 +16,7 @@ import { TwoLines } from '../../ui/two-lines';
 import { PersonPicker, useUserName } from '../users/people';
 import { actionInWords, useEntryWords } from './describe-entry';
 
-function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReached: () => void }) {
+function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReached?: () => void }) {
   const [siteTime, nameOf, words] = [useSiteTime(), useUserName(), useEntryWords()];
   const [open, setOpen] = useState<AuditEntry>();
   const summaryOf = (entry: AuditEntry) =>
@@ -78,16 +77,8 @@ function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReache
 }
 
 export function AuditScreen() {
-  const { api } = useSession();
   const [filter, setFilter] = useState<{ search?: string; user_id?: string; until?: string }>({});
-  const pages = useInfiniteQuery({
-    queryKey: [searchAuditLog.name, filter],
-    queryFn: ({ pageParam }) =>
-      api.call(searchAuditLog, { ...filter, after: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
-    placeholderData: keepPreviousData,
-  });
+  const pages = useServerPages(searchAuditLog, filter);
 
   return (
     <Screen title="Settings" scroll={false}>
@@ -112,12 +103,7 @@ export function AuditScreen() {
         />
       </Columns>
       <ServerData query={pages}>
-        {(data) => (
-          <Entries
-            entries={data.pages.flatMap(({ items }) => items)}
-            onEndReached={() => void pages.fetchNextPage({ cancelRefetch: false })}
-          />
-        )}
+        {(entries) => <Entries entries={entries} onEndReached={pages.loadMore} />}
       </ServerData>
     </Screen>
   );

@@ -1,10 +1,10 @@
-import { searchAuditLog } from '@icm/domain/audit/audit-log';
+import { searchAuditLog, type AuditEntry } from '@icm/domain/audit/audit-log';
 import { toInstant } from '@icm/domain/time/durations';
 import { addDays, startOfSiteDate } from '@icm/domain/time/site-time';
 import { sql, type RawBuilder } from 'kysely';
 import type { FeatureFactory } from '../../feature';
 import { onQuery } from '../../http/handlers';
-import { pagePosition } from '../../sync/collection-routes';
+import { newestFirst } from '../../sync/newest-first';
 
 /** A word matches the action, the record, a field, a value, the person, or a point's asset. */
 function mentions(siteId: string, word: string) {
@@ -20,34 +20,20 @@ function mentions(siteId: string, word: string) {
 
 export const auditFeature: FeatureFactory = () => ({
   routes: [
-    onQuery(
-      searchAuditLog,
-      async (site, { search = '', user_id, record_id, until, after, limit }) => {
-        let query = site.selectFrom('audit_log').selectAll();
-        for (const word of search.split(/\s+/).filter(Boolean))
-          query = query.where(mentions(site.id, word));
-        if (user_id) query = query.where('user_id', '=', user_id);
-        if (record_id) query = query.where('record_id', '=', record_id);
-        if (until)
-          query = query.where(
-            'at',
-            '<',
-            toInstant(startOfSiteDate(addDays(until, 1), await site.timezone())),
-          );
-        if (after)
-          query = query.where(sql<boolean>`(at, id) < (${sql.join(pagePosition.decode(after))})`);
+    onQuery(searchAuditLog, async (site, { search = '', user_id, record_id, until, ...page }) => {
+      let query = site.selectFrom('audit_log').selectAll();
+      for (const word of search.split(/\s+/).filter(Boolean))
+        query = query.where(mentions(site.id, word));
+      if (user_id) query = query.where('user_id', '=', user_id);
+      if (record_id) query = query.where('record_id', '=', record_id);
+      if (until)
+        query = query.where(
+          'at',
+          '<',
+          toInstant(startOfSiteDate(addDays(until, 1), await site.timezone())),
+        );
 
-        const found = await query
-          .orderBy('at', 'desc')
-          .orderBy('id', 'desc')
-          .limit(limit + 1)
-          .execute();
-        const last = found.length > limit ? found[limit - 1] : undefined;
-        return {
-          items: found.slice(0, limit),
-          next: last ? pagePosition.encode([last.at, last.id]) : null,
-        };
-      },
-    ),
+      return newestFirst(site, sql<AuditEntry>`${query}`, 'at', page);
+    }),
   ],
 });
