@@ -75,6 +75,7 @@ test('with the app closed, an alarm reaches each channel through an outage and a
   await raise(server, plant);
   const retrying = { status: 'retrying', failures: 1, next_try_at: server.now(5 * second) };
   expect(await logOf(plant)).toMatchObject([retrying, retrying, retrying]);
+  expect(await reachOf(plant)).toMatchObject({ reaches_locked_phones: false });
 
   await server.restart();
   expo.isDown = smtp.isDown = false;
@@ -82,6 +83,7 @@ test('with the app closed, an alarm reaches each channel through an outage and a
   await runAfter(server, 5 * second);
   await runAfter(server, 15 * minute);
   expect((await logOf(plant)).map(({ status }) => status)).toEqual(Array(3).fill('delivered'));
+  expect(await reachOf(plant)).toMatchObject({ reaches_locked_phones: true });
 
   const [{ id: alert_id }] = await plant.admin.list('/api/alerts');
   const title = 'Alarm: Pump P-101';
@@ -174,6 +176,17 @@ describe('push tokens', () => {
       expect(logLines.join()).not.toContain(phoneToken);
     },
   );
+
+  test("a phone with another publisher's build silences no other", async ({
+    server,
+    plant,
+    expo,
+  }) => {
+    await register(plant.operator);
+    await register(plant.planner, (expo.foreignToken = 'ExponentPushToken[foreign]'));
+    await raise(server, plant);
+    expect(expo.messages).toHaveLength(2);
+  });
 
   test("an old token's receipt does not clear the phone's new one", async ({
     server,

@@ -31,7 +31,3 @@ export type Reach = z.infer<typeof reachSchema>;
 
 export const isUsable = (channel: Channel, reach: Reach) =>
   channel.enabled && (channel.kind !== 'email' || reach.has_mail);
-
-export const reachesLockedPhones = (reach: Reach, channels: Channel[]) =>
-  reach.phones > 0 ||
-  channels.some((channel) => isUsable(channel, reach) && channel.categories.includes('alarm'));

@@ -46,6 +46,8 @@ export async function mockExpo() {
   const { url, close } = await mockHttp((request) => {
     if (expo.isDown) return { status: 503 };
     const body = JSON.parse(request.body);
+    if (body.length > 1 && body.some(({ to }) => to === expo.foreignToken))
+      return { status: 400, body: { errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS' }] } };
     const data = request.url.endsWith('/push/send')
       ? body.map(ticketFor)
       : Object.fromEntries(body.ids.map(receiptFor));

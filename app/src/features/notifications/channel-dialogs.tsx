@@ -23,7 +23,7 @@ const addressFields = {
 
 const categoriesField = {
   name: 'categories',
-  label: 'Tell it of every',
+  label: 'Alerts to send',
   hint: 'With none ticked, it is told only by an escalation step.',
   options: optionsFrom(severityNames),
 } as const;
@@ -32,7 +32,7 @@ export function NewChannelDialog({
   onSecret,
   onClose,
 }: {
-  onSecret: (secret: string | null) => void;
+  onSecret: (secret: string) => void;
   onClose: () => void;
 }) {
   const { api, sync } = useSession();
@@ -41,7 +41,8 @@ export function NewChannelDialog({
     createChannel,
     { name: '', kind: 'email', address: '', categories: ['alarm'] },
     async (input) => {
-      onSecret((await api.call(createChannel, input)).secret);
+      const { secret } = await api.call(createChannel, input);
+      if (secret) onSecret(secret);
       await sync.pull();
     },
   );

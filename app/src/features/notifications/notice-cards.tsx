@@ -1,4 +1,4 @@
-import type { Notice, NoticeCategory } from '@icm/domain/notifications/notice';
+import { isUrgent, type Notice, type NoticeCategory } from '@icm/domain/notifications/notice';
 import { formatAge, minute, second } from '@icm/domain/time/durations';
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
@@ -42,7 +42,7 @@ function NoticeCard({ notice, onOpen }: { notice: Notice; onOpen: () => void }) 
   const isOld = now - Date.parse(created_at) >= minute;
 
   return (
-    <Inline role="alert" gap="none" style={styles.card}>
+    <Inline role="alert" gap="none" style={[styles.card, isUrgent(notice) && styles.urgent]}>
       <Touchable onPress={onOpen} style={styles.content}>
         <Mark category={notice.category} />
         <TwoLines
@@ -104,6 +104,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     boxShadow: `0 8px 20px -8px ${colors.scrim}`,
   },
+  urgent: { backgroundColor: colors.alarmWash, borderColor: colors.alarm },
   content: {
     flex: 1,
     flexDirection: 'row',

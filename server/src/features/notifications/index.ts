@@ -1,19 +1,17 @@
 import { channels } from '@icm/domain/notifications/channel';
-import { getReach, registerPushToken, sendTestNotice } from '@icm/domain/notifications/commands';
-import { reachesLockedPhones } from '@icm/domain/notifications/delivery';
+import { registerPushToken, sendTestNotice } from '@icm/domain/notifications/commands';
 import { tooManyTests } from '@icm/domain/problems/notifications';
 import { minute, toInstant } from '@icm/domain/time/durations';
-import { sql } from 'kysely';
 import type { FeatureFactory } from '../../feature';
 import { onCommand, onMemberCall, onQuery } from '../../http/handlers';
-import type { Services } from '../../services';
 import { source } from '../../sync/source';
 import { channelRoutes } from './channel-routes';
 import { emailWorker, webhookWorker } from './channel-workers';
 import { deliveryLogRoute } from './delivery-log';
-import { findDevices, setPushToken } from './devices';
+import { setPushToken } from './devices';
 import { pushWorker } from './push-worker';
 import { queueNotices } from './queue-notices';
+import { reachRoute } from './reach';
 import { retentionSweep } from './retention';
 import { routingWorker } from './routing';
 import { SocketRelay } from './socket-relay';
@@ -41,18 +39,6 @@ const testRoute = onCommand(sendTestNotice, async (site, { channel_id }, user) =
   ]);
   return {};
 });
-
-const reachRoute = ({ pushSenders, mailer }: Services) =>
-  onQuery(getReach, async (site) => {
-    const phones = (await findDevices(site)).filter(
-      ({ push_token, muted_categories }) =>
-        !muted_categories.includes('alarm') &&
-        pushSenders.some((sender) => push_token && sender.accepts(push_token)),
-    );
-    const reach = { has_push: pushSenders.length > 0, has_mail: !!mailer, phones: phones.length };
-    const siteChannels = await site.where(channels, sql`true`);
-    return { ...reach, reaches_locked_phones: reachesLockedPhones(reach, siteChannels) };
-  });
 
 // Not a command: a phone does this at every start, which would fill the audit log.
 const pushTokenRoute = onMemberCall(registerPushToken, async (call, { push_token }) => {
