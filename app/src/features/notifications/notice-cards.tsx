@@ -79,7 +79,7 @@ export function NoticeCards() {
   );
 
   return (
-    <View pointerEvents="box-none" style={[styles.stack, { top }]}>
+    <View style={[styles.stack, { top }]}>
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} onOpen={() => open(notice)} />
       ))}
@@ -90,6 +90,7 @@ export function NoticeCards() {
 const useStyles = themedStyles((colors) => ({
   stack: {
     position: 'absolute',
+    pointerEvents: 'box-none',
     left: space.sm,
     right: space.sm,
     alignItems: 'center',
