@@ -1,0 +1,56 @@
+import type { Answer, StopEntry } from '@icm/domain/forms/answer';
+import { pickableAnswers, type FormField } from '@icm/domain/forms/field';
+import { breachOf } from '@icm/domain/points/limits';
+import { toInstant } from '@icm/domain/time/durations';
+import type { Machine } from './equipment';
+import { chance } from './plant';
+import { valueAt } from './signals';
+
+const standbyTags = ['P104', 'P505', 'DP403'];
+
+const remarks: Record<string, string> = {
+  leak: 'Slow drip. Tightened it and wiped down.',
+  oil: 'Topped up with half a litre.',
+  rake: 'Weed after the rain. Cleared by hand.',
+  bed: 'Crack along the east wall. Asked for a backwash.',
+  selector: 'Left in manual after the service. Put back to auto.',
+};
+
+export interface Visit {
+  machine: Machine;
+  time: number;
+  present: number;
+  /** Makes its checks come out abnormal, whatever the odds. */
+  findsFault?: boolean;
+}
+
+function answerTo(field: FormField, { machine, time, present, findsFault }: Visit): Answer {
+  const point = machine.points.find(({ name }) => name === field.point_name);
+  if (point) {
+    const value = valueAt(point, time, present);
+    return { value, comment: breachOf(value, point) && 'Rechecked. Told control room.' };
+  }
+  const [abnormal] = field.abnormal;
+  if (abnormal !== undefined && (findsFault || chance(machine.tag, field.key, time) < 0.012)) {
+    return { value: abnormal, comment: remarks[field.key] };
+  }
+  return {
+    value: pickableAnswers(field).find((answer) => !field.abnormal.includes(answer)) ?? null,
+  };
+}
+
+/** What an operator enters at one machine. */
+export function entryAt(fields: FormField[], visit: Visit): Omit<StopEntry, 'stop_id'> {
+  const { machine, time } = visit;
+  const luck = chance(machine.tag, 'visit', time);
+  if (luck < 0.012 && !visit.findsFault) return { skip_reason: 'Area barriered off', answers: {} };
+  const answers = fields.map((field): [string, Answer] => [
+    field.key,
+    { ...answerTo(field, visit), entered_at: toInstant(time) },
+  ]);
+  return {
+    presence: luck > 0.93 ? 'typed' : 'scanned',
+    not_running: standbyTags.includes(machine.tag),
+    answers: Object.fromEntries(answers),
+  };
+}
