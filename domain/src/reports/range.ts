@@ -3,14 +3,9 @@ import { siteDate } from '../api/fields';
 import { toInstant } from '../time/durations';
 import { addDays, daysBetween, mondayOf, siteDateOf, startOfSiteDate } from '../time/site-time';
 
-const reportDate = siteDate.refine(
-  (date) => date >= '1900' && date < '3000',
-  'Choose a date from 1900 to 2999.',
-);
-
 /** Whole days on the site's calendar, both ends included. */
 export const dateRangeSchema = z
-  .object({ from: reportDate, to: reportDate })
+  .object({ from: siteDate, to: siteDate })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
     error: 'The end cannot be before the start.',

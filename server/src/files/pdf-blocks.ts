@@ -1,5 +1,5 @@
 import { chunksOf } from '@icm/domain/lists/chunks';
-import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
+import type { Content, TableCell } from 'pdfmake/interfaces';
 
 export type { Content as PdfContent };
 
@@ -48,15 +48,7 @@ export interface PdfColumn {
   align?: 'left' | 'right';
 }
 
-const ruledRows = (columnCount: number): CustomTableLayout => ({
-  hLineWidth: (line) => (line === 0 ? 0 : 0.6),
-  hLineColor: (line) => (line === 1 ? pdfColors.ink : pdfColors.rule),
-  vLineWidth: () => 0,
-  paddingLeft: () => 0,
-  paddingRight: (column) => (column === columnCount - 1 ? 0 : gap),
-  paddingTop: () => 4,
-  paddingBottom: () => 4,
-});
+export const ruledTable = { name: 'ruled', gap, headerRule: pdfColors.ink, rule: pdfColors.rule };
 
 // pdfmake drops an unbreakable row that is taller than a page, so only short ones are kept whole.
 const isShort = (row: Content[]) => {
@@ -73,7 +65,7 @@ export function pdfTable(columns: PdfColumn[], rows: Content[][]): Content {
   const aligned = (row: Content[]): TableCell[] =>
     columns.map(({ align = 'left' }, index) => ({ stack: [row[index] ?? ''], alignment: align }));
   return {
-    layout: ruledRows(columns.length),
+    layout: ruledTable.name,
     table: {
       headerRows: 1,
       dontBreakRows: rows.every(isShort),

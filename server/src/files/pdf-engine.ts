@@ -1,25 +1,35 @@
-import pdfmake from 'pdfmake';
-import type { DynamicContent, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { ContentColumns, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { Piscina } from 'piscina';
+import { ruledTable } from './pdf-blocks';
 import { fontFiles, fonts, mainFont } from './pdf-fonts';
 import { withFonts } from './pdf-text';
 
-pdfmake.setFonts(fonts);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => fontFiles.has(path));
-
-const onEachPage = (part: TDocumentDefinitions['header']) =>
-  typeof part === 'function'
-    ? (...page: Parameters<DynamicContent>) => withFonts(part(...page))
-    : withFonts(part);
-
-export function render(definition: TDocumentDefinitions): Promise<Buffer> {
-  return pdfmake
-    .createPdf({
-      ...definition,
-      defaultStyle: { font: mainFont, ...definition.defaultStyle },
-      content: withFonts(definition.content),
-      header: onEachPage(definition.header),
-      footer: onEachPage(definition.footer),
-    })
-    .getBuffer();
+/** It is sent to another thread, so it can hold no functions. */
+export interface PdfDefinition extends Omit<TDocumentDefinitions, 'header' | 'footer'> {
+  /** The page's number is added as its last column. */
+  footer?: ContentColumns;
 }
+
+const jobFor = ({ footer, content, defaultStyle, ...page }: PdfDefinition) => ({
+  definition: {
+    ...page,
+    content: withFonts(content),
+    defaultStyle: { font: mainFont, ...defaultStyle },
+  },
+  footer: withFonts(footer),
+  fonts,
+  fontFiles,
+  ruledTable,
+});
+export type PdfJob = ReturnType<typeof jobFor>;
+
+// Laying out a long document can take seconds, which alarms must not wait for.
+const thread = new Piscina<PdfJob, Uint8Array>({
+  filename: new URL('./pdf-worker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 60_000,
+});
+
+export const render = async (definition: PdfDefinition) =>
+  Buffer.from(await thread.run(jobFor(definition)));

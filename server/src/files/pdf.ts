@@ -1,10 +1,11 @@
 import { formatSiteTime } from '@icm/domain/time/site-time';
-import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { Content } from 'pdfmake/interfaces';
 import { FileAnswer } from '../http/route';
 import { pageMargin, pdfColors } from './pdf-blocks';
+import type { PdfDefinition } from './pdf-engine';
 
 /** A PDF with a layout of its own, such as a sheet of labels. Make it outside any transaction. */
-export async function barePdfFile(name: string, definition: TDocumentDefinitions) {
+export async function barePdfFile(name: string, definition: PdfDefinition) {
   // The engine and its fonts load with the first PDF, not with the server.
   const { render } = await import('./pdf-engine');
   return new FileAnswer(name, 'application/pdf', await render(definition));
@@ -30,15 +31,12 @@ export function pdfFile(name: string, frame: PdfFrame, content: Content[]) {
     pageSize: 'A4',
     pageMargins: [pageMargin, pageMargin, pageMargin, 56],
     defaultStyle: { fontSize: 9.5, lineHeight: 1.1, color: pdfColors.ink },
-    footer: (page, pages) => ({
-      columns: [
-        `${shortened(title, 50)} · Printed ${printed} (${site.timezone})`,
-        { text: `Page ${page} of ${pages}`, alignment: 'right', width: 80 },
-      ],
+    footer: {
+      columns: [`${shortened(title, 50)} · Printed ${printed} (${site.timezone})`],
       fontSize: 8,
       color: pdfColors.muted,
       margin: [pageMargin, 18, pageMargin, 0],
-    }),
+    },
     content: [
       {
         columns: [

@@ -6,6 +6,7 @@ import { roundCompliance } from '@icm/domain/reports/round-compliance';
 import { overdueMaintenance } from '@icm/domain/reports/waiting-work';
 import { rounds } from '@icm/domain/rounds/round';
 import { workOrders } from '@icm/domain/work-orders/work-order';
+import { View, type ViewStyle } from 'react-native';
 import type { z } from 'zod';
 import { useGo } from '../../navigation/go';
 import { useCan } from '../../session/hooks';
@@ -13,7 +14,7 @@ import { useServerData } from '../../session/server-data';
 import { Stat } from '../../ui/facts';
 import { complianceFigure } from './compliance-report';
 import { overdueFigure } from './overdue-report';
-import { useToday } from './range-picker';
+import { useToday } from './use-range';
 
 /** Makes a tile with a report's main figure for the last 7 days, which opens that report. */
 function weekStat<Output extends z.ZodType>(
@@ -22,18 +23,20 @@ function weekStat<Output extends z.ZodType>(
   follows: Collection[],
   figureOf: (data: z.output<Output>) => { value: string; hint: string },
 ) {
-  return function WeekStat() {
+  return function WeekStat({ style }: { style: ViewStyle }) {
     const [go, mayRead] = [useGo(), useCan(report)];
     const { from, to } = lastDays(7, useToday());
     const { data, error } = useServerData(report, { from, to }, { follows, enabled: mayRead });
     if (!mayRead) return null;
     const unknown = { value: noFigure, hint: error ? 'Needs a connection' : 'Loading' };
     return (
-      <Stat
-        label={label}
-        {...(data === undefined ? unknown : figureOf(data))}
-        onPress={() => go.to(`/reports/${report.slug}?from=${from}&to=${to}`)}
-      />
+      <View style={style}>
+        <Stat
+          label={label}
+          {...(data === undefined ? unknown : figureOf(data))}
+          onPress={() => go.to(`/reports/${report.slug}?from=${from}&to=${to}`)}
+        />
+      </View>
     );
   };
 }

@@ -1,10 +1,13 @@
 import { planners } from '@icm/domain/api/access';
 import type { AppFeature } from '../../feature';
+import { statSlot } from '../home/slots';
 import { AlertReport } from './alert-report';
 import { BacklogReport } from './backlog-report';
 import { ComplianceReport } from './compliance-report';
+import { ComplianceStat, OverdueStat } from './home-stats';
 import { MtbfReport } from './mtbf-report';
 import { OverdueReport } from './overdue-report';
+import { rangeShelf } from './use-range';
 
 const reports = [
   { path: '/reports/round-compliance', title: 'Compliance', component: ComplianceReport },
@@ -21,4 +24,6 @@ export const reportsFeature: AppFeature = {
     section: 'reports',
     access: planners,
   })),
+  fills: [statSlot.fill(ComplianceStat, 20), statSlot.fill(OverdueStat, 30)],
+  shelves: [rangeShelf],
 };

@@ -13,7 +13,8 @@ import { Columns, Inline, Stack } from '../../ui/layout';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { useIsWide } from '../../ui/theme';
 import { BarChart, type Chart } from './bar-chart';
-import { RangePicker, useRange } from './range-picker';
+import { RangePicker } from './range-picker';
+import { useRange } from './use-range';
 
 export interface TableProps<Data> {
   data: Data;
@@ -59,7 +60,7 @@ export function reportScreen<Output extends z.ZodType>(view: ReportView<Output>)
     const [isWide, share] = [useIsWide(), useShareFile()];
     const showsBoth = useWindowDimensions().height >= heightForBothHalves && isWide;
     const [half, setHalf] = useState('summary');
-    const [range, setRange] = useRange();
+    const { range, ...choice } = useRange();
     const error = dateRangeSchema.safeParse(range).error?.issues[0]?.message;
     const query = useServerData(report, range, { follows, enabled: !error });
 
@@ -90,7 +91,7 @@ export function reportScreen<Output extends z.ZodType>(view: ReportView<Output>)
       >
         <RangePicker
           range={range}
-          onChange={setRange}
+          {...choice}
           error={error}
           beside={
             !showsBoth && (
