@@ -3,6 +3,7 @@ import { systemClock } from '../server/src/system-clock';
 import { createDatabase, developmentDatabaseUrl, dropDatabase, withSuffix } from './databases';
 import { demoPassword } from './demo-plant/crew';
 import { buildDemoPlant } from './demo-plant/index';
+import { runLiveGateway } from './demo-plant/live-gateway';
 import { developmentParts, startDevServer } from './dev-server';
 
 async function main() {
@@ -12,9 +13,10 @@ async function main() {
   await createDatabase(databaseUrl);
 
   console.log('Making the demo plant. What was changed in an earlier demo is not kept.');
-  await buildDemoPlant(developmentParts(databaseUrl, systemClock));
-  await startDevServer(databaseUrl);
+  const plant = await buildDemoPlant(developmentParts(databaseUrl, systemClock));
+  const address = await startDevServer(databaseUrl);
   console.log(`Sign in as admin, planner or operator. The password is "${demoPassword}".\n`);
+  await runLiveGateway(plant, address);
 }
 
 main().catch(exitWith);

@@ -1,10 +1,9 @@
 import { isNotSeen, isOpen, mustNotify } from '@icm/domain/alerts/status';
 import { hour, minute, second } from '@icm/domain/time/durations';
-import { test as base, describe, expect } from './support/fixtures';
+import { test as base, describe, expect } from './support/sensing-fixtures';
 import { sensedPoint } from './support/sensing';
 
 const test = base.extend({
-  pump: async ({ server, plant }, use) => use(await sensedPoint(server, plant)),
   act: async ({ plant, pump }, use) =>
     use(async (action, body = {}, headers?) =>
       plant.operator.post(`/api/alerts/${(await pump.alert()).id}/${action}`, body, headers),

@@ -1,11 +1,29 @@
 import { randomUUID } from 'node:crypto';
+import { points } from '@icm/domain/points/point';
+import { sensors } from '@icm/domain/sensors/sensor';
 import { recordManualReadings } from '../../src/features/ingest/manual-readings';
+
+export const valuesOf = (readings) => readings.map(({ value }) => value);
+
+export const siteAccess = (server, plant) => server.running.services.database.site(plant.site.id);
+
+/** Many sensors at once, WS-0 and up, each on a point of its own with the usual limits. */
+export async function seedSensors(server, plant, count) {
+  const { id: asset_id } = await plant.addAsset();
+  const point = { asset_id, name: 'Temperature', unit: '°C', high_warn: 60, high_alarm: 80 };
+  return siteAccess(server, plant).write(async (site) => {
+    const added = await site.insertMany(points, Array(count).fill(point));
+    return site.insertMany(
+      sensors,
+      added.map(({ id }, index) => ({ point_id: id, device_id: `WS-${index}`, interval_s: 300 })),
+    );
+  });
+}
 
 /** Stores a reading as a submitted round does, and returns its id. */
 export async function enterReading(server, plant, point_id, value, taken_at = server.now()) {
   const reading = { id: randomUUID(), point_id, value, taken_at, taken_by: plant.operator.id };
-  const { database } = server.running.services;
-  await database.site(plant.site.id).write((site) => recordManualReadings(site, [reading]));
+  await siteAccess(server, plant).write((site) => recordManualReadings(site, [reading]));
   return reading.id;
 }
 
