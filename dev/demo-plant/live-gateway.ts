@@ -1,8 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
-import { createGatewaySecret } from '@icm/domain/gateway-secrets/commands';
 import { second } from '@icm/domain/time/durations';
 import { apiClient } from '../api-client';
-import { uplink } from '../gateway/uplink';
+import { newSecret, uplink } from '../gateway/uplink';
 import type { DemoPlant } from './plant';
 import { messagesAt } from './sensor-messages';
 
@@ -12,8 +11,7 @@ const reportEvery = 15 * second;
 /** Carries on the plant's sensor readings for as long as the process runs. */
 export async function runLiveGateway(plant: DemoPlant, address: string) {
   const admin = apiClient(address, plant.admin.token());
-  const { secret } = await admin.call(createGatewaySecret, { name: 'Live demo gateway' });
-  const send = uplink(address, secret);
+  const send = uplink(address, await newSecret(admin, 'Live demo gateway'));
   // A visitor may retire a sensor. That is said once, and the others' readings are still stored.
   const complaints = new Set<string>();
   for (;;) {

@@ -35,7 +35,7 @@ export function messagesAt({ machines, end }: DemoPlant, time: number): IngestMe
         device_id,
         ts: toInstant(time),
         value: Number(value.toFixed(point.plan.decimals)),
-        battery_pct: (isFailing ? 2 : 35 + 55 * chance(device_id, 'battery')) + age / (10 * day),
+        battery_pct: (isFailing ? 2 : 11 + 79 * chance(device_id, 'battery')) + age / (10 * day),
         rssi: -58 - 40 * chance(device_id, 'signal') - 4 * chance(device_id, time),
       };
     });

@@ -2,11 +2,10 @@ import { alerts } from '@icm/domain/alerts/alert';
 import { acknowledgeAlerts } from '@icm/domain/alerts/commands';
 import { isNotSeen, isOpen } from '@icm/domain/alerts/status';
 import { listOf } from '@icm/domain/api/collection';
-import { createGatewaySecret } from '@icm/domain/gateway-secrets/commands';
 import type { IngestMessage } from '@icm/domain/readings/ingest';
 import { day, hour, minute, second } from '@icm/domain/time/durations';
 import type { Person } from '../api-client';
-import { uplink } from '../gateway/uplink';
+import { newSecret, uplink } from '../gateway/uplink';
 import { sensorIntervalSeconds } from './equipment';
 import type { Storyline } from './plant';
 import { messagesAt, upsets } from './sensor-messages';
@@ -21,8 +20,7 @@ async function acknowledge(person: Person, isWanted: typeof isOpen, asset_id?: s
 
 export const sensorReadings: Storyline = async (plant) => {
   const { admin, operators, start, end, sweep } = plant;
-  const { secret } = await admin.call(createGatewaySecret, { name: 'Works gateway' });
-  const send = uplink(admin.address, secret);
+  const send = uplink(admin.address, await newSecret(admin, 'Works gateway'));
 
   let nextReport = start;
   async function reportUpTo(time: number) {

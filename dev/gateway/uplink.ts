@@ -1,11 +1,12 @@
 import { setTimeout as wait } from 'node:timers/promises';
+import { createGatewaySecret } from '@icm/domain/gateway-secrets/commands';
 import { chunksOf } from '@icm/domain/lists/chunks';
 import { Problem } from '@icm/domain/problems/problem';
 import { unknownSensor } from '@icm/domain/problems/readings';
 import { ingest, largestBatch, type IngestMessage } from '@icm/domain/readings/ingest';
 import { second } from '@icm/domain/time/durations';
 import { StartupError } from '../../server/src/startup-errors';
-import { apiClient } from '../api-client';
+import { apiClient, type ApiClient } from '../api-client';
 
 const mostTries = 60;
 
@@ -30,6 +31,10 @@ function adviceOnRejection(reason: string, message?: IngestMessage) {
     `No sensor has device id "${message.device_id}" and ${channel} at this secret's site.`,
     'An administrator registers it in the app, under Sensors.',
   ];
+}
+
+export async function newSecret(admin: ApiClient, name: string): Promise<string> {
+  return (await admin.call(createGatewaySecret, { name })).secret ?? '';
 }
 
 /** Posts messages as a gateway should: once it has had contact, it sends again until a 202. */

@@ -115,6 +115,22 @@ describe('the lifecycle', () => {
   });
 });
 
+test('history lists alerts newest first, by the time of their readings', async ({
+  server,
+  plant,
+  pump,
+}) => {
+  await pump.send(65, 50, 50, 50, 66, 50, 50, 50, 67, 50, 50, 50);
+  await pump.post(68, server.now(-2 * hour));
+  await (await sensedPoint(server, plant)).send(69);
+
+  const path = `/api/alerts/history?point_id=${pump.point.id}&from=${server.now(-hour)}&limit=2`;
+  const first = await plant.operator.get(path);
+  expect(first.items).toMatchObject([{ value: 67 }, { value: 66 }]);
+  const rest = await plant.operator.get(`${path}&after=${first.next}`);
+  expect(rest).toMatchObject({ items: [{ value: 65 }], next: null });
+});
+
 describe('late readings', () => {
   test('do not count toward clearing, and are not the latest value', async ({
     server,

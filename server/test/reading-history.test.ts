@@ -195,6 +195,20 @@ test('pages of readings neither skip nor repeat those that share a time', async 
   expect(pages.map(({ items }) => valuesOf(items))).toEqual([[1, 2], [3, 4], [5, 6], [7]]);
 });
 
+test('a range of readings exports as CSV', async ({ server, plant, pump }) => {
+  await plant.admin.patch(`/api/assets/${pump.point.asset_id}`, { tag: 'P101' });
+  await pump.post(1, server.now(-2 * day));
+  await pump.post(-5.25, server.now(-hour));
+  await pump.enter(55);
+  const query = `point_ids=${pump.point.id}&from=${server.now(-day)}&to=${server.now()}`;
+  const file = await plant.operator.get(`/api/readings/export?${query}`);
+  expect(file.toString().trim().split('\r\n')).toEqual([
+    'taken_at,asset,point,value,unit,source,taken_by,comment',
+    '2027-01-08T11:00:00.000Z,P101,Bearing temperature,-5.25,°C,sensor,,',
+    '2027-01-08T12:00:00.000Z,P101,Bearing temperature,55,°C,manual,Alex Moreno,',
+  ]);
+});
+
 test('sweeps can learn which points got new or late readings', async ({ server, pump, access }) => {
   const changesAfter = (serial) => access.read((site) => readingChanges(site, serial));
   await pump.send(50, 51);

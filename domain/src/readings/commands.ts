@@ -12,6 +12,14 @@ export function rangeInOrder(range: { from?: string; to?: string }, context: z.R
   }
 }
 
+export const mostPointsAtOnce = 100;
+
+export const pointIdList = z
+  .string()
+  .describe('Separated by commas.')
+  .transform((list) => list.split(','))
+  .pipe(z.array(id).max(mostPointsAtOnce));
+
 export const listReadings = endpoint({
   name: 'readings.list',
   summary: "List a point's readings, oldest first",
@@ -27,6 +35,17 @@ export const listReadings = endpoint({
     })
     .superRefine(rangeInOrder),
   output: pageOf(readingSchema),
+});
+
+export const exportReadings = endpoint({
+  name: 'readings.export',
+  summary: 'Export every reading of some points in a range',
+  method: 'GET',
+  path: '/api/readings/export',
+  access: everyone,
+  produces: ['text/csv'],
+  input: z.object({ point_ids: pointIdList, from: instant, to: instant }).superRefine(rangeInOrder),
+  output: z.never(),
 });
 
 export const correctReading = endpoint({

@@ -3,12 +3,12 @@ import { everyone } from '../api/access';
 import { endpoint } from '../api/endpoint';
 import { id, instant } from '../api/fields';
 import { points } from '../points/point';
-import { rangeInOrder } from '../readings/commands';
+import { mostPointsAtOnce, pointIdList, rangeInOrder } from '../readings/commands';
 import { manualReadingSchema } from '../readings/reading';
 
 export const mostBuckets = 1000;
 export const mostManualReadings = 2000;
-export const mostTrendsAtOnce = 100;
+export const mostTrendsAtOnce = mostPointsAtOnce;
 
 /** Stretches with no readings have no bucket. */
 const bucketSchema = z.object({
@@ -52,18 +52,12 @@ export const getTrend = endpoint({
   output: trendSchema,
 });
 
-const idList = z
-  .string()
-  .describe('Separated by commas.')
-  .transform((list) => list.split(','))
-  .pipe(z.array(id).max(mostTrendsAtOnce));
-
 export const getTrends = endpoint({
   name: 'trends.list',
   summary: 'Read the trends of several points',
   method: 'GET',
   path: '/api/trends',
   access: everyone,
-  input: trendRange.extend({ point_ids: idList }).superRefine(rangeInOrder),
+  input: trendRange.extend({ point_ids: pointIdList }).superRefine(rangeInOrder),
   output: z.object({ trends: z.array(trendSchema) }),
 });

@@ -127,6 +127,7 @@ create index on alerts (site_id, point_id) where cleared_at is null;
 create index on alerts (site_id, point_id, ended_at);
 create index on alerts (site_id, asset_id);
 create index on alerts (site_id, raised_at, id);
+create index on alerts (site_id, began_at, id);
 create index on alerts (site_id, shelved_until) where shelved_until is not null;
 
 create table alert_events (

@@ -5,6 +5,7 @@ import type { FeatureFactory } from '../../feature';
 import { source } from '../../sync/source';
 import { acknowledgementRoutes } from './acknowledge';
 import { closedWithEquipment, closedWithSensor } from './closing';
+import { historyRoute } from './history';
 import { raiseOverdueBreaches } from './on-delay-sweep';
 import { endDueShelvings, shelvingRoutes } from './shelving';
 import { noteOutage, raiseStaleAlerts } from './stale-sweep';
@@ -19,7 +20,7 @@ export const alertsFeature: FeatureFactory = (services) => ({
         sql`cleared_at is null or acked_at is null or updated_at > ${toInstant(now - keptOnDevices)}`,
     }),
   ],
-  routes: [...acknowledgementRoutes, ...shelvingRoutes, timelineRoute],
+  routes: [...acknowledgementRoutes, ...shelvingRoutes, timelineRoute, historyRoute],
   dependents: [closedWithEquipment],
   observers: [closedWithSensor],
   sweeps: [

@@ -1,5 +1,6 @@
 import type { FeatureFactory } from '../../feature';
 import { forgetOldChanges } from './changes';
+import { exportRoute } from './export';
 import { latestRoute } from './latest';
 import { LatestPusher } from './latest-push';
 import { listRoute } from './list';
@@ -10,7 +11,7 @@ import { renewNextPartition } from './partitions';
 export const readingsFeature: FeatureFactory = (services) => {
   const pusher = new LatestPusher(services);
   return {
-    routes: [listRoute, latestRoute],
+    routes: [listRoute, latestRoute, exportRoute],
     observers: [lockUnitOnceRead, followSensorEdits],
     sweeps: [
       { name: 'pack ended days', lane: 'upkeep', run: packEndedDays },

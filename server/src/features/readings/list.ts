@@ -4,6 +4,8 @@ import { listReadings } from '@icm/domain/readings/commands';
 import { inTimeOrder, type Reading, type Sample } from '@icm/domain/readings/reading';
 import { toInstant } from '@icm/domain/time/durations';
 import { z } from 'zod';
+import type { SiteAccess } from '../../db/database';
+import type { SiteReader } from '../../db/site-reader';
 import { onQuery } from '../../http/handlers';
 import { opaqueText } from '../../sync/opaque-text';
 import { readManual } from './manual-store';
@@ -29,8 +31,9 @@ const sensorReading = (point_id: string, { at, value }: Sample): Reading => ({
 
 const timeOf = (instant?: string) => (instant === undefined ? undefined : Date.parse(instant));
 
-export const listRoute = onQuery(listReadings, async (site, query) => {
-  const { id } = await site.get(points, query.id);
+type PageQuery = z.output<typeof listReadings.input>;
+
+async function readPage(site: SiteReader, { id, ...query }: PageQuery) {
   const [from, listed] = query.after ? position.decode(query.after) : [timeOf(query.from), 0];
   const end = listed + query.limit;
   const range = { from, to: timeOf(query.to), limit: end + 1 };
@@ -53,4 +56,26 @@ export const listRoute = onQuery(listReadings, async (site, query) => {
       ? position.encode([last.at, end - found.findIndex(({ at }) => at === last.at)])
       : null,
   };
+}
+
+export const listRoute = onQuery(listReadings, async (site, query) => {
+  await site.get(points, query.id);
+  return readPage(site, query);
 });
+
+const readingsPerPage = 20_000;
+
+/** A point's unvoided readings, oldest first. No connection is held between pages. */
+export async function* readingPages(
+  access: SiteAccess,
+  query: Pick<PageQuery, 'id' | 'from' | 'to'>,
+): AsyncGenerator<Reading[]> {
+  let after: string | undefined;
+  do {
+    const page = await access.read((site) =>
+      readPage(site, { ...query, limit: readingsPerPage, after }),
+    );
+    yield page.items;
+    after = page.next ?? undefined;
+  } while (after);
+}

@@ -1,8 +1,8 @@
 import { points } from '@icm/domain/points/point';
-import { notFound } from '@icm/domain/problems/general';
 import { getTrend, getTrends, type Trend } from '@icm/domain/trends/trend';
 import type { FeatureFactory } from '../../feature';
 import { onQuery } from '../../http/handlers';
+import { pointsNamed } from '../readings/points-named';
 import { readTrends } from './read-trends';
 
 export const trendsFeature: FeatureFactory = () => ({
@@ -13,8 +13,7 @@ export const trendsFeature: FeatureFactory = () => ({
     }),
 
     onQuery(getTrends, async (site, query) => {
-      const found = await site.findMany(points, query.point_ids);
-      if (found.length < new Set(query.point_ids).size) throw notFound(points.noun, 'point_ids');
+      await pointsNamed(site, query.point_ids);
       return { trends: await readTrends(site, query.point_ids, query) };
     }),
   ],
