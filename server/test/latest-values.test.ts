@@ -119,6 +119,20 @@ describe('correcting a typo', () => {
   });
 });
 
+test("an asset's recent readings are the newest few from each source", async ({
+  server,
+  plant,
+  pump,
+}) => {
+  await pump.enter(40);
+  await pump.send(1, 2, 3, 4);
+  server.skip(day);
+  await server.sweep('upkeep');
+  await pump.send(5, 6);
+  const { items } = await plant.operator.get(`/api/assets/${pump.point.asset_id}/readings`);
+  expect(valuesOf(items)).toEqual([6, 5, 4, 3, 2, 40]);
+});
+
 test("a point's unit locks once it has readings", async ({ plant, pump }) => {
   const setUnit = (unit) => plant.admin.status('PATCH', `/api/points/${pump.point.id}`, { unit });
   expect(await setUnit('°F')).toBe(200);

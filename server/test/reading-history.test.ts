@@ -4,7 +4,7 @@ import { readingChanges } from '../src/features/readings/changes';
 import { packColumns, unpackColumns } from '../src/features/readings/column-codec';
 import { importHistory } from '../src/features/readings/import-history';
 import { packDay } from '../src/features/readings/packing';
-import { readSeries } from '../src/features/readings/series';
+import { readSeries, readSeriesFrom } from '../src/features/readings/series';
 import { valuesOf } from './support/sensing';
 import { describe, expect, test } from './support/sensing-fixtures';
 
@@ -207,6 +207,16 @@ test('a range of readings exports as CSV', async ({ server, plant, pump }) => {
     '2027-01-08T11:00:00.000Z,P101,Bearing temperature,-5.25,°C,sensor,,',
     '2027-01-08T12:00:00.000Z,P101,Bearing temperature,55,°C,manual,Alex Moreno,',
   ]);
+});
+
+test('each point of a series can resume at its own time', async ({ server, plant, access }) => {
+  const points = [await plant.addPoint(), await plant.addPoint()];
+  const [first, second] = points.map((point) => history(point, server.clock.now(), 200, hour));
+  await importHistory(access, [...first, ...second]);
+  const starts = [{ pointId: points[0].id }, { pointId: points[1].id, from: second[130].at }];
+  const series = await access.read((site) => readSeriesFrom(site, starts, 60));
+  const expected = [first.slice(0, 60), second.slice(130, 190)];
+  expect([...series.values()].map(valuesOf)).toEqual(expected.map(valuesOf));
 });
 
 test('sweeps can learn which points got new or late readings', async ({ server, pump, access }) => {

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { everyone, planners } from '../api/access';
 import { pageOf, paging } from '../api/collection';
 import { endpoint } from '../api/endpoint';
-import { flag, id, instant, text } from '../api/fields';
+import { byId, flag, id, instant, text } from '../api/fields';
+import { assets } from '../assets/asset';
 import { points } from '../points/point';
 import { manualReadingSchema, readingSchema } from './reading';
 
@@ -35,6 +36,16 @@ export const listReadings = endpoint({
     })
     .superRefine(rangeInOrder),
   output: pageOf(readingSchema),
+});
+
+export const listRecentReadings = endpoint({
+  name: 'readings.recent',
+  summary: "List the newest few readings of each of an asset's points, newest first",
+  method: 'GET',
+  path: `${assets.path}/:id/readings`,
+  access: everyone,
+  input: byId,
+  output: z.object({ items: z.array(readingSchema) }),
 });
 
 export const exportReadings = endpoint({

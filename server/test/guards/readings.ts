@@ -3,6 +3,7 @@ import { sensedPoint } from '../support/sensing';
 
 export const lowestRank = {
   'POST /ingest': 'gateway',
+  'GET /api/assets/:id/readings': 'operator',
   'GET /api/latest': 'operator',
   'GET /api/points/:id/readings': 'operator',
   'POST /api/readings/:id/correct': 'planner',

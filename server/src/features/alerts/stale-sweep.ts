@@ -6,6 +6,7 @@ import type { SiteAccess } from '../../db/database';
 import type { SiteReader } from '../../db/site-reader';
 import { laneIntervals } from '../../jobs/sweeps';
 import type { Services } from '../../services';
+import { inMs } from '../readings/ranges';
 import { newAlert, raiseAlerts } from './store';
 
 const mostRaisedPerWrite = 1000;
@@ -28,7 +29,7 @@ async function newlyStale(site: SiteReader): Promise<Silent[]> {
       where site_id = ${site.id} and point_id = sensors.point_id and source_id = sensors.id limit 1
     ) as feed on true
     where site_id = ${site.id} and deleted_at is null
-      and ${now} - coalesce(last_seen, (extract(epoch from created_at) * 1000)::bigint)
+      and ${now} - coalesce(last_seen, ${inMs(sql`created_at`)})
         > interval_s * ${intervalsUntilStale * 1000}::bigint
       and id not in (
         select sensor_id from alerts

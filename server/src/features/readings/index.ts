@@ -4,6 +4,7 @@ import { exportRoute } from './export';
 import { latestRoute } from './latest';
 import { LatestPusher } from './latest-push';
 import { listRoute } from './list';
+import { newestRoute } from './newest';
 import { followSensorEdits, lockUnitOnceRead } from './observers';
 import { packEndedDays } from './pack-sweep';
 import { renewNextPartition } from './partitions';
@@ -11,7 +12,7 @@ import { renewNextPartition } from './partitions';
 export const readingsFeature: FeatureFactory = (services) => {
   const pusher = new LatestPusher(services);
   return {
-    routes: [listRoute, latestRoute, exportRoute],
+    routes: [listRoute, latestRoute, exportRoute, newestRoute],
     observers: [lockUnitOnceRead, followSensorEdits],
     sweeps: [
       { name: 'pack ended days', lane: 'upkeep', run: packEndedDays },

@@ -14,7 +14,7 @@ import { readSensorSeries } from './series';
 /** A time, and how many of the readings at that very time have been listed. */
 const position = opaqueText(z.tuple([z.int(), z.int().min(0).max(1_000_000)]), invalidPage);
 
-const sensorReading = (point_id: string, { at, value }: Sample): Reading => ({
+export const sensorReading = (point_id: string, { at, value }: Sample): Reading => ({
   id: null,
   point_id,
   taken_at: toInstant(at),

@@ -1,7 +1,7 @@
 import { manualReadingSchema, type ManualReading } from '@icm/domain/readings/reading';
 import { sql, type RawBuilder } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
-import { takenIn, type Range } from './ranges';
+import { wantedIn, type Range } from './ranges';
 import { runsOf } from './recent-store';
 
 export const manualFields = manualReadingSchema.keyof().options;
@@ -17,11 +17,11 @@ function manualRows(
   pointIds: readonly string[],
   { withVoided = false, newestFirst, ...range }: Selection,
 ): RawBuilder<ManualReading> {
+  const { wanted, isWanted } = wantedIn(pointIds, range);
   return sql`
-    select reading.* from unnest(${pointIds}::uuid[]) as wanted (point), lateral (
+    select reading.* from ${wanted}, lateral (
       select ${sql.join(manualFields.map((field) => sql.id(field)))} from manual_readings
-      where site_id = ${site.id} and point_id = wanted.point and ${takenIn(range)}
-        and (${withVoided} or voided_at is null)
+      where site_id = ${site.id} and ${isWanted} and (${withVoided} or voided_at is null)
       order by taken_at ${sql.raw(newestFirst ? 'desc' : 'asc')}, value, id
       limit ${range.limit ?? null}
     ) as reading`;

@@ -1,11 +1,11 @@
 import { chunksOf } from '@icm/domain/lists/chunks';
 import { day, minute, toInstant } from '@icm/domain/time/durations';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { SiteAccess } from '../../db/database';
 import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 import { addToPacked, byDay } from './packed-store';
-import { dayOf, type Span } from './ranges';
+import { dayOf, inMs, type Span } from './ranges';
 import { takeRecent } from './recent-store';
 
 /** Lets a day's stragglers arrive, so that most days are packed only once. */
@@ -18,8 +18,6 @@ const readingsPerPlannedPoint = 50_000;
 
 /** The work of packing a day's readings, counted in readings. The row itself costs some. */
 export const packingCost = (readings: number) => readings + 50;
-
-const inMs = (time: RawBuilder<unknown>) => sql`(extract(epoch from ${time}) * 1000)::bigint`;
 
 async function plan(site: SiteReader, before: number) {
   const due = await site

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 import { packDay, unpackSamples } from './packing';
-import { dayOf, endsOf, within, type Range } from './ranges';
+import { dayOf, endOf, startOf, within, type Range } from './ranges';
 import type { Run } from './recent-store';
 
 /** A run that lies within one day. */
@@ -91,19 +91,22 @@ export async function readPacked(
   pointIds: readonly string[],
   range: Range,
 ): Promise<Run[]> {
-  const [firstDay, lastDay] = endsOf(range).map(dayOf);
+  const { limit = null } = range;
+  const firstDays = pointIds.map((id) => dayOf(startOf(range, id)));
   const rows = await site.query(sql<{ point_id: string; readings: Buffer }>`
-    select point_id, readings from (
-      select point_id, readings, sum(count) filter (where day > ${firstDay}) over (
-        partition by point_id order by day rows between unbounded preceding and 1 preceding
+    select point_id, readings
+    from unnest(${pointIds}::uuid[], ${firstDays}::int[]) as wanted (point, first), lateral (
+      select point_id, readings, sum(count) filter (where day > wanted.first) over (
+        order by day rows between unbounded preceding and 1 preceding
       ) as earlier
       from reading_days
-      where site_id = ${site.id} and point_id = any(${pointIds}::uuid[])
-        and day between ${firstDay} and ${lastDay}
+      where site_id = ${site.id} and point_id = wanted.point
+        and day between wanted.first and ${dayOf(endOf(range))}
+      order by day limit ${limit}::bigint + 1
     ) as days
-    where (earlier >= ${range.limit ?? null}) is not true`);
+    where (earlier >= ${limit}) is not true`);
   return rows.map(({ point_id, readings }) => ({
     pointId: point_id,
-    samples: within(range, unpackSamples(readings)),
+    samples: within(range, point_id, unpackSamples(readings)),
   }));
 }

@@ -1,10 +1,11 @@
 import type { PointSample, Sample } from '@icm/domain/readings/reading';
+import { toInstant } from '@icm/domain/time/durations';
 import { sql, type RawBuilder } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 import { doubles, readTimestamp, timestamps, uuids } from './binary-arrays';
 import { turnOn } from './partitions';
-import { takenIn, type Range, type Span } from './ranges';
+import { wantedIn, type Range, type Span } from './ranges';
 
 /** Some of one point's readings. */
 export interface Run {
@@ -41,45 +42,42 @@ export async function insertRecent(site: SiteWriter, samples: PointSample[]) {
       unnest(${pointIdsOf(samples)}), unnest(${timesOf(samples)}), unnest(${values})`);
 }
 
-/** The rows that `condition` picks for each row of `wanted`, each found through the index. */
+/**
+ * The rows that `condition` picks for each row of `wanted`, through the index.
+ * `offset 0` keeps the planner from joining the whole table when its statistics are out of date.
+ */
 const lookUp = (site: SiteReader, wanted: RawBuilder<unknown>, condition: RawBuilder<unknown>) =>
   runsOf(
     site,
     sql`select reading.* from ${wanted}, lateral (
       select point_id, taken_at, value from sensor_readings
-      where site_id = ${site.id} and point_id = wanted.id and ${condition} offset 0
+      where site_id = ${site.id} and ${condition} offset 0
     ) as reading`,
   );
 
-export const readRecent = (site: SiteReader, pointIds: readonly string[], range: Range) =>
-  lookUp(
-    site,
-    sql`unnest(${uuids(pointIds)}) as wanted (id)`,
-    sql`${takenIn(range)} order by taken_at limit ${range.limit ?? null}`,
-  );
+export function readRecent(site: SiteReader, pointIds: readonly string[], range: Range) {
+  const { wanted, isWanted } = wantedIn(pointIds, range);
+  return lookUp(site, wanted, sql`${isWanted} order by taken_at limit ${range.limit ?? null}`);
+}
 
 /** The readings that have the point and time of one of these. */
 export const recentAtTimesOf = (site: SiteReader, samples: PointSample[]) =>
   lookUp(
     site,
-    sql`unnest(${pointIdsOf(samples)}, ${timesOf(samples)}) as wanted (id, at)`,
-    sql`taken_at = wanted.at`,
+    sql`unnest(${pointIdsOf(samples)}, ${timesOf(samples)}) as wanted (point, at)`,
+    sql`point_id = wanted.point and taken_at = wanted.at`,
   );
 
 /** Removes readings, for the caller to pack in the same write. */
-export const takeRecent = (site: SiteWriter, spans: Span[]) =>
-  runsOf(
+export function takeRecent(site: SiteWriter, spans: Span[]) {
+  const conditions = spans.map(
+    ({ pointId, from, to }) =>
+      sql`point_id = ${pointId} and taken_at between ${toInstant(from)} and ${toInstant(to)}`,
+  );
+  return runsOf(
     site,
-    sql`delete from sensor_readings using unnest(
-        ${pointIdsOf(spans)},
-        ${timestamps(spans.map(({ from }) => from))},
-        ${timestamps(spans.map(({ to }) => to))}
-      ) as span (id, first, last)
-      where site_id = ${site.id} and point_id = span.id and taken_at between first and last
-        and point_id = any(${pointIdsOf(spans)})
-        and ${takenIn({
-          from: Math.min(...spans.map(({ from }) => from)),
-          to: Math.max(...spans.map(({ to }) => to)),
-        })}
+    sql`delete from sensor_readings
+      where site_id = ${site.id} and (${sql.join(conditions, sql` or `)})
       returning point_id, taken_at, value`,
   );
+}

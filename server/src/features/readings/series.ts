@@ -24,3 +24,13 @@ export const readSensorSeries = seriesFrom([readPacked, readRecent]);
 
 /** Each point's sensor readings and unvoided manual ones, by time and then by value. */
 export const readSeries = seriesFrom([readPacked, readRecent, readManualRuns]);
+
+/** `readSeries` for points that each resume at a time of their own. */
+export function readSeriesFrom(
+  site: SiteReader,
+  resumptions: { pointId: string; from?: number }[],
+  limit: number,
+) {
+  const starts = new Map(resumptions.map(({ pointId, from }) => [pointId, from]));
+  return readSeries(site, [...starts.keys()], { starts, limit });
+}

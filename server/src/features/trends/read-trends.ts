@@ -40,7 +40,7 @@ async function summarise(site: SiteReader, pointIds: string[], range: TrendRange
   for (const { point_id, is_rollup, packed } of days) {
     const own = summaries.get(point_id);
     if (kind && is_rollup) unpackRollups[kind](packed).forEach((part) => own?.add(part));
-    else own?.addSamples(within(range, unpackSamples(packed)));
+    else own?.addSamples(within(range, point_id, unpackSamples(packed)));
   }
 
   for (const read of [readRecent, readManualRuns]) {
