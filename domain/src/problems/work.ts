@@ -9,6 +9,9 @@ export const notYourWork = () =>
 
 export const noteForStepsLeft = () => invalidField('note', 'Say why some steps were not done.');
 
+export const downtimeNeeded = () =>
+  invalidField('downtime_min', 'Say how long the asset was out of service, or choose None.');
+
 export const failureAfterRepair = () =>
   invalidField('failed_at', 'The failure cannot be later than the repair.');
 

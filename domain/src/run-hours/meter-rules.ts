@@ -1,3 +1,4 @@
+import { formatNumber } from '../numbers/format-number';
 import type { Sample } from '../readings/reading';
 import { hour, toInstant } from '../time/durations';
 import type { HoldReason, HourMeter } from './run-hours';
@@ -35,7 +36,10 @@ export function judgeReadings(samples: Sample[], offsetHours: number, last: Hour
   return { accepted, held };
 }
 
-export const holdReasonWords: Record<HoldReason, string> = {
+const holdReasonWords: Record<HoldReason, string> = {
   fell: 'less than before',
-  too_fast: 'more than the time that has passed allows',
+  too_fast: 'more than it can have run',
 };
+
+export const describeHold = ({ value, reason }: NonNullable<HourMeter['held']>) =>
+  `The meter read ${formatNumber(value)} h, ${holdReasonWords[reason]}.`;

@@ -25,9 +25,10 @@ function idFromDevice(): never {
 const { asset_id, title } = planFields.shape;
 const plan = planFields.extend(listFields.shape).partial();
 
+/** From an operator, it is always a request. */
 export const createWorkOrder = endpoint({
   name: 'work_orders.create',
-  summary: 'Add a work order. From an operator it is a request',
+  summary: 'Add work order',
   method: 'POST',
   path: workOrders.path,
   status: 201,
@@ -50,7 +51,7 @@ export const createWorkOrder = endpoint({
 
 export const updateWorkOrder = orderCommand({
   action: 'update',
-  summary: 'Edit, assign or reschedule a work order',
+  summary: 'Edit work order',
   access: planners,
   input: plan.extend({
     ...findingFields.partial().shape,

@@ -54,9 +54,10 @@ function describeChange(field: string, from: unknown, to: unknown, names: Names)
   ];
 }
 
-/** A line for each change that a person would care about. Bookkeeping gives none. */
+/** A line for each change that a person would care about. Creation and bookkeeping give none. */
 export function describeEvent({ changes, overruled }: WorkEvent, names: Names): string[] {
-  if (changes.number) return ['Created'];
+  const isCreation = 'number' in changes;
+  if (isCreation) return [];
   return [
     ...Object.entries(changes).flatMap(([field, { from, to }]) =>
       describeChange(field, from, to, names),

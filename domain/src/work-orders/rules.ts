@@ -1,6 +1,6 @@
 import { planners, type Role } from '../api/access';
 import type { SiteRecord } from '../api/collection';
-import { siteMoment } from '../time/site-time';
+import { addDays, siteMoment, startOfSiteDate } from '../time/site-time';
 import { toInstant } from '../time/durations';
 import { prioritySchema, type WorkOrder, type WorkStatus } from './work-order';
 
@@ -25,6 +25,13 @@ export const mayWorkOn = (order: WorkOrder, user: { id: string; role: Role }) =>
 /** Work that is due on a day is on time until that day ends. */
 export const dueOn = (date: string, timezone: string) =>
   toInstant(siteMoment(date, '23:59', timezone));
+
+/** Tests for work that cannot be left for another day: due, late, undated, begun or urgent. */
+export function isForToday(today: string, timezone: string) {
+  const tomorrow = toInstant(startOfSiteDate(addDays(today, 1), timezone));
+  return ({ due_at, status, priority }: WorkOrder) =>
+    (due_at ?? '') < tomorrow || status === 'in_progress' || priority === 'urgent';
+}
 
 const rankOf = ({ priority }: WorkOrder) => prioritySchema.options.indexOf(priority);
 const dueTimeOf = ({ due_at }: WorkOrder) =>

@@ -1,3 +1,5 @@
+import { counted } from '../text/count';
+import { daysBetween, formatSiteDate } from '../time/site-time';
 import type { Priority, WorkKind, WorkOrder, WorkStatus } from './work-order';
 
 export const priorityNames: Record<Priority, string> = {
@@ -29,4 +31,11 @@ export function formatMinutes(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   if (hours === 0) return `${rest} min`;
   return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
+}
+
+/** "Due today", "Due Tue 12 Jan" or "3 days overdue". */
+export function describeDue(date: string, today: string): string {
+  const days = daysBetween(today, date);
+  if (days < 0) return `${counted(-days, 'day')} overdue`;
+  return `Due ${['today', 'tomorrow'][days] ?? formatSiteDate(date, days > 180 ? 'date' : 'day')}`;
 }

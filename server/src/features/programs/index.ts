@@ -63,8 +63,9 @@ export const programsFeature: FeatureFactory = () => ({
       const program = await site.edit(programs, edit);
       const error = intervalError(program);
       if (error) throw invalidInput([error]);
-      if (!program.paused) await site.getLive(assets, program.asset_id);
-      return program;
+      const asset = await site[program.paused ? 'get' : 'getLive'](assets, program.asset_id);
+      const last_done_hours = program.last_done_hours ?? asset.run_hours;
+      return site.update(programs, { id: program.id, last_done_hours });
     }),
 
     onCommand(deleteProgram, (site, { id }) => site.remove(programs, id)),

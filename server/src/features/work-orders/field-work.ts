@@ -1,5 +1,6 @@
 import { invalidField } from '@icm/domain/problems/general';
-import { failureAfterRepair, noteForStepsLeft, orderCancelled } from '@icm/domain/problems/work';
+import { orderCancelled } from '@icm/domain/problems/work';
+import { closingProblems, type Closing } from '@icm/domain/work-orders/closing';
 import {
   addWorkNote,
   closeWorkOrder,
@@ -9,15 +10,11 @@ import {
 } from '@icm/domain/work-orders/commands';
 import { describeFailureMode } from '@icm/domain/work-orders/failure-modes';
 import { historyItems } from '@icm/domain/work-orders/history';
-import { stepsLeft } from '@icm/domain/work-orders/rules';
 import { formatMinutes } from '@icm/domain/work-orders/wording';
 import { mostParts, workNotes } from '@icm/domain/work-orders/work-order';
-import type { z } from 'zod';
 import { onCommand } from '../../http/handlers';
 import { changesItem, isNewest, noteItem, onOrder, type OrderCall } from './on-order';
 import { getOrder } from './queries';
-
-type Closing = z.output<typeof closeWorkOrder.input>;
 
 /** A closing that comes too late to count still leaves whatever it adds, as a note. */
 async function keepAsNote({ site, order, act }: OrderCall, closing: Closing) {
@@ -45,9 +42,8 @@ async function close(call: OrderCall, closing: Closing) {
   if (order.status === 'done' || wasReopenedSince) return keepAsNote(call, closing);
 
   if (order.status === 'cancelled' && !closing.as_seen) throw orderCancelled();
-  const left = closing.as_seen?.steps_left ?? stepsLeft(order);
-  if (left > 0 && !closing.note) throw noteForStepsLeft();
-  if (closing.failed_at && closing.failed_at > site.now) throw failureAfterRepair();
+  const [problem] = closingProblems(order, closing, site.now);
+  if (problem) throw problem;
   return closeWorkOrder.change(order, closing, act);
 }
 

@@ -17,7 +17,8 @@ import {
 import { historyItems } from '@icm/domain/work-orders/history';
 import { storedLists } from '@icm/domain/work-orders/lists';
 import { isUnfinished } from '@icm/domain/work-orders/rules';
-import { workOrders } from '@icm/domain/work-orders/work-order';
+import { workNotes, workOrders } from '@icm/domain/work-orders/work-order';
+import { sql } from 'kysely';
 import { checkAssignee } from '../users/membership';
 import { changesItem, isNewest, onOrder, type OrderCall } from './on-order';
 
@@ -60,6 +61,12 @@ export const planningRoutes = [
     const { site, order, act } = call;
     if (isUnfinished(order) || !(await isNewest(call, 'status', order.status, 'open'))) return null;
     if (!isLive(await site.get(assets, order.asset_id))) throw assetOfOrderDeleted();
+    // Devices that joined after the order was finished never got its notes.
+    const notes = await site.where(workNotes, sql`work_order_id = ${order.id}`);
+    site.journal.touch(
+      workNotes,
+      notes.map(({ id }) => id),
+    );
     return reopenWorkOrder.change(order, input, act);
   }),
 ];

@@ -1,0 +1,33 @@
+import { oneOf } from '@icm/domain/api/collection';
+import { siteDateOf } from '@icm/domain/time/site-time';
+import { byUrgency, isInInbox, isUnfinished } from '@icm/domain/work-orders/rules';
+import { workOrders } from '@icm/domain/work-orders/work-order';
+import { createSelector } from '@reduxjs/toolkit';
+import { useNow, useTimezone } from '../../session/hooks';
+import { useServerData } from '../../session/server-data';
+import { useStoreValue } from '../../store/hooks';
+import { selectRecord, selectRecords } from '../../store/records';
+import type { State } from '../../store/store';
+
+const selectUnfinished = createSelector(
+  [(state: State) => selectRecords(state, workOrders)],
+  (all) => all.filter(isUnfinished).sort(byUrgency),
+);
+const selectInbox = createSelector([selectUnfinished], (orders) => orders.filter(isInInbox));
+
+/** Most urgent first. */
+export const useUnfinishedOrders = () => useStoreValue(selectUnfinished);
+export const useInbox = () => useStoreValue(selectInbox);
+
+export const useToday = () => siteDateOf(useNow(), useTimezone());
+
+/** An order from the device or, when it finished long ago, from the server. */
+export function useOrder(id: string) {
+  const kept = useStoreValue(
+    (state) =>
+      selectRecord(state, workOrders, id) ??
+      selectRecords(state, workOrders).find(({ merged_ids }) => merged_ids.includes(id)),
+  );
+  const { data, error, refetch } = useServerData(oneOf(workOrders), { id }, { enabled: !kept });
+  return { data: kept ?? data, error, refetch };
+}
