@@ -1,5 +1,6 @@
 import { day, hour, minute } from '@icm/domain/time/durations';
 import { expect, test } from './support/fixtures';
+import { sensedPoint } from './support/sensing';
 import { addProgram } from './support/work';
 
 /** A pump at 5,000 hours whose hour meter reports through a sensor. */
@@ -7,25 +8,22 @@ async function meteredPump(server, plant) {
   const { planner } = plant;
   const { id: asset_id } = await plant.addAsset({ run_hours: 5000 });
   const noLimits = { high_warn: null, high_alarm: null };
-  const { id: point_id } = await plant.addPoint({
-    asset_id,
-    name: 'Hours',
-    unit: 'h',
-    ...noLimits,
-  });
-  const { device_id } = await plant.addSensor({ point_id });
-  const gateway = await plant.addGateway();
+  const meter = await sensedPoint(server, plant, { asset_id, unit: 'h', ...noLimits });
+  const point_id = meter.point.id;
   const path = `/api/hour-meters/${(await planner.post('/api/hour-meters', { point_id })).id}`;
   const hours = async () => (await planner.get(`/api/assets/${asset_id}`)).run_hours;
   await addProgram(plant, { asset_id, interval_hours: 250 });
 
-  async function read(value, afterMs) {
-    server.skip(afterMs);
-    await gateway.post('/ingest', { device_id, ts: server.now(), value });
+  async function outcome() {
     const { created } = await planner.post('/api/programs/generate', {});
     return { hours: await hours(), held: (await planner.get(path)).held?.reason, created };
   }
-  return { asset_id, path, hours, read };
+  async function read(value, afterMs) {
+    server.skip(afterMs);
+    await meter.post(value);
+    return outcome();
+  }
+  return { asset_id, path, hours, read, outcome, enter: meter.enter };
 }
 
 const believedHours = async ({ operator }, assetId) =>
@@ -60,6 +58,15 @@ test('a reading that outruns time, or falls, waits for review', async ({ server,
   await read(5200, hour);
   expect(await review({ value: 5200, accept: true })).toBe(200);
   expect(await hours()).toBe(5200);
+});
+
+test("correcting an operator's typo releases the hold", async ({ server, plant }) => {
+  const { enter, outcome } = await meteredPump(server, plant);
+  server.skip(day);
+  const typo = await enter(50_200);
+  expect(await outcome()).toMatchObject({ held: 'too_fast' });
+  await plant.planner.post(`/api/readings/${typo}/correct`, { value: 5020, reason: 'Extra zero' });
+  expect(await outcome()).toEqual({ hours: 5020, created: 0 });
 });
 
 test('after a swap the new meter adds to the old hours', async ({ server, plant }) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sensedPoint } from './sensing';
 
 /** The header with which a device says when its owner acted. */
 export const actedAt = (time) => ({ 'icm-action-time': time });
@@ -25,7 +26,7 @@ export const partLine = (fields) => ({ line: { id: randomUUID(), part: 'Bearing'
 
 /** Has a new sensor send 85, and gives the alarm that it raises. */
 export async function raiseAlarm(plant, server) {
-  const { device_id, point_id } = await plant.addSensor();
-  await (await plant.addGateway()).post('/ingest', { device_id, ts: server.now(), value: 85 });
-  return (await plant.admin.list(`/api/alerts?point_id=${point_id}`))[0];
+  const pump = await sensedPoint(server, plant);
+  await pump.post(85);
+  return pump.alert();
 }

@@ -1,10 +1,10 @@
 import { updateWorkOrder } from '@icm/domain/work-orders/commands';
 import type { AppFeature } from '../../feature';
-import { alertActionSlot } from '../alerts/slots';
+import { alertActionSlot, alertDetailSlot } from '../alerts/slots';
 import { assetDetailSlot } from '../assets/slots';
 import { homeActionSlot, todaySlot } from '../home/slots';
 import { inboxAddress, InboxScreen } from './inbox-screen';
-import { AlertOrderButton } from './order-alert';
+import { AlertOrderButton, AlertOrders } from './order-alert';
 import { newOrderAddress, OrderEditor } from './order-form';
 import { OrdersScreen } from './orders-screen';
 import { reportDrafts, ReportProblemButton, ReportProblemScreen } from './report-problem';
@@ -53,5 +53,6 @@ export const workOrdersFeature: AppFeature = {
     homeActionSlot.fill(ReportProblemButton, 20),
     assetDetailSlot.fill(AssetWork, 50),
     alertActionSlot.fill(AlertOrderButton, 10),
+    alertDetailSlot.fill(AlertOrders, 50),
   ],
 };

@@ -4,7 +4,7 @@ import { dueOn } from '@icm/domain/work-orders/rules';
 import { formatMinutes, priorityNames } from '@icm/domain/work-orders/wording';
 import type { WorkOrder } from '@icm/domain/work-orders/work-order';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { DateBox } from '../../forms/date-boxes';
+import { DateBox, type DateBoxProps } from '../../forms/date-boxes';
 import { asField, ChoiceField, DateTimeField, PickerField } from '../../forms/fields';
 import { useTimezone } from '../../session/hooks';
 import type { InputProps } from '../../ui/inputs/labelled';
@@ -23,14 +23,16 @@ export const priorities = optionsFrom(priorityNames);
 
 const failureModes = optionsFrom(failureModeNames).map((mode) => ({ ...mode, hint: mode.value }));
 
-function DueBox({ value, onChange, ...labels }: InputProps<string | null>) {
+type DayBoxProps = DateBoxProps & { momentOf: (date: string, timezone: string) => string };
+
+/** Picks a day for a field that holds a moment. */
+export function DayBox({ value, onChange, momentOf, ...labels }: DayBoxProps) {
   const timezone = useTimezone();
   return (
     <DateBox
       {...labels}
-      noneLabel="No date"
       value={value ? siteDateOf(value, timezone) : null}
-      onChange={(date) => onChange(date && dueOn(date, timezone))}
+      onChange={(date) => onChange(date && momentOf(date, timezone))}
     />
   );
 }
@@ -52,7 +54,7 @@ const DowntimeBox = (props: InputProps<number | null>) => (
   </Stack>
 );
 
-const DueField = asField(DueBox);
+export const DayField = asField(DayBox);
 const DowntimeField = asField(DowntimeBox);
 export const PhotosField = asField(PhotoInput);
 
@@ -70,7 +72,12 @@ export const PlanFields = <Values extends FieldValues>(group: Group<Values>) => 
   <>
     <Columns>
       <PersonField {...fieldOf(group, 'assignee_id')} label="Assignee" noneLabel="Unassigned" />
-      <DueField {...fieldOf(group, 'due_at')} label="Due date" />
+      <DayField
+        {...fieldOf(group, 'due_at')}
+        label="Due date"
+        noneLabel="No date"
+        momentOf={dueOn}
+      />
     </Columns>
     <ChoiceField {...fieldOf(group, 'priority')} label="Priority" options={priorities} />
   </>

@@ -21,6 +21,8 @@ export const useInbox = () => useStoreValue(selectInbox);
 
 export const useToday = () => siteDateOf(useNow(), useTimezone());
 
+const getOrder = oneOf(workOrders);
+
 /** An order from the device or, when it finished long ago, from the server. */
 export function useOrder(id: string) {
   const kept = useStoreValue(
@@ -28,6 +30,6 @@ export function useOrder(id: string) {
       selectRecord(state, workOrders, id) ??
       selectRecords(state, workOrders).find(({ merged_ids }) => merged_ids.includes(id)),
   );
-  const { data, error, refetch } = useServerData(oneOf(workOrders), { id }, { enabled: !kept });
+  const { data, error, refetch } = useServerData(getOrder, { id }, { enabled: !kept });
   return { data: kept ?? data, error, refetch };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { dueDateToday, outlookOf } from '@icm/domain/programs/next-due';
 import { orderFieldsOf, type Program } from '@icm/domain/programs/program';
 import { siteDateOf } from '@icm/domain/time/site-time';
@@ -57,8 +58,8 @@ export async function issue(site: SiteWriter, drafts: WorkOrderDraft[]) {
 export async function generateDueOrders(access: SiteAccess) {
   const waiting = (await access.read(draftsDue)).map(({ program_id }) => program_id);
   const orders: WorkOrder[] = [];
-  while (waiting.length > 0) {
-    const batch = sql`programs.id = any(${waiting.splice(0, ordersPerWrite)}::uuid[])`;
+  for (const ids of chunksOf(waiting, ordersPerWrite)) {
+    const batch = sql`programs.id = any(${ids}::uuid[])`;
     orders.push(...(await access.write(async (site) => issue(site, await draftsDue(site, batch)))));
   }
   return orders;

@@ -1,0 +1,98 @@
+import { formatSiteDate } from '@icm/domain/time/site-time';
+import { Inline } from '../../ui/layout';
+import { Heading, Hint, Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { radius, space, touch } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useToday } from '../work-orders/orders';
+import { Cell, WithoutDay } from './cell';
+import { DragScroller } from './drag-scroller';
+import { DropArea } from './drop-area';
+import type { LayoutProps } from './week-grid';
+
+interface Props extends LayoutProps {
+  date: string;
+  onPick: (date: string) => void;
+}
+
+function DayStrip({ dates, date: chosen, onPick }: Props) {
+  const [styles, today] = [useStyles(), useToday()];
+  return (
+    <Inline gap="none" role="radiogroup" aria-label="Day">
+      {dates.map((date) => {
+        const label = formatSiteDate(date, 'day');
+        const [weekday, dayOfMonth] = label.split(' ');
+        const color = date === chosen ? 'onFill' : date === today ? 'action' : 'ink';
+        return (
+          <DropArea key={date} date={date} style={styles.dayArea}>
+            <Touchable
+              role="radio"
+              aria-label={label}
+              aria-checked={date === chosen}
+              onPress={() => onPick(date)}
+              style={[styles.day, date === chosen && styles.chosen]}
+            >
+              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.6}>
+                {weekday}
+              </Text>
+              <Text variant="heading" color={color} maxFontSizeMultiplier={1.6}>
+                {dayOfMonth}
+              </Text>
+            </Touchable>
+          </DropArea>
+        );
+      })}
+    </Inline>
+  );
+}
+
+/** A phone shows one day. An entry is dropped on a person, or on another day of the strip. */
+export function DayAgenda(props: Props) {
+  const styles = useStyles();
+  const { date, people, entries } = props;
+  return (
+    <>
+      <DayStrip {...props} />
+      <DragScroller contentContainerStyle={{ gap: space.sm }}>
+        <WithoutDay entries={entries.withoutDay} />
+        {people.map((person) => (
+          <Cell
+            key={person.id}
+            person={person}
+            date={date}
+            entriesAt={entries.at}
+            style={styles.person}
+          >
+            <Inline justify="space-between" pad="xs">
+              <Heading variant="strong">{person.display_name}</Heading>
+              {entries.at({ assignee_id: person.id, date }).length === 0 && (
+                <Hint>Nothing planned</Hint>
+              )}
+            </Inline>
+          </Cell>
+        ))}
+      </DragScroller>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dayArea: { flex: 1, borderRadius: radius.md },
+  day: {
+    minHeight: touch.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  chosen: { backgroundColor: colors.action },
+  person: {
+    gap: space.xs,
+    padding: space.sm,
+    minHeight: touch.round,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+  },
+}));

@@ -1,0 +1,18 @@
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useBoard } from './drag';
+
+/** Scrolls by itself while an entry is held near its top or bottom. */
+export function DragScroller(props: ScrollViewProps) {
+  const { drag } = useBoard();
+  return (
+    <View ref={drag.viewport} collapsable={false} style={{ flexShrink: 1 }}>
+      <ScrollView
+        ref={drag.scroller}
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (drag.scrollTop = nativeEvent.contentOffset.y)}
+        {...props}
+      />
+    </View>
+  );
+}
