@@ -29,7 +29,7 @@ const sourceNames = { edit: 'Entered', meter: 'Hour meter', swap: 'Meter replace
 
 function Log({ assetId }: { assetId: string }) {
   const [siteTime, nameOf] = [useSiteTime(), useUserName()];
-  const pages = useServerPages(getRunHoursLog, { id: assetId }, [assets, hourMeters]);
+  const pages = useServerPages(getRunHoursLog, { id: assetId }, { follows: [assets, hourMeters] });
   return (
     <ServerData query={pages}>
       {(entries) => (

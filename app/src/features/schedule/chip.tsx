@@ -11,7 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { themedStyles, useIsWide } from '../../ui/theme';
-import { radius, space, touch } from '../../ui/tokens';
+import { radius, space, touch, type ColorName } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useBoard, useDragState } from './drag';
 import { useEntryWords } from './entry-words';
@@ -19,7 +19,7 @@ import { useEntryWords } from './entry-words';
 const icons = { round: ClipboardCheck, order: Wrench, coming: Repeat };
 const ghostWidth = 170;
 
-function colorOf(entry: Entry) {
+function colorOf(entry: Entry): ColorName {
   if (entry.state !== 'waiting') return entry.state === 'late' ? 'warning' : 'muted';
   return entry.kind === 'order' && entry.order.priority === 'urgent' ? 'alarm' : 'muted';
 }

@@ -3,9 +3,11 @@ import type { AppFeature } from '../../feature';
 import { alertActionSlot, alertDetailSlot } from '../alerts/slots';
 import { assetDetailSlot } from '../assets/slots';
 import { homeActionSlot, todaySlot } from '../home/slots';
+import { keepTrendsOf } from '../trends/kept-trends';
 import { inboxAddress, InboxScreen } from './inbox-screen';
 import { AlertOrderButton, AlertOrders } from './order-alert';
 import { newOrderAddress, OrderEditor } from './order-form';
+import { pointsUnderWork } from './orders';
 import { OrdersScreen } from './orders-screen';
 import { reportDrafts, ReportProblemButton, ReportProblemScreen } from './report-problem';
 import { AssetWork, WaitingRequests, YourWork } from './work-elsewhere';
@@ -15,6 +17,7 @@ const { access } = updateWorkOrder;
 
 export const workOrdersFeature: AppFeature = {
   shelves: [reportDrafts],
+  whileInUse: keepTrendsOf(pointsUnderWork, 30),
   screens: [
     {
       path: '/work-orders/:id?',
@@ -52,7 +55,7 @@ export const workOrdersFeature: AppFeature = {
     todaySlot.fill(WaitingRequests, 31),
     homeActionSlot.fill(ReportProblemButton, 20),
     assetDetailSlot.fill(AssetWork, 50),
-    alertActionSlot.fill(AlertOrderButton, 10),
+    alertActionSlot.fill(AlertOrderButton, 20),
     alertDetailSlot.fill(AlertOrders, 50),
   ],
 };

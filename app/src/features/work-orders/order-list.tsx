@@ -59,7 +59,11 @@ function Unfinished({ view, search, filters, ...table }: ListProps & { view: Vie
 }
 
 function Finished({ search, filters, ...table }: ListProps) {
-  const pages = useServerPages(searchFinishedWork, { search, ...filters }, [workOrders]);
+  const pages = useServerPages(
+    searchFinishedWork,
+    { search, ...filters },
+    { follows: [workOrders] },
+  );
   return (
     <ServerData query={pages}>
       {(orders) => <OrderTable orders={orders} onEndReached={pages.loadMore} {...table} />}

@@ -1,4 +1,5 @@
 import { oneOf } from '@icm/domain/api/collection';
+import { points } from '@icm/domain/points/point';
 import { siteDateOf } from '@icm/domain/time/site-time';
 import { byUrgency, isInInbox, isUnfinished } from '@icm/domain/work-orders/rules';
 import { workOrders } from '@icm/domain/work-orders/work-order';
@@ -6,7 +7,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useNow, useTimezone } from '../../session/hooks';
 import { useServerData } from '../../session/server-data';
 import { useStoreValue } from '../../store/hooks';
-import { selectRecord, selectRecords } from '../../store/records';
+import { selectRecord, selectRecords, selectRecordsWhere } from '../../store/records';
 import type { State } from '../../store/store';
 
 const selectUnfinished = createSelector(
@@ -18,6 +19,12 @@ const selectInbox = createSelector([selectUnfinished], (orders) => orders.filter
 /** Most urgent first. */
 export const useUnfinishedOrders = () => useStoreValue(selectUnfinished);
 export const useInbox = () => useStoreValue(selectInbox);
+
+export function* pointsUnderWork(state: State) {
+  for (const { asset_id } of selectUnfinished(state)) {
+    for (const { id } of selectRecordsWhere(state, points, 'asset_id', asset_id)) yield id;
+  }
+}
 
 export const useToday = () => siteDateOf(useNow(), useTimezone());
 

@@ -11,12 +11,12 @@ import {
   swapHourMeter,
 } from '@icm/domain/run-hours/commands';
 import { hoursShownBy } from '@icm/domain/run-hours/meter-rules';
-import { hourMeters } from '@icm/domain/run-hours/run-hours';
+import { hourMeters, type RunHoursEntry } from '@icm/domain/run-hours/run-hours';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import type { Dependent, Equipment, FeatureFactory } from '../../feature';
 import { onCommand, onQuery } from '../../http/handlers';
-import { pagePosition } from '../../sync/collection-routes';
+import { newestFirst } from '../../sync/newest-first';
 import { source } from '../../sync/source';
 import { logEdits, recordHours } from './log';
 import { readMeters } from './read-meters';
@@ -34,26 +34,6 @@ const unlinkedWithPoint: Dependent = {
   },
 };
 
-const logRoute = onQuery(getRunHoursLog, async (site, { id, limit, after }) => {
-  await site.get(assets, id);
-  const found = await site
-    .selectFrom('run_hours_log')
-    .select(['id', 'asset_id', 'at', 'hours', 'source', 'user_id', 'voided_by'])
-    .where('asset_id', '=', id)
-    .where(
-      after ? sql<boolean>`(at, id) < (${sql.join(pagePosition.decode(after))})` : sql.lit(true),
-    )
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const last = found.length > limit ? found[limit - 1] : undefined;
-  return {
-    items: found.slice(0, limit),
-    next: last ? pagePosition.encode([last.at, last.id]) : null,
-  };
-});
-
 export const runHoursFeature: FeatureFactory = () => ({
   sources: [source(hourMeters)],
   constraints: { hour_meters_one_per_asset: meterTaken },
@@ -61,7 +41,13 @@ export const runHoursFeature: FeatureFactory = () => ({
   dependents: [unlinkedWithPoint],
   sweeps: [{ name: 'read hour meters', lane: 'upkeep', run: readMeters }],
   routes: [
-    logRoute,
+    onQuery(getRunHoursLog, async (site, { id, ...page }) => {
+      await site.get(assets, id);
+      const log = sql<RunHoursEntry>`
+        select id, asset_id, at, hours, source, user_id, voided_by from run_hours_log
+        where site_id = ${site.id} and asset_id = ${id}`;
+      return newestFirst(site, log, 'at', page);
+    }),
 
     onCommand(createHourMeter, async (site, input) => {
       const { asset_id } = await site.getLive(points, input.point_id, 'point_id');

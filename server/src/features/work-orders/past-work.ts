@@ -1,9 +1,9 @@
 import { getWorkHistory, searchFinishedWork } from '@icm/domain/work-orders/queries';
-import { workOrders } from '@icm/domain/work-orders/work-order';
+import type { WorkOrder } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { onQuery } from '../../http/handlers';
-import { pagePosition } from '../../sync/collection-routes';
+import { newestFirst } from '../../sync/newest-first';
 import { eventsOf, getOrder } from './queries';
 
 const mostEvents = 500;
@@ -27,19 +27,11 @@ export const pastWorkRoutes = [
       ...Object.entries(filters).map(([field, value]) => sql`${sql.id(field)} = ${value}`),
       ...words.map((word) => mentions(site, word)),
     ];
-    if (after) {
-      conditions.push(sql`(${finishedAtSql}, id) < (${sql.join(pagePosition.decode(after))})`);
-    }
-    const found = await site.where(
-      workOrders,
-      sql.join(conditions, sql` and `),
-      sql`order by ${finishedAtSql} desc, id desc limit ${limit + 1}`,
-    );
-    const last = found.length > limit ? found[limit - 1] : undefined;
-    return {
-      items: found.slice(0, limit),
-      next: last ? pagePosition.encode([last.closed_at ?? last.cancelled_at ?? '', last.id]) : null,
-    };
+    const finished = sql<WorkOrder & { finished_at: string }>`
+      select *, ${finishedAtSql} as finished_at from work_orders
+      where site_id = ${site.id} and ${sql.join(conditions, sql` and `)}`;
+    const page = await newestFirst(site, finished, 'finished_at', { limit, after });
+    return { ...page, items: page.items.map(({ finished_at, ...order }) => order) };
   }),
 
   onQuery(getWorkHistory, async (site, { id }) => ({
