@@ -19,7 +19,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DataList } from '../../ui/data-list';
 import { EmptyState } from '../../ui/empty-state';
-import { Columns } from '../../ui/layout';
+import { Columns, Inline } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
 import { useUserName } from '../users/people';
 import { hoursDialogs } from './hours-dialogs';
@@ -64,8 +64,12 @@ function HeldReading({ meter: { id, held } }: { meter: HourMeter }) {
       tone="warning"
       message={`${describeHold(held)} It does not count until a planner accepts it.`}
     >
-      {mayReview && <Button label="Discard" onPress={review(false)} />}
-      {mayReview && <Button label="Accept" onPress={review(true)} />}
+      {mayReview && (
+        <Inline wrap>
+          <Button label="Discard" onPress={review(false)} />
+          <Button label="Accept" onPress={review(true)} />
+        </Inline>
+      )}
     </Banner>
   );
 }

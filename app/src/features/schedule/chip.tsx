@@ -4,7 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../../ui/icon';
@@ -51,23 +51,12 @@ const pointOf = (event: { absoluteX: number; absoluteY: number }) => ({
   y: event.absoluteY,
 });
 
-function Handle({
-  entry,
-  onPickUp,
-  children,
-}: {
-  entry: Entry;
-  onPickUp: () => void;
-  children: ReactElement;
-}) {
+function Handle({ entry, children }: { entry: Entry; children: ReactElement }) {
   const { drag, onDrop } = useBoard();
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(6)
-    .onStart((event) => {
-      onPickUp();
-      drag.pickUp(entry, pointOf(event));
-    })
+    .onStart((event) => drag.pickUp(entry, pointOf(event)))
     .onUpdate((event) => void drag.moveTo(pointOf(event)))
     .onEnd((event, wasReleased) => {
       if (wasReleased)
@@ -81,27 +70,20 @@ function Handle({
 
 /** On a desk all of it drags. On a phone only its grip does, so that the list still scrolls. */
 export function Chip({ entry }: { entry: Entry }) {
-  const [styles, isWide, { mayMove, onPress }] = [useStyles(), useIsWide(), useBoard()];
+  const [styles, isWide, { drag, mayMove, onPress }] = [useStyles(), useIsWide(), useBoard()];
   const isInHand = useDragState((drag) => drag.entry?.key === entry.key);
   const isMovable = mayMove && entry.isMovable;
-  // A browser follows a drag with a click on what was dragged.
-  const wasDragged = useRef(false);
-  const handle = { entry, onPickUp: () => (wasDragged.current = true) };
 
   const chip = (
     <View
       collapsable={false}
       style={[styles.chip, styles[entry.kind], styles[entry.state], isInHand && styles.lifted]}
     >
-      <Touchable
-        style={styles.face}
-        onPressIn={() => (wasDragged.current = false)}
-        onPress={() => wasDragged.current || onPress(entry)}
-      >
+      <Touchable style={styles.face} onPress={() => drag.hasJustEnded || onPress(entry)}>
         <Face entry={entry} />
       </Touchable>
       {isMovable && !isWide && (
-        <Handle {...handle}>
+        <Handle entry={entry}>
           <View collapsable={false} style={styles.grip}>
             <Icon shape={GripVertical} />
           </View>
@@ -109,7 +91,7 @@ export function Chip({ entry }: { entry: Entry }) {
       )}
     </View>
   );
-  return isMovable && isWide ? <Handle {...handle}>{chip}</Handle> : chip;
+  return isMovable && isWide ? <Handle entry={entry}>{chip}</Handle> : chip;
 }
 
 /** The entry in hand, drawn above the pointer so that a finger does not hide it. */

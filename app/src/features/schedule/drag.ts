@@ -43,6 +43,8 @@ export class Drag {
   scrollTop = 0;
   entry?: Entry;
   over?: Target;
+  /** A browser follows a drag with a click on what was dragged, which must not open it. */
+  hasJustEnded = false;
   private pointer: Point = { x: 0, y: 0 };
   private readonly changes = new Listeners<void>();
   private stopFollowing?: () => void;
@@ -65,6 +67,9 @@ export class Drag {
   }
 
   letGo() {
+    if (!this.entry) return;
+    this.hasJustEnded = true;
+    this.clock.after(0, () => (this.hasJustEnded = false));
     this.stopFollowing?.();
     this.entry = this.over = undefined;
     void this.changes.tell();

@@ -99,7 +99,7 @@ export function ScheduleScreen() {
   };
 
   const footer = (
-    <Inline justify="space-between" style={{ minHeight: touch.normal }}>
+    <Inline justify="space-between" style={{ minHeight: touch.normal, marginTop: 'auto' }}>
       <Hint role="status" color={lastMessage ? 'ink' : 'muted'}>
         {lastMessage ?? adviceFor(entries.all, monday < mondayOf(today), mayMove)}
       </Hint>

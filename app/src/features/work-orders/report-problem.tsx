@@ -66,7 +66,7 @@ function useReportForm(assetId: string) {
   });
   const leave = async () => {
     await shelves.save(reportDrafts, { [key]: null });
-    go.back();
+    go.back('/');
   };
 
   const blank = { asset_id: assetId, title: '', description: '', photo_ids: [], is_request: true };
