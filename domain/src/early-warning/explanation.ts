@@ -1,7 +1,7 @@
 import { formatNumber } from '../numbers/format-number';
 import { formatSiteTime, type TimeStyle } from '../time/site-time';
 import type { DisplayUnit } from '../units/units';
-import type { Deviation } from './detector-state';
+import type { Finding } from './finding';
 
 export interface Wording {
   name: string;
@@ -26,7 +26,7 @@ export function describeDistance(value: number, normal: number, unit: DisplayUni
 }
 
 export function explainDeviation(
-  { level, peak, normal, since, settled }: Omit<Deviation, 'pointId' | 'namedAt'>,
+  { level, peak, normal, since, settled }: Finding['points'][number],
   { name, unit, timezone, timeStyle = 'dayAndTime' }: Wording,
 ): string {
   const from = formatSiteTime(since, timezone, timeStyle);

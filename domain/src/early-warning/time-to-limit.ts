@@ -1,10 +1,6 @@
 import { limitsOf, type LimitName, type Limits } from '../points/limits';
+import type { Sample } from '../readings/reading';
 import { fitCurves, mean, median, sumOfSquares, type Curve, type Spot } from './curve-fit';
-
-export interface Sample {
-  at: number;
-  value: number;
-}
 
 export interface TimeToLimit {
   limitName: LimitName;

@@ -6,6 +6,7 @@ import {
   type Warning,
 } from '@icm/domain/early-warning/detector-state';
 import { explainDeviation } from '@icm/domain/early-warning/explanation';
+import { findingFrom } from '@icm/domain/early-warning/finding';
 import { momentsOf } from '@icm/domain/early-warning/moments';
 import { parameters } from '@icm/domain/early-warning/parameters';
 import { counted } from '@icm/domain/text/count';
@@ -15,13 +16,15 @@ import { displayUnit } from '@icm/domain/units/units';
 import type { Recording } from './recording-file';
 
 /** Runs the detector over a recording. Without `learnRows`, it learns as a live asset does. */
-export function backtest({ times, series }: Recording, learnRows?: number, plan: Plan = {}) {
-  const lesson = learnRows && {
-    learnUntil: times.toSorted((a, b) => a - b)[learnRows - 1] ?? Infinity,
-    learningReadings: Math.min(learnRows, parameters.learningReadings),
-  };
+export function backtest({ times, series }: Recording, learnRows?: number) {
+  const plan: Plan = learnRows
+    ? {
+        learnUntil: times.toSorted((a, b) => a - b)[learnRows - 1] ?? Infinity,
+        learningReadings: Math.min(learnRows, parameters.learningReadings),
+      }
+    : {};
   const state = freshState();
-  return { state, warnings: detect(momentsOf(series), { ...plan, ...lesson }, state) };
+  return { state, warnings: detect(momentsOf(series), plan, state) };
 }
 type Outcome = ReturnType<typeof backtest>;
 
@@ -45,17 +48,17 @@ const wording = {
 const when = (at: number) => formatSiteTime(at, wording.timezone, wording.timeStyle);
 const pointsExplained = 3;
 
-function describeWarning({ raisedAt, clearedAt, deviations }: Warning, end: number): string[] {
+function describeWarning(warning: Warning, end: number): string[] {
+  const { raisedAt, clearedAt } = warning;
+  const { points } = findingFrom(warning);
   const length = formatDuration((clearedAt ?? end) - raisedAt);
-  const others = deviations.slice(pointsExplained).map(({ pointId }) => pointId);
+  const lasting = clearedAt === null ? `still on at the end, ${length} later` : `for ${length}`;
+  const others = points.slice(pointsExplained).map(({ point_id }) => point_id);
   return [
-    `${when(raisedAt)}, ${clearedAt === null ? `still on at the end, ${length} later` : `for ${length}`}`,
-    ...deviations
+    `${when(raisedAt)}, ${lasting}`,
+    ...points
       .slice(0, pointsExplained)
-      .map(
-        (one) =>
-          `  ${explainDeviation({ ...one, settled: true }, { ...wording, name: one.pointId })}`,
-      ),
+      .map((one) => `  ${explainDeviation(one, { ...wording, name: one.point_id })}`),
     ...(others.length > 0 ? [`  Also: ${others.join(', ')}.`] : []),
   ];
 }
@@ -64,9 +67,9 @@ export function reportInWords(file: string, { state, warnings }: Outcome, record
   const { times, series, unreadCells } = recording;
   const stepsBack = times.filter((at, row) => at < (times[row - 1] ?? at)).length;
   const learnedUntil = state.points.filter(isWatched).map(({ watch }) => watch.learnedUntil);
-  const unlearned = series.length - learnedUntil.length;
+  const unlearned = series.size - learnedUntil.length;
   return [
-    `${file}: ${counted(times.length, 'row')}, ${counted(series.length, 'point')}. Times are UTC.`,
+    `${file}: ${counted(times.length, 'row')}, ${counted(series.size, 'point')}. Times are UTC.`,
     unreadCells > 0 && `Left out ${counted(unreadCells, 'cell')} with no number.`,
     stepsBack > 0 &&
       `The clock steps back ${counted(stepsBack, 'time')}, so rows were sorted by time.`,

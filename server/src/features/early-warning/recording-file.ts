@@ -8,7 +8,7 @@ import { StartupError } from '../../startup-errors';
 export interface Recording {
   /** The time of each row, in the file's order. */
   times: number[];
-  series: Series[];
+  series: Series;
   /** Cells that held a word, such as `Bad`, in place of a number. */
   unreadCells: number;
 }
@@ -53,11 +53,8 @@ async function recordingIn(path: string): Promise<Recording> {
   const repeated = names.find((name, index) => name !== '' && names.indexOf(name) < index);
   if (repeated) throw new Error(`Two columns are named "${repeated}".`);
 
-  const series = names.map((name, index): Series => ({
-    pointId: name || `Column ${index + 2}`,
-    times: [],
-    values: [],
-  }));
+  const series: Series = new Map(names.map((name, index) => [name || `Column ${index + 2}`, []]));
+  const columns = [...series.values()];
   const recording: Recording = { times: [], series, unreadCells: 0 };
   for (const { record, info } of rows) {
     const [time = '', ...cells] = record;
@@ -71,15 +68,13 @@ async function recordingIn(path: string): Promise<Recording> {
       );
     }
     recording.times.push(at);
-    series.forEach(({ times, values }, column) => {
+    columns.forEach((samples, column) => {
       const cell = cells[column] ?? '';
-      if (number.test(cell)) {
-        times.push(at);
-        values.push(Number(cell.replace(',', '.')));
-      } else if (cell !== '') recording.unreadCells += 1;
+      if (number.test(cell)) samples.push({ at, value: Number(cell.replace(',', '.')) });
+      else if (cell !== '') recording.unreadCells += 1;
     });
   }
-  if (series.every(({ times }) => times.length === 0)) throw new Error('It holds no readings.');
+  if (columns.every((samples) => samples.length === 0)) throw new Error('It holds no readings.');
   return recording;
 }
 
