@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { alerts, alertSchema } from '../alerts/alert';
 import { everyone, planners } from '../api/access';
+import { changed, created } from '../api/effects';
 import { endpoint } from '../api/endpoint';
 import { byId, id } from '../api/fields';
 import { assets } from '../assets/asset';
-import { baselineFields, baselineSchema } from './baseline';
+import { baselineFields, baselines, baselineSchema } from './baseline';
 import { pointProgressSchema } from './progress';
 
 export const getLearning = endpoint({
@@ -33,6 +34,11 @@ export const setBaseline = endpoint({
   access: planners,
   input: baselineFields.partial().extend({ id }),
   output: baselineSchema,
+  effects: (edit, context) => [
+    context.find(baselines, edit.id)
+      ? changed(baselines, edit.id, edit)
+      : created(baselines, edit, context),
+  ],
 });
 
 export const acceptAsNormal = endpoint({
@@ -43,4 +49,7 @@ export const acceptAsNormal = endpoint({
   access: planners,
   input: byId,
   output: alertSchema,
+  effects: ({ id }, { now, userId }) => [
+    changed(alerts, id, { cleared_at: now, ended_at: now, acked_at: now, acked_by: userId }),
+  ],
 });

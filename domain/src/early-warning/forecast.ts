@@ -39,17 +39,20 @@ const units = [
   { size: day, name: 'day' },
   { size: hour, name: 'hour' },
 ];
+const unitFor = (ms: number) => units.find(({ size }) => ms >= size) ?? minutes;
 
 /** "in 4 to 9 days". The early end is rounded down, so that rounding never promises time. */
 export function describeTimeLeft({ earliest_at, latest_at }: Range, now: number): string {
   const [least, most] = [Date.parse(earliest_at) - now, Date.parse(latest_at) - now];
   if (most <= 0) return 'at any moment';
-  const scale = least >= hour ? least : most / 3;
-  const { size, name } = units.find((unit) => scale >= unit.size) ?? minutes;
-  const upTo = counted(Math.ceil(most / size), name);
-  return least < size
-    ? `any time in the next ${upTo}`
-    : `in ${Math.floor(least / size)} to ${upTo}`;
+  const [early, late] = [unitFor(least), unitFor(most / 3)];
+  const upTo = counted(Math.ceil(most / late.size), late.name);
+  if (least < minute) return `within ${upTo}`;
+  const from =
+    least >= late.size
+      ? Math.floor(least / late.size)
+      : counted(Math.floor(least / early.size), early.name);
+  return `in ${from} to ${upTo}`;
 }
 
 export const describeLimit = ({ limit_name, limit }: Forecast, unit: DisplayUnit) =>
