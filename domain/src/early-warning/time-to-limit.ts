@@ -1,5 +1,6 @@
 import { limitsOf, type LimitName, type Limits } from '../points/limits';
 import type { Sample } from '../readings/reading';
+import { day } from '../time/durations';
 import { fitCurves, mean, median, sumOfSquares, type Curve, type Spot } from './curve-fit';
 
 export interface TimeToLimit {
@@ -16,7 +17,10 @@ export interface TimeToLimit {
 const rules = {
   fewestSamples: 8,
   mostSpots: 120,
-  shortestHalf: 24,
+  /** Less than a day of a longer history could be one side of a daily cycle. */
+  shortestHalf: { samples: 24, ms: day },
+  /** A change this many times the usual one, which makes half of the rise, is a step. */
+  step: 6,
   /** The rise so far must be this many times the scatter about the curve. */
   riseOverScatter: 2.5,
   /** And this many of its own standard errors. */
@@ -51,9 +55,17 @@ function condense(samples: Sample[]): Sample[] {
 const scatterOf = ({ squaredError, residuals }: Curve) =>
   Math.sqrt(squaredError / (residuals.length - 3));
 
+const changesIn = (values: number[]) =>
+  values.slice(1).map((value, index) => value - (values[index] ?? value));
+
+function isStep({ risen }: Curve, spots: Spot[]): boolean {
+  const changes = changesIn(spots.map(({ y }) => y));
+  return Math.max(...changes) > Math.max(risen / 2, rules.step * median(changes.map(Math.abs)));
+}
+
 function hasTheRightShape(curve: Curve): boolean {
   const { residuals, risen } = curve;
-  const changes = residuals.slice(1).map((residual, index) => residual - (residuals[index] ?? 0));
+  const changes = changesIn(residuals);
   const noise = Math.sqrt(sumOfSquares(changes) / (2 * (changes.length - 1)));
   return scatterOf(curve) <= Math.max(rules.misfit * noise, rules.negligible * risen);
 }
@@ -81,11 +93,13 @@ function timeToRise(samples: Sample[], target: number): Arrival | null {
   const curve = advantage > rules.steadyAdvantage * scatterOf(steady) ** 2 ? steady : quickening;
   if (!hasTheRightShape(curve)) {
     const newerHalf = samples.slice(samples.length >> 1);
-    return newerHalf.length < rules.shortestHalf ? null : timeToRise(newerHalf, target);
+    const { samples: fewest, ms } = rules.shortestHalf;
+    return newerHalf.length < fewest || span / 2 < ms ? null : timeToRise(newerHalf, target);
   }
 
   const toGo = target - curve.level;
-  if (!risesClearly(curve, spots) || toGo <= 0 || toGo > rules.reach * curve.risen) return null;
+  if (!risesClearly(curve, spots) || isStep(curve, spots)) return null;
+  if (toGo <= 0 || toGo > rules.reach * curve.risen) return null;
   const after = (share: number) => Math.round(asOf + share * curve.reaches(target) * span);
   return {
     asOf,

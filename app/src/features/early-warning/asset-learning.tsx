@@ -69,7 +69,7 @@ export function AssetLearning({ asset }: { asset: Asset }) {
   if (usePointsOf(asset.id).length === 0) return null;
   const adjust = canAdjust && (
     <Button
-      kind="plain"
+      kind="quiet"
       label="Adjust learning"
       icon={SlidersHorizontal}
       onPress={() => go.to(`${addresses.asset(asset.id)}/baseline`)}
