@@ -64,10 +64,9 @@ function isStep({ risen }: Curve, spots: Spot[]): boolean {
 }
 
 function hasTheRightShape(curve: Curve): boolean {
-  const { residuals, risen } = curve;
-  const changes = changesIn(residuals);
-  const noise = Math.sqrt(sumOfSquares(changes) / (2 * (changes.length - 1)));
-  return scatterOf(curve) <= Math.max(rules.misfit * noise, rules.negligible * risen);
+  // From the mean size of the changes, which one sudden drop inflates less than their squares.
+  const noise = (mean(changesIn(curve.residuals).map(Math.abs)) * Math.sqrt(Math.PI)) / 2;
+  return scatterOf(curve) <= Math.max(rules.misfit * noise, rules.negligible * curve.risen);
 }
 
 function risesClearly(curve: Curve, spots: Spot[]): boolean {
@@ -94,7 +93,8 @@ function timeToRise(samples: Sample[], target: number): Arrival | null {
   if (!hasTheRightShape(curve)) {
     const newerHalf = samples.slice(samples.length >> 1);
     const { samples: fewest, ms } = rules.shortestHalf;
-    return newerHalf.length < fewest || span / 2 < ms ? null : timeToRise(newerHalf, target);
+    const isTooShort = newerHalf.length < fewest || (span >= ms && span / 2 < ms);
+    return isTooShort ? null : timeToRise(newerHalf, target);
   }
 
   const toGo = target - curve.level;

@@ -18,7 +18,12 @@ export interface Machine {
 }
 
 export async function loadMachines(site: SiteReader, assetIds: string[]): Promise<Machine[]> {
-  const live = await site.where(points, sql`${isOfAssets(assetIds)} and deleted_at is null`);
+  // An hour meter only ever rises, so it has no normal.
+  const live = await site.where(
+    points,
+    sql`${isOfAssets(assetIds)} and deleted_at is null and not exists (
+      select from hour_meters where site_id = ${site.id} and point_id = points.id)`,
+  );
   const pointsByAsset = groupBy(live, ({ asset_id }) => asset_id);
   const chosen = new Map((await site.findMany(baselines, assetIds)).map((one) => [one.id, one]));
   const own = sql`detector_checkpoints where site_id = ${site.id} and asset_id = asset.id`;
