@@ -38,6 +38,13 @@ function decidedUntil({ plan, checkpoint: { state } }: Machine) {
   return Math.max(lastFreshStart(plan), state.warning?.raisedAt ?? state.at ?? -Infinity);
 }
 
+function isInQuestion(alert: Alert, machine: Machine): boolean {
+  if (isActive(alert)) return true;
+  const endedByReadings =
+    findingOf(alert)?.outcome === null && machine.points.some(({ id }) => id === alert.point_id);
+  return endedByReadings && endOf(alert) > decidedUntil(machine);
+}
+
 /** Each machine's alerts that the readings after its checkpoint could confirm, move or refute. */
 export async function alertsInQuestion(site: SiteReader, machines: Machine[]) {
   const earliest = Math.min(...machines.map(decidedUntil));
@@ -51,14 +58,7 @@ export async function alertsInQuestion(site: SiteReader, machines: Machine[]) {
   return new Map(
     machines.map((machine) => [
       machine.assetId,
-      byAsset
-        .get(machine.assetId)
-        ?.filter(
-          (alert) =>
-            endOf(alert) > decidedUntil(machine) &&
-            findingOf(alert)?.outcome === null &&
-            machine.points.some(({ id }) => id === alert.point_id),
-        ),
+      byAsset.get(machine.assetId)?.filter((alert) => isInQuestion(alert, machine)),
     ]),
   );
 }

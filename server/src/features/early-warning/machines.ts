@@ -22,7 +22,8 @@ export async function loadMachines(site: SiteReader, assetIds: string[]): Promis
   const live = await site.where(
     points,
     sql`${isOfAssets(assetIds)} and deleted_at is null and not exists (
-      select from hour_meters where site_id = ${site.id} and point_id = points.id)`,
+      select from hour_meters where site_id = ${site.id} and asset_id = points.asset_id
+        and point_id = points.id)`,
   );
   const pointsByAsset = groupBy(live, ({ asset_id }) => asset_id);
   const chosen = new Map((await site.findMany(baselines, assetIds)).map((one) => [one.id, one]));
