@@ -1,5 +1,10 @@
+import type { Clock } from '@icm/domain/time/clock';
+import { second } from '@icm/domain/time/durations';
 import type { Storage } from '../platform/storage';
 import { Listeners } from '../sync/listeners';
+import { throttled } from '../sync/throttled';
+
+const wholePlantEveryMs = 3 * second;
 
 const bucketOf = (id: string) => id.slice(-2);
 
@@ -8,16 +13,25 @@ const bucketOf = (id: string) => id.slice(-2);
  * A change wakes only those who watch that row, and only changed buckets go to disk.
  */
 export class LiveRows<Row extends [id: string, ...unknown[]]> {
-  /** Told once for each batch of changes. */
+  /** Told of a change to any row, but at most every few seconds. */
   readonly onChange = new Listeners();
   readonly onWatch = new Listeners();
-  /** Goes up with each batch of changes. */
-  version = 0;
+  /** The same as `get`, but a new function at each `onChange`, so that results can be memoised. */
+  lookUp = this.get.bind(this);
+  private readonly announce: () => void;
   private readonly buckets = new Map<string, Map<string, Row>>();
   private readonly unsaved = new Set<string>();
   private readonly watchers = new Map<string, Set<() => void>>();
 
-  constructor(private readonly area: string) {}
+  constructor(
+    private readonly area: string,
+    clock: Clock,
+  ) {
+    this.announce = throttled(clock, wholePlantEveryMs, () => {
+      this.lookUp = this.get.bind(this);
+      return this.onChange.tell();
+    }).run;
+  }
 
   get(id: string): Row | undefined {
     return this.buckets.get(bucketOf(id))?.get(id);
@@ -49,12 +63,11 @@ export class LiveRows<Row extends [id: string, ...unknown[]]> {
     const changedIds = [...removedIds, ...rows.map(([id]) => id)];
     if (changedIds.length === 0) return;
 
-    this.version++;
     for (const id of changedIds) {
       this.unsaved.add(bucketOf(id));
       this.watchers.get(id)?.forEach((watcher) => watcher());
     }
-    void this.onChange.tell();
+    this.announce();
   }
 
   replace(rows: readonly Row[]) {

@@ -1,21 +1,26 @@
+import { points } from '@icm/domain/points/point';
 import { Screen } from '../../navigation/screen';
+import { useHasRecords } from '../../store/hooks';
 import { Inline, Stack } from '../../ui/layout';
 import { useIsWide } from '../../ui/theme';
 import { homeActionSlot, overviewSlot, todaySlot } from './slots';
 
 export function HomeScreen() {
-  const isWide = useIsWide();
+  const hasPoints = useHasRecords(points);
+  const showsPlant = useIsWide() && hasPoints;
   const actions = (
-    <Inline wrap>
+    <Inline wrap style={{ flexShrink: 1 }}>
       <homeActionSlot.Fills style={{ flexGrow: 1 }} />
     </Inline>
   );
+  const today = (
+    <Stack gap="lg">
+      <todaySlot.Fills />
+    </Stack>
+  );
   return (
-    <Screen title="Today" actions={actions}>
-      {isWide && <overviewSlot.Fills />}
-      <Stack gap="lg">
-        <todaySlot.Fills />
-      </Stack>
+    <Screen title={showsPlant ? 'Plant overview' : 'Today'} narrow={!showsPlant} actions={actions}>
+      {showsPlant ? <overviewSlot.Fills today={today} /> : today}
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { createSlot } from '../../navigation/slots';
 
-/** Across the top of Home on a desk, for the state of the whole plant. */
-export const overviewSlot = createSlot();
+/** Home on a desk, once there is something to watch. It finds a place for the person's `today`. */
+export const overviewSlot = createSlot<{ today: ReactNode }>();
 
 /** What this person has to do: alerts, rounds, work. */
 export const todaySlot = createSlot();

@@ -13,7 +13,7 @@ import { space } from '../../ui/tokens';
 import { TwoLines } from '../../ui/two-lines';
 import { describeLimits } from './describe-limits';
 import { usePointsOf } from './point-picker';
-import { pointCardSlot } from './slots';
+import { pointActionSlot, pointCardSlot } from './slots';
 
 function PointCard({ point }: { point: Point }) {
   const go = useGo();
@@ -32,6 +32,9 @@ function PointCard({ point }: { point: Point }) {
         )}
       </Inline>
       <pointCardSlot.Fills point={point} />
+      <Inline wrap>
+        <pointActionSlot.Fills point={point} style={{ flexGrow: 1 }} />
+      </Inline>
     </Card>
   );
 }

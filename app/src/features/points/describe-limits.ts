@@ -9,3 +9,7 @@ export function describeLimits(limits: Limits, unit: DisplayUnit): string {
   );
   return parts.length > 0 ? `${parts.join(' · ')} ${unit.symbol}`.trim() : 'No limits';
 }
+
+/** A limit as it was set, with its symbol. */
+export const formatLimit = (limit: number, unit: DisplayUnit) =>
+  `${formatExactly(unit.shownLimit(limit))} ${unit.symbol}`.trim();

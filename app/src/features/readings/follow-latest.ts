@@ -11,8 +11,8 @@ import { minute, second } from '@icm/domain/time/durations';
 import type { Session } from '../../session/session';
 import { oneAtATime } from '../../sync/one-at-a-time';
 import { throttled } from '../../sync/throttled';
-import { healthOf, lastCheck } from '../sensors/health';
-import { latestRowsOf } from './latest';
+import { healthOf, lastCheck } from '../sensors/health-rows';
+import { latestRowsOf } from './latest-rows';
 
 const pollEveryMs = { withSocket: 30 * second, without: 10 * second, afterPull: 5 * second };
 const smallSaveRows = 2000;

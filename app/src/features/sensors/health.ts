@@ -3,22 +3,10 @@ import { isStale, neverHeard, type SensorHealth } from '@icm/domain/sensors/heal
 import { sensors, type Sensor } from '@icm/domain/sensors/sensor';
 import { useMemo } from 'react';
 import { useSession } from '../../session/context';
-import { perSession, type Session } from '../../session/session';
+import type { Session } from '../../session/session';
 import { useRecords } from '../../store/hooks';
 import { useLiveLookup, useLiveRow } from '../../store/live-hooks';
-import { LiveRows } from '../../store/live-rows';
-
-export const lastCheck = 'last';
-
-/** Kept up to date by the readings feature. */
-export const healthOf = perSession(() => ({
-  rows: new LiveRows<SensorRow>('sensor-health'),
-  /**
-   * When the server last told of every sensor, and the cursor from which to ask again. Staleness
-   * is judged at that time, or a phone with no signal would watch the whole plant go stale.
-   */
-  check: new LiveRows<[id: typeof lastCheck, at: number, cursor: string]>('latest-check'),
-}));
+import { healthOf, lastCheck } from './health-rows';
 
 export type SensorStatus = Sensor & SensorHealth & { isStale: boolean };
 
@@ -38,9 +26,10 @@ export const useCheckedAt = () => useLiveRow(healthOf(useSession()).check, lastC
 export const useSensorStatus = (sensor: Sensor) =>
   statusOf(sensor, useLiveRow(healthOf(useSession()).rows, sensor.id), useCheckedAt());
 
-/** Every sensor that is not retired. */
-export function useSensorStatuses() {
-  const [all, checkedAt] = [useRecords(sensors), useCheckedAt()];
+/** By default, of every sensor that is not retired. */
+export function useSensorStatuses(chosen?: readonly Sensor[]) {
+  const [live, checkedAt] = [useRecords(sensors), useCheckedAt()];
+  const all = chosen ?? live;
   const rowOf = useLiveLookup(healthOf(useSession()).rows);
   return useMemo(
     () => all.map((sensor) => statusOf(sensor, rowOf(sensor.id), checkedAt)),

@@ -1,23 +1,30 @@
-import { createSensor, retireSensor, updateSensor } from '@icm/domain/sensors/commands';
+import { createSensor, updateSensor } from '@icm/domain/sensors/commands';
 import { sensors, type Sensor } from '@icm/domain/sensors/sensor';
 import { editorFor } from '../../forms/editor';
-import { DeleteButton } from '../../forms/delete-button';
 import { NumberField, TextField } from '../../forms/fields';
 import { FormScreen } from '../../forms/form-screen';
 import { useRecordForm } from '../../forms/use-command-form';
-import { useGo, useParams } from '../../navigation/go';
-import { Card } from '../../ui/card';
+import { useParams } from '../../navigation/go';
+import { Card, Section } from '../../ui/card';
 import { verbatim } from '../../ui/inputs/text-box';
+import { Columns } from '../../ui/layout';
+import { Hint } from '../../ui/text';
 import { PointField } from '../points/point-picker';
 
 function SensorForm({ record }: { record?: Sensor }) {
-  const go = useGo();
   const { point = '' } = useParams<'point'>();
   const form = useRecordForm({
     create: createSensor,
     update: updateSensor,
     record,
-    blank: { device_id: '', channel: '', point_id: point, interval_s: 300 },
+    blank: {
+      device_id: '',
+      channel: '',
+      point_id: point,
+      interval_s: 300,
+      scale: null,
+      offset: null,
+    },
     nameOf: ({ device_id }) => device_id,
   });
 
@@ -46,16 +53,18 @@ function SensorForm({ record }: { record?: Sensor }) {
           {...verbatim}
         />
       </Card>
-      {record && (
-        <DeleteButton
-          command={retireSensor}
-          id={record.id}
-          name={record.device_id}
-          label="Retire sensor"
-          consequence="Its messages will be refused from now on. Its readings are kept."
-          onDeleted={() => go.back()}
-        />
-      )}
+      <Section title="Conversion">
+        <Card gap="lg">
+          <Columns>
+            <NumberField form={form} name="scale" label="Scale" placeholder="1" />
+            <NumberField form={form} name="offset" label="Offset" placeholder="0" />
+          </Columns>
+          <Hint>
+            A reading is the value sent, times the scale, plus the offset. Leave both blank if the
+            device sends the point's own unit.
+          </Hint>
+        </Card>
+      </Section>
     </FormScreen>
   );
 }

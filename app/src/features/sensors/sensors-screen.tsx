@@ -1,59 +1,47 @@
-import { sensors, type Sensor } from '@icm/domain/sensors/sensor';
-import { formatDuration, second } from '@icm/domain/time/durations';
+import { createSensor } from '@icm/domain/sensors/commands';
+import { sensors } from '@icm/domain/sensors/sensor';
 import Plus from 'lucide-react-native/icons/plus';
 import Radio from 'lucide-react-native/icons/radio';
 import { addresses } from '../../navigation/addresses';
-import { useGo } from '../../navigation/go';
-import { Screen } from '../../navigation/screen';
-import { useRecords } from '../../store/hooks';
+import { useGo, useParams } from '../../navigation/go';
+import { SplitScreen } from '../../navigation/split-screen';
+import { NotFound } from '../../navigation/unavailable';
+import { useCan } from '../../session/hooks';
+import { useHasRecords, useRecord } from '../../store/hooks';
 import { Button } from '../../ui/button';
-import { DataList } from '../../ui/data-list';
+import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { usePointLookup } from '../points/point-picker';
+import { SensorDetail } from './sensor-detail';
+import { SensorList } from './sensor-list';
 
 export function SensorsScreen() {
   const go = useGo();
-  const lookUp = usePointLookup();
-  const assetName = (sensor: Sensor) => lookUp(sensor.point_id).asset?.name;
-  const pointName = (sensor: Sensor) => lookUp(sensor.point_id).point?.name;
+  const { id } = useParams();
+  const selected = useRecord(sensors, id);
+  const canRegister = useCan(createSensor);
+  const hint = canRegister
+    ? 'Register a device and choose the point that it measures.'
+    : 'An administrator registers them.';
+  const none = (
+    <Card>
+      <EmptyState icon={Radio} title="No sensors yet." hint={hint} />
+    </Card>
+  );
 
   return (
-    <Screen
-      scroll={false}
+    <SplitScreen
       actions={
-        <Button
-          kind="primary"
-          label="Register sensor"
-          icon={Plus}
-          onPress={() => go.to(addresses.newSensor())}
-        />
-      }
-    >
-      <DataList
-        items={useRecords(sensors)}
-        row={(sensor) => ({
-          title: sensor.device_id,
-          subtitle: [assetName(sensor), pointName(sensor)],
-        })}
-        columns={[
-          { title: 'Device', value: (sensor) => sensor.device_id },
-          { title: 'Asset', value: assetName },
-          { title: 'Point', value: pointName },
-          {
-            title: 'Interval',
-            value: (sensor) => sensor.interval_s,
-            cell: (sensor) => formatDuration(sensor.interval_s * second),
-          },
-        ]}
-        onPress={({ id }) => go.to(`${addresses.sensor(id)}/edit`)}
-        empty={
-          <EmptyState
-            icon={Radio}
-            title="No sensors yet."
-            hint="Register a device and choose the point that it measures."
+        canRegister && (
+          <Button
+            kind="primary"
+            label="Register sensor"
+            icon={Plus}
+            onPress={() => go.to(addresses.newSensor())}
           />
-        }
-      />
-    </Screen>
+        )
+      }
+      list={useHasRecords(sensors) ? <SensorList selectedId={id} /> : none}
+      detail={id && (selected ? <SensorDetail key={id} sensor={selected} /> : <NotFound />)}
+    />
   );
 }

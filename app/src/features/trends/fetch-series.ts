@@ -1,12 +1,20 @@
+import { points } from '@icm/domain/points/point';
+import { mostPointsAtOnce } from '@icm/domain/readings/commands';
 import { toInstant } from '@icm/domain/time/durations';
-import { getTrends, mostTrendsAtOnce } from '@icm/domain/trends/trend';
+import { getTrends } from '@icm/domain/trends/trend';
 import { perSession, type Session } from '../../session/session';
+import { emptyTable, recordIn } from '../../store/cache';
 import { askedSpan, type TrendRange } from './ranges';
 import { noSeries, seriesOf, type Series, type Span } from './series';
 
 export async function fetchSeries(session: Session, ids: string[], span: Span, buckets: number) {
+  // A point that is still in the outbox would fail the request for all of them.
+  const confirmed = session.store.getState().cache.tables[points.name] ?? emptyTable;
+  const known = ids.filter((id) => recordIn(confirmed, id));
+  if (known.length === 0) return new Map<string, Series>();
+
   const { trends } = await session.api.call(getTrends, {
-    point_ids: ids.join(','),
+    point_ids: known.join(','),
     from: toInstant(span.from),
     to: toInstant(span.to),
     buckets,
@@ -30,7 +38,7 @@ export async function fetchTogether(
 ): Promise<Series> {
   const [gathering, key] = [gatheringOf(session), JSON.stringify([range, buckets])];
   let batch = gathering.get(key);
-  if (!batch || batch.ids.length === mostTrendsAtOnce) {
+  if (!batch || batch.ids.length === mostPointsAtOnce) {
     const ids: string[] = [];
     const reply = Promise.resolve().then(() => {
       gathering.delete(key);

@@ -1,32 +1,28 @@
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { groupBy } from '@icm/domain/lists/group-by';
 import { points } from '@icm/domain/points/point';
 import { day, minute } from '@icm/domain/time/durations';
 import { defaultUserSettings, users } from '@icm/domain/users/user';
 import { perSession, type Session } from '../../session/session';
-import { selectRecord, selectRecords } from '../../store/records';
-import { shelf } from '../../store/shelves';
-import type { State } from '../../store/store';
+import { selectRecord } from '../../store/records';
 import { oneAtATime } from '../../sync/one-at-a-time';
-import { latestRowsOf, readLatest } from '../readings/latest';
-import { healthOf } from '../sensors/health';
+import { readLatest } from '../readings/latest-rows';
+import { healthOf, lastCheck } from '../sensors/health-rows';
 import { fetchSeries } from './fetch-series';
 import { noSeries, type Series, type Span } from './series';
+import { needsOf, pointsToKeep, viewedShelf, type Need } from './trend-priority';
 
-export const mostKeptTrends = 1000;
-const mostRemembered = 100;
-const keptBuckets = 168;
+const keptBuckets = 170;
 const pointsInARequest = 20;
 const toppedUpEveryMs = 30 * minute;
-/** Topping up misses readings that arrive late, so all is read again at this interval. */
+/** Topping up misses sensor readings that arrive late, so all is read again at this interval. */
 const renewedEveryMs = day;
 
 const [seriesArea, notesArea] = ['kept-trends', 'kept-trend-notes'];
 
-/** When each point's trend was last looked at. */
-export const viewedShelf = shelf<number>('viewed-trends');
+type KeptSeries = Series & Span;
 
-export type KeptSeries = Series & Span;
-
+/** Enough to tell whether a kept series is out of date, without reading it. */
 interface Note {
   days: number;
   renewedAt: number;
@@ -35,16 +31,16 @@ interface Note {
   manual: string;
 }
 
-type PointIds = (state: State) => Iterable<string>;
+/** A number is the time after which readings are to be added. */
+type Job = 'renew' | number;
 
-const newestFirst = (viewed: Readonly<Record<string, number>>) =>
-  Object.entries(viewed)
-    .sort(([, a], [, b]) => b - a)
-    .map(([id]) => id);
+interface Pass {
+  days: number;
+  now: number;
+}
 
-/** The person's offline range of readings, on disk, for the points that they most likely need. */
+/** The person's offline range of readings, on disk. Only the notes are held in memory. */
 class KeptTrends {
-  readonly needs = new Set<{ select: PointIds; place: number }>();
   private notes?: Map<string, Note>;
 
   constructor(private readonly session: Session) {}
@@ -54,90 +50,61 @@ class KeptTrends {
     return JSON.parse(kept ?? 'null') as KeptSeries | null;
   }
 
-  async noteViewed(pointId: string) {
-    const now = this.session.link.now();
-    await this.session.shelves.update(viewedShelf, (viewed) => {
-      const forgotten = newestFirst(viewed).slice(mostRemembered - 1);
-      return { ...Object.fromEntries(forgotten.map((id) => [id, null])), [pointId]: now };
-    });
-    await this.refresh();
-  }
-
   /** Never rejects. Whatever fails is tried again after the next poll of latest values. */
   readonly refresh = oneAtATime(() => this.bringUpToDate().catch(() => undefined));
 
-  private wanted(state: State) {
-    const hasReadings = (id: string) => latestRowsOf(this.session).get(id) !== undefined;
-    const needs = [...this.needs].sort((a, b) => a.place - b.place).map(({ select }) => select);
-    const wanted = new Set(newestFirst(viewedShelf.select(state)).filter(hasReadings));
-    for (const select of [...needs, () => selectRecords(state, points).map(({ id }) => id)]) {
-      for (const id of select(state)) {
-        if (wanted.size >= mostKeptTrends) return wanted;
-        if (hasReadings(id)) wanted.add(id);
-      }
-    }
-    return wanted;
+  /** Not so during the first pull, nor once the person has stepped away. */
+  private get knowsThePlant() {
+    const hasValues = healthOf(this.session).check.get(lastCheck) !== undefined;
+    return hasValues && this.session.store.getState().cache.position?.more === false;
   }
 
   private async bringUpToDate() {
-    const { account, link, storage, store, sync } = this.session;
-    // Until the first pull is whole, a point that is missing may still be wanted.
-    if (!sync.isLeader || store.getState().cache.position?.more !== false) return;
-    const notes = (this.notes ??= await this.loadNotes());
-    const [state, now] = [store.getState(), link.now()];
-    const wanted = this.wanted(state);
+    const { account, link, store, sync } = this.session;
+    if (!sync.isLeader) return;
+    this.notes ??= await this.loadNotes();
+    if (!this.knowsThePlant) return;
+    const wanted = pointsToKeep(this.session);
+    const me = selectRecord(store.getState(), users, account.id);
+    const pass = { days: (me?.settings ?? defaultUserSettings).offline_days, now: link.now() };
 
-    const unwanted = [...notes.keys()].filter((id) => !wanted.has(id));
-    const removal = (key: string) =>
-      [seriesArea, notesArea].map((area) => ({ area, key, value: null }));
-    if (unwanted.length > 0) await storage.write(unwanted.flatMap(removal));
-    unwanted.forEach((id) => notes.delete(id));
-
-    const { offline_days } =
-      selectRecord(state, users, account.id)?.settings ?? defaultUserSettings;
-    const viewed = viewedShelf.select(state);
-    const jobs = groupBy(wanted, (id) =>
-      this.jobFor(id, { days: offline_days, now, viewedAt: viewed[id] ?? 0 }),
-    );
-    for (const [job, ids] of jobs) {
-      if (job === 'nothing') continue;
-      while (ids.length > 0)
-        await this.fetch(ids.splice(0, pointsInARequest), job, offline_days, now);
+    await this.forget([...this.notes.keys()].filter((id) => !wanted.has(id)));
+    for (const [job, ids] of groupBy(wanted, (id) => this.jobFor(id, pass))) {
+      for (const some of chunksOf(ids, pointsInARequest)) {
+        if (job !== null && this.knowsThePlant) await this.fetch(some, job, pass);
+      }
     }
   }
 
-  /** A number is the time after which readings are to be added. */
-  private jobFor(id: string, { days, now, viewedAt }: Record<'days' | 'now' | 'viewedAt', number>) {
-    const note = this.notes?.get(id);
-    if (note?.days !== days || note.manual !== this.newestManual(id)) return 'renew';
+  private jobFor(id: string, { days, now }: Pass): Job | null {
+    const [note, latest] = [this.notes?.get(id), this.latest(id)];
+    if (note?.days !== days || note.manual !== latest.manual) return 'renew';
+    const viewedAt = viewedShelf.select(this.session.store.getState())[id] ?? 0;
     const wasViewedSince = viewedAt > note.renewedAt && viewedAt <= now;
     if (wasViewedSince || Math.abs(now - note.renewedAt) >= renewedEveryMs) return 'renew';
-    const hasNewer = (readLatest(this.session, id)?.at ?? 0) > note.to;
-    return hasNewer && now - note.to >= toppedUpEveryMs ? note.to : 'nothing';
+    return latest.at > note.to && now - note.to >= toppedUpEveryMs ? note.to : null;
   }
 
-  private async fetch(ids: string[], job: 'renew' | number, days: number, now: number) {
+  private async fetch(ids: string[], job: Job, { days, now }: Pass) {
     const from = Math.max(now - days * day, job === 'renew' ? 0 : job + 1);
     const buckets = Math.max(2, Math.ceil((keptBuckets * (now - from)) / (days * day)));
+    // Noted before asking, so that a reading which arrives meanwhile is not taken for kept.
+    const asked = ids.map((key) => ({ key, manual: this.latest(key).manual }));
     const fetched = await fetchSeries(this.session, ids, { from, to: now }, buckets);
 
-    const entries = await Promise.all(
-      ids.map(async (key) => {
-        const [added, earlier] = [
-          fetched.get(key) ?? noSeries,
-          job !== 'renew' && (await this.read(key)),
-        ];
-        const base = earlier || { ...noSeries, from };
-        const series: KeptSeries = {
-          from: base.from,
-          to: now,
-          slices: [...base.slices, ...added.slices],
-          manual: [...base.manual, ...added.manual],
-        };
-        const renewedAt = (earlier && this.notes?.get(key)?.renewedAt) || now;
-        return { key, series, note: { days, renewedAt, to: now, manual: this.newestManual(key) } };
-      }),
-    );
+    const entries = [];
+    for (const { key, manual } of asked) {
+      const earlier = job === 'renew' ? null : await this.read(key);
+      const parts = [earlier ?? noSeries, fetched.get(key) ?? noSeries];
+      const series: KeptSeries = {
+        from: earlier?.from ?? from,
+        to: now,
+        slices: parts.flatMap((part) => part.slices),
+        manual: parts.flatMap((part) => part.manual),
+      };
+      const renewedAt = (earlier && this.notes?.get(key)?.renewedAt) ?? now;
+      entries.push({ key, series, note: { days, renewedAt, to: now, manual } });
+    }
     await this.session.storage.write(
       entries.flatMap(({ key, series, note }) => [
         { area: seriesArea, key, value: JSON.stringify(series) },
@@ -147,8 +114,17 @@ class KeptTrends {
     for (const { key, note } of entries) this.notes?.set(key, note);
   }
 
-  private newestManual(pointId: string) {
-    return JSON.stringify(readLatest(this.session, pointId)?.manual ?? null);
+  private async forget(ids: string[]) {
+    if (ids.length === 0) return;
+    await this.session.storage.write(
+      [seriesArea, notesArea].flatMap((area) => ids.map((key) => ({ area, key, value: null }))),
+    );
+    for (const id of ids) this.notes?.delete(id);
+  }
+
+  private latest(pointId: string) {
+    const latest = readLatest(this.session, pointId);
+    return { at: latest?.at ?? 0, manual: JSON.stringify(latest?.manual ?? null) };
   }
 
   private async loadNotes() {
@@ -169,9 +145,8 @@ export function keepTrends(session: Session): () => void {
 }
 
 /** For a feature's `whileInUse`: names points to keep before others. Lower places come first. */
-export const keepTrendsOf = (select: PointIds, place: number) => (session: Session) => {
+export const keepTrendsOf = (select: Need['select'], place: number) => (session: Session) => {
   const need = { select, place };
-  const { needs } = keptTrendsOf(session);
-  needs.add(need);
-  return () => void needs.delete(need);
+  needsOf(session).add(need);
+  return () => void needsOf(session).delete(need);
 };

@@ -1,4 +1,4 @@
-import { day, minute } from '@icm/domain/time/durations';
+import { day, hour, minute } from '@icm/domain/time/durations';
 import type { Span } from './series';
 
 /** Elapsed time up to now, whatever the clocks did meanwhile. */
@@ -21,10 +21,14 @@ export function askedSpan(range: TrendRange, now: number): Span {
   return { from, to: typeof range === 'string' ? to + clockTolerance : to };
 }
 
-/** The shortest range that shows a moment. */
-export function rangeShowing(at: number, now: number, shortest: RangeName = '24 h'): TrendRange {
-  const needed = Math.max(now - at, rangeLengths[shortest]);
-  return (
-    rangeNames.find((name) => rangeLengths[name] >= needed) ?? { from: at - day, to: at + day }
-  );
+/** The shortest range that shows a moment, or else the time around it that has readings. */
+export function rangeShowing(
+  at: number,
+  now: number,
+  shortest: RangeName = '24 h',
+  newestAt = now,
+): TrendRange {
+  const least = rangeLengths[shortest];
+  const fitting = rangeNames.find((name) => rangeLengths[name] >= Math.max(now - at, least));
+  return fitting ?? { from: at - least, to: Math.min(at + least, Math.max(at, newestAt) + hour) };
 }

@@ -7,9 +7,16 @@ import { space } from '../../ui/tokens';
 import { rangeOptions, type TrendRange } from './ranges';
 import { TrendChart, type TrendChartProps } from './trend-chart';
 
+/** The choice of range beside a heading, or under it and full width where there is no room. */
+export const ChartHeader = ({ heading, children }: { heading: ReactNode; children: ReactNode }) => (
+  <Inline wrap gap="md">
+    {heading && <View style={{ flexGrow: 999, flexBasis: 220 }}>{heading}</View>}
+    <View style={{ flexGrow: 1, maxWidth: '100%' }}>{children}</View>
+  </Inline>
+);
+
 interface Props extends Pick<TrendChartProps, 'point' | 'height'> {
   initialRange?: TrendRange;
-  /** Beside the ranges. */
   heading?: ReactNode;
   /** Under the chart. */
   children?: ReactNode;
@@ -20,17 +27,14 @@ export function TrendCard({ initialRange = '7 d', heading, children, ...chart }:
   const [range, setRange] = useState(initialRange);
   return (
     <Card gap="sm" style={!children && { paddingBottom: space.xs }}>
-      <Inline wrap>
-        {heading && <View style={{ flexGrow: 99, flexBasis: 220 }}>{heading}</View>}
-        <View style={{ flexGrow: 1, maxWidth: '100%' }}>
-          <Segmented<TrendRange>
-            label="Range"
-            options={rangeOptions}
-            value={range}
-            onChange={setRange}
-          />
-        </View>
-      </Inline>
+      <ChartHeader heading={heading}>
+        <Segmented<TrendRange>
+          label="Range"
+          options={rangeOptions}
+          value={range}
+          onChange={setRange}
+        />
+      </ChartHeader>
       <TrendChart {...chart} range={range} />
       {children}
     </Card>

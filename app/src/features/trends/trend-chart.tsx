@@ -21,10 +21,11 @@ import { ChartPlot } from './chart-plot';
 import { ChartReader, type Cursor } from './chart-reader';
 import { keptTrendsOf } from './kept-trends';
 import type { TrendRange } from './ranges';
+import { noteViewed } from './trend-priority';
 import { useSeries } from './use-series';
 
 /** About one bucket for every two pixels. */
-export const useChartSeries = (pointId: string, range: TrendRange) =>
+const useChartSeries = (pointId: string, range: TrendRange) =>
   useSeries(pointId, range, { buckets: useIsWide() ? 360 : 180, refreshMs: 2 * second });
 
 type Loaded = ReturnType<typeof useSeries>;
@@ -80,9 +81,7 @@ export function TrendChart({ point, range, height = 240, sharedCursor }: TrendCh
 
   useEffect(() => {
     // The storage banner reports a failure.
-    keptTrendsOf(session)
-      .noteViewed(point.id)
-      .catch(() => undefined);
+    noteViewed(session, point.id).then(keptTrendsOf(session).refresh, () => undefined);
   }, [session, point.id]);
 
   const model = useMemo(() => {

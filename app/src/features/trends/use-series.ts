@@ -1,3 +1,4 @@
+import { minute } from '@icm/domain/time/durations';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useSession } from '../../session/context';
@@ -5,13 +6,13 @@ import { useNow } from '../../session/hooks';
 import { useStoreValue } from '../../store/hooks';
 import { oneAtATime } from '../../sync/one-at-a-time';
 import { throttled } from '../../sync/throttled';
-import { latestRowsOf, useLatest } from '../readings/latest';
+import { useLatest } from '../readings/latest';
+import { latestRowsOf } from '../readings/latest-rows';
 import { useCheckedAt } from '../sensors/health';
 import { fetchTogether } from './fetch-series';
 import { keptTrendsOf } from './kept-trends';
 import { spanOf, type TrendRange } from './ranges';
 import { cut, noSeries, withNewest } from './series';
-import { minute } from '@icm/domain/time/durations';
 
 interface Detail {
   buckets: number;

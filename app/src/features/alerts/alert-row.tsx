@@ -1,0 +1,73 @@
+import { severityNames, type Alert } from '@icm/domain/alerts/alert';
+import { isActive, isNotSeen, isOpen, isShelved } from '@icm/domain/alerts/status';
+import { breachOf } from '@icm/domain/points/limits';
+import { points } from '@icm/domain/points/point';
+import { formatDuration } from '@icm/domain/time/durations';
+import { useNow, useUnits } from '../../session/hooks';
+import { useRecord } from '../../store/hooks';
+import { ConditionMark, conditions } from '../../ui/badge';
+import { Inline } from '../../ui/layout';
+import type { RowContent } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { usePointLookup } from '../points/point-picker';
+import { useLatest } from '../readings/latest';
+import { Sparkline } from '../trends/sparkline';
+import { viewNames } from './views';
+
+export function stateOf(alert: Alert, now: number) {
+  if (!isActive(alert)) return isNotSeen(alert) ? viewNames.unseen : 'Cleared';
+  if (isShelved(alert, now)) return 'Shelved';
+  return isOpen(alert) ? viewNames.open : 'Acknowledged';
+}
+
+export const ageOf = (alert: Alert, now: number) =>
+  formatDuration(now - Date.parse(alert.raised_at));
+
+/** The latest value while it still bears the alert out, and otherwise the one that raised it. */
+export function AlertValue({ alert }: { alert: Alert }) {
+  const [point, latest] = [useRecord(points, alert.point_id), useLatest(alert.point_id)];
+  const unitOf = useUnits();
+  if (!point || alert.kind === 'stale') return null;
+  const bearsOut = (value: number) =>
+    alert.kind === 'early_warning' || breachOf(value, point)?.severity === alert.severity;
+  const value = latest && isActive(alert) && bearsOut(latest.value) ? latest.value : alert.value;
+  const color = isActive(alert) ? conditions[alert.severity].tone : 'muted';
+  return (
+    value !== null && (
+      <Text variant="strong" color={color} align="right" tabular>
+        {unitOf(point.unit).format(value)}
+      </Text>
+    )
+  );
+}
+
+export function AlertSparkline({ alert, width }: { alert: Alert; width: number }) {
+  const point = useRecord(points, alert.point_id);
+  const color = isActive(alert) && alert.kind !== 'limit' ? conditions[alert.kind].tone : undefined;
+  return point && <Sparkline point={point} width={width} color={color} />;
+}
+
+/** Gives a function from an alert to its row in a list. */
+export function useAlertRow() {
+  const [lookUp, now] = [usePointLookup(), useNow()];
+  return (alert: Alert): RowContent => {
+    const { point, asset } = lookUp(alert.point_id);
+    const state = stateOf(alert, now);
+    return {
+      title: asset?.name ?? '',
+      subtitle: [
+        severityNames[alert.severity],
+        point?.name,
+        ageOf(alert, now),
+        state !== viewNames.open && state,
+      ],
+      leading: <ConditionMark condition={alert.severity} />,
+      trailing: (
+        <Inline wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%' }}>
+          <AlertSparkline alert={alert} width={48} />
+          <AlertValue alert={alert} />
+        </Inline>
+      ),
+    };
+  };
+}

@@ -1,0 +1,32 @@
+import { alerts, type Alert } from '@icm/domain/alerts/alert';
+import { isActive, isNotSeen, isOpen, worstFirst } from '@icm/domain/alerts/status';
+import { createSelector } from '@reduxjs/toolkit';
+import { useStoreValue } from '../../store/hooks';
+import { selectRecords } from '../../store/records';
+import type { State } from '../../store/store';
+
+export const viewNames = {
+  open: 'Open',
+  active: 'Active',
+  unseen: 'Cleared, not seen',
+  all: 'All',
+};
+export type AlertView = keyof typeof viewNames;
+
+export const alertsAddress = (view: AlertView) => `/alerts?show=${view}`;
+
+/** Each is worst first, and then newest first. */
+export const selectAlertViews = createSelector(
+  [(state: State) => selectRecords(state, alerts)],
+  (unsorted): Record<AlertView, Alert[]> => {
+    const all = [...unsorted].sort(worstFirst);
+    return {
+      all,
+      open: all.filter(isOpen),
+      active: all.filter(isActive),
+      unseen: all.filter(isNotSeen),
+    };
+  },
+);
+
+export const useAlertViews = () => useStoreValue(selectAlertViews);
