@@ -39,6 +39,8 @@ const forgottenWithEquipment: Dependent = {
       site,
       equipment.pointIds.map((id) => ({ id, forecast: null })),
     );
+    if (!equipment.assetId) return;
+    await enqueue(site, [{ assetId: equipment.assetId, redoFrom: fromTheStart }]);
   },
 };
 
