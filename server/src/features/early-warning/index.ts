@@ -8,7 +8,7 @@ import type { Dependent, Equipment, FeatureFactory } from '../../feature';
 import { source } from '../../sync/source';
 import { baselineRoutes } from './baselines';
 import { saveForecastChanges } from './forecasts';
-import { enqueue } from './queue';
+import { enqueue, fromTheStart } from './queue';
 import { analyseNewReadings } from './sweep';
 
 /** A new limit moves a forecast, and a new name or a deletion changes a finding. */
