@@ -14,6 +14,7 @@ import { accessChanged, findCallers, isMember } from '../auth/callers';
 import type { Services } from '../services';
 import { Connection } from './sockets';
 
+const announceAfterMs = 30;
 const closeCodes = { tryAgain: 1013, notAllowed: 4401 };
 
 async function join(socket: WebSocket, token: string, services: Services) {
@@ -67,11 +68,25 @@ function serve(socket: WebSocket, services: Services) {
     .once('close', () => clearInterval(timer));
 }
 
+/** Every device pulls on hearing this, so a short wait merges bursts and lets a notice go first. */
+function announceVersions({ bus, sockets }: Services) {
+  const unannounced = new Map<string, { version: number }>();
+  bus.on(versionMoved, (data, siteId) => {
+    const isWaiting = unannounced.has(siteId);
+    unannounced.set(siteId, data);
+    if (isWaiting) return;
+    setTimeout(() => {
+      sockets.broadcast(siteId, versionMoved, unannounced.get(siteId) ?? data);
+      unannounced.delete(siteId);
+    }, announceAfterMs).unref();
+  });
+}
+
 export function registerSocketRoute(http: FastifyInstance, services: Services) {
   const { bus, sockets } = services;
   http.get(socketPath, { websocket: true }, (socket) => serve(socket, services));
 
-  bus.on(versionMoved, (data, siteId) => sockets.broadcast(siteId, versionMoved, data));
+  announceVersions(services);
   bus.on(accessChanged, (_data, siteId) => void closeOutdated(sockets.of(siteId), services));
   // Signals were missed. A device that reconnects catches up on everything.
   bus.onReconnect(() => {
