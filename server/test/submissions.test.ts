@@ -182,6 +182,30 @@ describe('work is never lost', () => {
     expect(await readingsOf(plant, points[0])).toHaveLength(1);
   });
 
+  test('a round that a restore lost comes back under its id, and takes the resent work', async ({
+    server,
+    plant,
+  }) => {
+    const { route } = await addRoute(plant);
+    const restore = await server.backUp();
+    const schedule = {
+      id: randomUUID(),
+      route_id: route.id,
+      rrule: 'FREQ=DAILY;BYHOUR=8',
+      due_window_min: 30,
+    };
+    await plant.planner.post('/api/round-schedules', schedule);
+    const [round] = await plant.operator.list('/api/rounds');
+
+    await restore();
+    server.clock.set(at('11:00'));
+    await plant.planner.post('/api/round-schedules', schedule, doneAt(at('07:00')));
+    const stops = [{ stop_id: route.stops[0].id, answers: normal }];
+    expect(
+      await plant.operator.status('POST', `/api/rounds/${round.id}/submissions`, { stops }),
+    ).toBe(201);
+  });
+
   const meanwhile = {
     'it was reassigned': [
       'reassigned',

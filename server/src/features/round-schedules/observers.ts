@@ -4,7 +4,7 @@ import { roundSchedules } from '@icm/domain/round-schedules/round-schedule';
 import { rounds } from '@icm/domain/rounds/round';
 import { routes } from '@icm/domain/routes/route';
 import { sites } from '@icm/domain/sites/site';
-import { minute } from '@icm/domain/time/durations';
+import { day, minute, toInstant } from '@icm/domain/time/durations';
 import { users } from '@icm/domain/users/user';
 import { sql } from 'kysely';
 import { observe } from '../../db/observer';
@@ -19,9 +19,14 @@ const liveSchedules = (site: SiteReader, condition = sql`true`) =>
 export const earliestOpen = (now: string, { due_window_min }: { due_window_min: number }) =>
   Date.parse(now) - due_window_min * minute;
 
+/** A schedule that is resent after a restore makes its lost rounds again, this far back at most. */
+const longestDelivery = 7 * day;
+
 const planOnSave = observe(roundSchedules, async (site, changes) => {
   for (const { before, after } of changes) {
-    await planRounds(site, after, before ? undefined : earliestOpen(site.now, after));
+    const oldest = toInstant(Date.parse(site.now) - longestDelivery);
+    const savedAt = after.created_at > oldest ? after.created_at : oldest;
+    await planRounds(site, after, before ? undefined : earliestOpen(savedAt, after));
   }
 });
 

@@ -10,6 +10,8 @@ import { isOverdue, statusAt } from '@icm/domain/rounds/timing';
 import { routes } from '@icm/domain/routes/route';
 import { day, hour, toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
+import { v5 as nameBasedId } from 'uuid';
+import type { SiteAccess } from '../../db/database';
 import type { SiteReader } from '../../db/site-reader';
 import type { Patch, SiteWriter } from '../../db/site-writer';
 import type { Sweep } from '../../jobs/sweeps';
@@ -19,6 +21,10 @@ const stretch = daysPlannedAhead * day;
 
 /** Moves once an hour, so that the sweep seldom has anything to write. */
 const horizonAt = (now: string) => Math.ceil((Date.parse(now) + stretch) / hour) * hour;
+
+/** A round made again after a restore gets the same id, so that resent work still finds it. */
+const idOf = (schedule: RoundSchedule, occursAt: string) =>
+  nameBasedId(`urn:icm:round:${schedule.id}:${occursAt}`, nameBasedId.URL);
 
 const handedDown = ({ route_id, due_window_min, assignee_id }: RoundSchedule) => ({
   route_id,
@@ -49,7 +55,7 @@ async function makeRounds(site: SiteWriter, schedule: RoundSchedule, from: numbe
   const common = { ...untouchedRound, ...handedDown(schedule), schedule_id: schedule.id };
   const lacking = times
     .filter((at) => !made.has(at))
-    .map((at) => ({ ...common, occurs_at: at, due_at: at }))
+    .map((at) => ({ ...common, id: idOf(schedule, at), occurs_at: at, due_at: at }))
     .map((round) => ({ ...round, status: statusAt(round, Date.parse(site.now)) }));
   await site.insertMany(rounds, lacking);
 
@@ -107,14 +113,20 @@ async function extend(site: SiteWriter, scheduleId: string): Promise<'behind' | 
   return to < horizonAt(site.now) ? 'behind' : 'done';
 }
 
+async function catchUp(access: SiteAccess, scheduleId: string) {
+  let progress;
+  do progress = await access.write((site) => extend(site, scheduleId));
+  while (progress === 'behind');
+}
+
 export const generationSweep: Sweep = {
   name: 'round generation',
   lane: 'upkeep',
   async run(access) {
+    const failures: unknown[] = [];
     for (const { schedule_id } of await access.read(horizonsBehind)) {
-      let progress;
-      do progress = await access.write((site) => extend(site, schedule_id));
-      while (progress === 'behind');
+      await catchUp(access, schedule_id).catch((error: unknown) => failures.push(error));
     }
+    if (failures.length > 0) throw new AggregateError(failures, 'Some schedules were not planned');
   },
 };
