@@ -1,10 +1,17 @@
 import { groupBy } from '../lists/group-by';
 import type { ManualReading } from '../readings/reading';
 import { answersOf, type RecordedStop, type Submission } from '../submissions/submission';
-import { asCorrected } from './corrections';
+import { asCorrected, type CorrectedAnswer } from './corrections';
 
 const firstOfEach = <Item>(items: Item[], keyOf: (item: Item) => string) =>
   [...groupBy(items, keyOf).values()].flatMap((group) => group.slice(0, 1));
+
+/** Two people never read quite the same number, write the same note or take the same photo. */
+function gistOf(answer: CorrectedAnswer | undefined) {
+  if (!answer || answer.value === null) return null;
+  const isPicked = answer.kind === 'choice' || answer.kind === 'checkbox';
+  return isPicked ? answer.value : (answer.finding ?? 'answered');
+}
 
 function compareAnswers(visits: (RecordedStop | undefined)[], corrected: ManualReading[]) {
   const asked = visits.flatMap((visit) => (visit ? answersOf(visit) : []));
@@ -14,7 +21,7 @@ function compareAnswers(visits: (RecordedStop | undefined)[], corrected: ManualR
       const answers = visits
         .map((visit) => visit?.answers[key])
         .map((answer) => answer && asCorrected(answer, corrected));
-      const values = new Set(answers.map((answer) => answer?.value ?? null));
+      const values = new Set(answers.map(gistOf));
       return { key, label, answers, differs: values.size > 1 };
     });
 }

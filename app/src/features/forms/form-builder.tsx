@@ -76,6 +76,7 @@ function FormBuilder({ record }: { record?: FormTemplate }) {
   return (
     <FormScreen
       narrow={false}
+      scroll={false}
       form={form}
       title={record ? 'Edit form' : 'New form'}
       eyebrow={record && `Saving makes version ${record.version + 1}`}

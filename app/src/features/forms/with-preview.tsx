@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
+import { ScrollView, type ViewStyle } from 'react-native';
 import { Section } from '../../ui/card';
 import { Inline, Stack } from '../../ui/layout';
-import { widths } from '../../ui/tokens';
+import { useIsWide } from '../../ui/theme';
+import { space, widths } from '../../ui/tokens';
 
-const settingsColumn = { flexBasis: 400, flexGrow: 4, flexShrink: 1, maxWidth: widths.form };
-const previewColumn = { flexBasis: 320, flexGrow: 1, flexShrink: 1, maxWidth: widths.dialog };
+const Pane = ({ style, children }: { style: ViewStyle; children: ReactNode }) => (
+  <Stack style={style}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: space.md }}
+    >
+      {children}
+    </ScrollView>
+  </Stack>
+);
 
 interface Props {
   title: string;
@@ -12,12 +23,24 @@ interface Props {
   children: ReactNode;
 }
 
-/** Settings with their outcome beside them, or below them where there is no room. */
-export const WithPreview = ({ title, preview, children }: Props) => (
-  <Inline wrap gap="xl" align="flex-start">
-    <Stack style={settingsColumn}>{children}</Stack>
-    <Stack role="group" aria-label={title} style={previewColumn}>
+/**
+ * Settings with their outcome below them on a phone, and always in view beside them on a desk.
+ * It scrolls by itself, so give its screen `scroll={false}`.
+ */
+export function WithPreview({ title, preview, children }: Props) {
+  const isWide = useIsWide();
+  const outcome = (
+    <Stack role="group" aria-label={title}>
       <Section title={title}>{preview}</Section>
     </Stack>
-  </Inline>
-);
+  );
+  return (
+    <Inline grow gap="xl" align="stretch">
+      <Pane style={{ flex: 3, maxWidth: widths.form }}>
+        {children}
+        {!isWide && outcome}
+      </Pane>
+      {isWide && <Pane style={{ flex: 2, maxWidth: widths.dialog }}>{outcome}</Pane>}
+    </Inline>
+  );
+}

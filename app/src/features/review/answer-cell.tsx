@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The button reaches into the row's padding, so that rows with and without one are as tall. */
-const overhanging = { margin: -space.md, marginLeft: 0 };
+const overhanging = { marginVertical: -space.lg, marginHorizontal: -space.sm };
 
 export function AnswerCell({ answer, onCorrect }: Props) {
   const [wording, unitOf] = [useWording(), useUnits()];
@@ -27,33 +27,31 @@ export function AnswerCell({ answer, onCorrect }: Props) {
   const shown = standingValue(answer, wording.units);
   const isFresh = value !== null && !carried_from;
   return (
-    <Inline gap="none" align="flex-start">
-      <Stack grow gap="xs">
-        {Array.isArray(value) ? (
-          <PhotoStrip ids={value} />
-        ) : (
-          <Inline wrap>
-            <Text tabular variant={isFresh ? 'strong' : 'body'} color={isFresh ? 'ink' : 'muted'}>
-              {shown}
-            </Text>
-            {finding && <Badge {...exceptionLooks[finding]} label={exceptionNames[finding]} />}
-          </Inline>
-        )}
-        {finding && limits && <Hint>{describeLimits(limits, unitOf(unit ?? ''))}</Hint>}
-        {notesOn(answer, wording).map((note, index) => (
-          <Text key={index} variant="small">
-            {note}
+    <Stack gap="xs">
+      {Array.isArray(value) ? (
+        <PhotoStrip ids={value} />
+      ) : (
+        <Inline wrap>
+          <Text tabular variant={isFresh ? 'strong' : 'body'} color={isFresh ? 'ink' : 'muted'}>
+            {shown}
           </Text>
-        ))}
-      </Stack>
-      {onCorrect && answer.reading_id !== null && (
-        <IconButton
-          label={`Correct ${answer.label}, ${shown}`}
-          icon={Pencil}
-          style={overhanging}
-          onPress={() => onCorrect(answer)}
-        />
+          {onCorrect && answer.reading_id !== null && (
+            <IconButton
+              label={`Correct ${answer.label}, ${shown}`}
+              icon={Pencil}
+              style={overhanging}
+              onPress={() => onCorrect(answer)}
+            />
+          )}
+          {finding && <Badge {...exceptionLooks[finding]} label={exceptionNames[finding]} />}
+        </Inline>
       )}
-    </Inline>
+      {finding && limits && <Hint>{describeLimits(limits, unitOf(unit ?? ''))}</Hint>}
+      {notesOn(answer, wording).map((note, index) => (
+        <Text key={index} variant="small">
+          {note}
+        </Text>
+      ))}
+    </Stack>
   );
 }

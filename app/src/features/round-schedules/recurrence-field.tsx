@@ -67,6 +67,7 @@ function Days({ recurrence, onChange }: PartProps) {
       {frequency === 'WEEKLY' && (
         <Toggles
           label="Days"
+          minWidth={60}
           options={optionsFrom(weekdayNames)}
           chosen={chosen}
           onToggle={(day) => onChange({ weekdays: toggled(weekdays, chosen, day) })}
@@ -86,7 +87,7 @@ function Times({ recurrence: { hours, minute }, onChange }: PartProps) {
 
   return (
     <>
-      <Columns>
+      <Columns minWidth={170}>
         <Picker
           label="Times"
           noneLabel="Any hours"
@@ -104,6 +105,7 @@ function Times({ recurrence: { hours, minute }, onChange }: PartProps) {
       </Columns>
       <Toggles
         label="Hours"
+        minWidth={50}
         options={hoursOfDay.map((hour) => ({
           value: hour,
           label: `${twoDigits(hour)}:${twoDigits(minute)}`,

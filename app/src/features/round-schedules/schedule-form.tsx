@@ -75,7 +75,12 @@ function ScheduleForm({ record }: { record?: RoundSchedule }) {
   const pause = record && pauseWords(record);
 
   return (
-    <FormScreen narrow={false} form={form} title={record ? 'Edit schedule' : 'New schedule'}>
+    <FormScreen
+      narrow={false}
+      scroll={false}
+      form={form}
+      title={record ? 'Edit schedule' : 'New schedule'}
+    >
       <WithPreview
         title="Next five times"
         preview={<NextTimes rrule={rrule} starts_on={starts_on} />}

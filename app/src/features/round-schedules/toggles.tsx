@@ -9,11 +9,13 @@ interface Props<Value> {
   label: string;
   options: readonly Option<Value>[];
   chosen: readonly Value[];
+  /** Decides where the rows break. */
+  minWidth: number;
   onToggle: (value: Value) => void;
 }
 
 /** A grid of short options, of which several can be on. */
-export function Toggles<Value>({ label, options, chosen, onToggle }: Props<Value>) {
+export function Toggles<Value>({ label, options, chosen, minWidth, onToggle }: Props<Value>) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.grid}>
@@ -25,7 +27,7 @@ export function Toggles<Value>({ label, options, chosen, onToggle }: Props<Value
             role="checkbox"
             aria-checked={isOn}
             onPress={() => onToggle(option.value)}
-            style={[styles.toggle, isOn && styles.on]}
+            style={[styles.toggle, { minWidth }, isOn && styles.on]}
           >
             <Text variant="label" color={isOn ? 'onFill' : 'ink'} tabular>
               {option.label}
@@ -40,7 +42,6 @@ export function Toggles<Value>({ label, options, chosen, onToggle }: Props<Value
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   toggle: {
-    minWidth: 50,
     minHeight: touch.normal,
     paddingHorizontal: space.xs,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { formTemplates } from '@icm/domain/forms/form-template';
 import type { NewStop } from '@icm/domain/routes/commands';
 import { counted } from '@icm/domain/text/count';
+import Ban from 'lucide-react-native/icons/ban';
 import { useMemo, useState } from 'react';
 import { usePlatform } from '../../session/context';
 import { useRecords } from '../../store/hooks';
@@ -8,9 +9,11 @@ import { Button } from '../../ui/button';
 import { LongList } from '../../ui/data-list';
 import { Dialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
 import { CheckBox } from '../../ui/inputs/check-box';
 import { SearchBox } from '../../ui/inputs/text-box';
 import { Columns } from '../../ui/layout';
+import { Row } from '../../ui/row';
 import { useAssetTree } from '../assets/asset-tree';
 import { FormPicker } from '../forms/form-picker';
 import { useMissingPoint } from './missing-points';
@@ -55,6 +58,29 @@ export function AddStops({ stops, onChange, onClose }: Props) {
     onClose();
   }
 
+  function renderCandidate({ item }: { item: (typeof listed)[number] }) {
+    const { id, name, tag, place, fault } = item;
+    const isTicked = ticked.includes(id);
+    if (fault && !isTicked)
+      return (
+        <Row
+          title={name}
+          subtitle={fault}
+          leading={<Icon shape={Ban} size={26} />}
+          style={{ paddingHorizontal: 0 }}
+        />
+      );
+    return (
+      <CheckBox
+        label={name}
+        hint={[tag, place, onRoute.has(id) && 'On the route'].filter(Boolean).join(' · ')}
+        error={fault}
+        value={isTicked}
+        onChange={(isOn) => (isOn ? tick([id]) : setTicked(ticked.filter((other) => other !== id)))}
+      />
+    );
+  }
+
   const footer = (
     <Columns>
       <Button
@@ -77,19 +103,7 @@ export function AddStops({ stops, onChange, onClose }: Props) {
       <LongList
         data={listed}
         ListEmptyComponent={<EmptyState title="No asset matches." />}
-        renderItem={({ item: { id, name, tag, place, fault } }) => (
-          <CheckBox
-            label={name}
-            hint={
-              fault ?? [tag, place, onRoute.has(id) && 'On the route'].filter(Boolean).join(' · ')
-            }
-            disabled={Boolean(fault) && !ticked.includes(id)}
-            value={ticked.includes(id)}
-            onChange={(isOn) =>
-              isOn ? tick([id]) : setTicked(ticked.filter((other) => other !== id))
-            }
-          />
-        )}
+        renderItem={renderCandidate}
       />
     </Dialog>
   );

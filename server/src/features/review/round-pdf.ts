@@ -49,16 +49,26 @@ function answerRow(answer: CorrectedAnswer, wording: Wording): PdfContent[] {
   ];
 }
 
+function isBrief(row: PdfContent[]) {
+  const content = JSON.stringify(row);
+  return content.length < 160 && !content.includes('\\n');
+}
+
 function stopSection(stop: RecordedStop, place: number, printout: Printout): PdfContent[] {
   const rows = answersOf(stop).map((answer) =>
     answerRow(asCorrected(answer, printout.corrected), printout),
   );
   const images = photosAt(stop).flatMap((id) => printout.photos.get(id) ?? []);
   const absent = photosAt(stop).length - images.length;
-  return [
+  const stack = [
     pdfHeading(`${place}. ${stop.asset_name} (${stop.asset_tag})`),
     pdfHint(`${describeVisit(stop)} · Form version ${stop.form_version}`),
     rows.length > 0 ? pdfTable(columns, rows) : [],
+  ];
+  // pdfmake drops an unbreakable block that is taller than a page.
+  const isShort = rows.length <= 8 && rows.every(isBrief);
+  return [
+    { stack, unbreakable: isShort },
     pdfImages(images),
     absent > 0 ? pdfHint(`Not in this copy: ${counted(absent, 'photo')}.`) : [],
   ];
