@@ -78,7 +78,7 @@ export const routePlans: RoutePlan[] = [
   {
     name: 'Filter gallery',
     tags: /^F3/,
-    rrule: 'FREQ=DAILY;BYHOUR=14',
+    rrule: 'FREQ=DAILY;INTERVAL=2;BYHOUR=14',
     due_window_min: 90,
     walker: 1,
   },
