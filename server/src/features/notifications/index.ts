@@ -3,7 +3,7 @@ import { registerPushToken, sendTestNotice } from '@icm/domain/notifications/com
 import { tooManyTests } from '@icm/domain/problems/notifications';
 import { minute, toInstant } from '@icm/domain/time/durations';
 import type { FeatureFactory } from '../../feature';
-import { onCommand, onMemberCall, onQuery } from '../../http/handlers';
+import { onCommand, onMemberCall } from '../../http/handlers';
 import { source } from '../../sync/source';
 import { channelRoutes } from './channel-routes';
 import { emailWorker, webhookWorker } from './channel-workers';
