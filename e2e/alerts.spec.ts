@@ -12,7 +12,7 @@ import {
   seeNo,
   synced,
 } from './support/actions';
-import { chart } from './support/charts';
+import { chart, muted } from './support/monitoring';
 import { desk, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
@@ -22,7 +22,7 @@ test('a warning arrives live, and acknowledging it offline does not cover a late
   plant,
 }) => {
   const pump = await sensedPoint(server, plant);
-  const page = await open(plant.operator);
+  const page = await open(await muted(plant.operator));
   const main = page.getByRole('main');
   await synced(page);
   await pump.send(50, 65);
@@ -68,9 +68,9 @@ test('alerts are listed worst first, and can be shelved and acknowledged togethe
   await machine('Screen S-2', 61);
   const filter = await machine('Filter F-4', 62);
   await machine('Mixer M-12', 85, 50, 50, 50);
-  const page = await open(plant.operator);
+  const page = await open(await muted(plant.operator));
   const main = page.getByRole('main');
-  const rows = button(main, /Bearing temperature ·|^\w+ .* Bearing temperature .* °C$/);
+  const rows = button(main, / Bearing temperature .*°C/);
 
   await press(main, '1 cleared, not seen');
   await expect(rows).toContainText(['Mixer M-12']);

@@ -12,7 +12,7 @@ import {
   synced,
   textBox,
 } from './support/actions';
-import { chart } from './support/charts';
+import { chart, muted } from './support/monitoring';
 import { desk, expect, phone, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
@@ -35,7 +35,7 @@ test('the overview rolls conditions up, and a silent machine is not normal', asy
   await pump.send(65);
   await screen.send(50);
 
-  const page = await open(plant.planner, '/', { viewport: desk });
+  const page = await open(await muted(plant.planner), '/', { viewport: desk });
   const main = page.getByRole('main');
   const rows = button(main, /^(Warning|No data) /);
   await expect(button(main, /^Intake/)).toContainText('1 of 2 needs attention');
@@ -74,7 +74,7 @@ test('a sensor that is silent for 16 minutes is stale, and can be replaced or re
   const silent = await sensedPoint(server, plant, {}, { device_id: 'WS-2' });
   await healthy.post(50, '2036-01-01T00:00:00Z', { battery_pct: 81, rssi: -71 });
   await silent.post(50);
-  const page = await open(plant.admin, '/sensors', { viewport: desk });
+  const page = await open(await muted(plant.admin), '/sensors', { viewport: desk });
   const main = page.getByRole('main');
   const rows = button(main, /WS-\d/);
   await expect(rows).toHaveText([/Clock wrong.*WS-1.*81%.*-71 dBm/, /Reporting.*WS-2/]);

@@ -1,8 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { hour } from '@icm/domain/time/durations';
 import { sensedPoint } from '../server/test/support/sensing';
-import { choose, dialog, goOffline, installed, press, see, signIn } from './support/actions';
-import { centreOf, chart, part, postHistory } from './support/charts';
+import {
+  choose,
+  dialog,
+  follow,
+  goOffline,
+  installed,
+  press,
+  see,
+  signIn,
+} from './support/actions';
+import { centreOf, chart, muted, part, postHistory } from './support/monitoring';
 import { desk, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
@@ -98,13 +107,13 @@ test('a trend shows a spike, a gap and what happened, and can be stacked, narrow
   });
   await plant.planner.post(`/api/work-orders/${order.id}/close`, {});
 
-  const page = await open(plant.planner, `/points/${id}/trend`, { viewport: desk });
+  const page = await open(await muted(plant.planner), `/points/${id}/trend`, { viewport: desk });
   await expect(part(page, 'trend-line')).toHaveAttribute('d', /^M[^M]+M[^M]+$/);
   for (const name of ['envelope', 'manual-reading', 'mark-alarm', 'mark-work'])
     await expect(part(page, name)).toHaveCount(1);
   const readAt = async (name) => {
     const { x, y } = await centreOf(part(page, name).first());
-    await page.mouse.move(x, y);
+    await page.mouse.move(x, y, { steps: 3 });
     return part(page, 'read-out');
   };
   await expect(await readAt('mark-work')).toContainText('Grease bearing');
@@ -130,7 +139,7 @@ test('a trend shows a spike, a gap and what happened, and can be stacked, narrow
   expect(csv).not.toContain('Bearing temperature,99');
 });
 
-test('a trend that was never opened is there after a start with no network', async ({
+test('a trend that was never opened is there with no network, also after a restart', async ({
   open,
   server,
   plant,
@@ -144,7 +153,11 @@ test('a trend that was never opened is there after a start with no network', asy
   await installed(page);
   await goOffline(page);
 
-  await page.goto(`/points/${pump.point.id}/trend`);
+  await follow(page, 'Assets');
+  await press(page, /^Pump P-101/);
+  await press(page, 'Trend of Bearing temperature');
+  await expect(part(page, 'reading')).toHaveCount(10);
+  await page.reload();
   await expect(part(page, 'reading')).toHaveCount(10);
   await see(page, 'Sensor · 30 h ago');
   await see(page, 'Saved on this device: 25 Dec to Fri 8 Jan');

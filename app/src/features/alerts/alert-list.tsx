@@ -15,6 +15,7 @@ import { SearchBox } from '../../ui/inputs/text-box';
 import { Columns, Inline } from '../../ui/layout';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { usePointLookup } from '../points/point-picker';
 import { AcknowledgeDialog } from './acknowledge-dialog';
@@ -96,6 +97,7 @@ export function AlertList({ selectedId }: { selectedId?: string }) {
   const inView = useAlertViews()[view];
   const found = useSearch(inView, search);
   const unacknowledged = found.filter(({ acked_at }) => acked_at === null);
+  const hasSearch = useIsWide() || inView.length > mostWithoutSearch || search !== '';
   const views = <Segmented label="Show" options={viewOptions} value={view} onChange={choose} />;
 
   if (chosen === 'history') {
@@ -113,7 +115,7 @@ export function AlertList({ selectedId }: { selectedId?: string }) {
     <>
       <Columns minWidth={340}>
         {views}
-        {(inView.length > mostWithoutSearch || search !== '') && (
+        {hasSearch && (
           <SearchBox label="Search assets and points" value={search} onChange={setSearch} />
         )}
       </Columns>

@@ -3,12 +3,14 @@ import { isActive, isNotSeen, isOpen, isShelved } from '@icm/domain/alerts/statu
 import { breachOf } from '@icm/domain/points/limits';
 import { points } from '@icm/domain/points/point';
 import { formatDuration } from '@icm/domain/time/durations';
+import { View } from 'react-native';
 import { useNow, useUnits } from '../../session/hooks';
 import { useRecord } from '../../store/hooks';
 import { ConditionMark, conditions } from '../../ui/badge';
 import { Inline } from '../../ui/layout';
 import type { RowContent } from '../../ui/row';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import { usePointLookup } from '../points/point-picker';
 import { useLatest } from '../readings/latest';
 import { Sparkline } from '../trends/sparkline';
@@ -48,24 +50,26 @@ export function AlertSparkline({ alert, width }: { alert: Alert; width: number }
 }
 
 /** Gives a function from an alert to its row in a list. */
-export function useAlertRow() {
+export function useAlertRow(titledBy: 'asset' | 'point' = 'asset') {
   const [lookUp, now] = [usePointLookup(), useNow()];
   return (alert: Alert): RowContent => {
-    const { point, asset } = lookUp(alert.point_id);
+    const found = lookUp(alert.point_id);
     const state = stateOf(alert, now);
     return {
-      title: asset?.name ?? '',
+      title: found[titledBy]?.name ?? '',
       subtitle: [
         severityNames[alert.severity],
-        point?.name,
-        ageOf(alert, now),
+        titledBy === 'asset' && found.point?.name,
         state !== viewNames.open && state,
       ],
       leading: <ConditionMark condition={alert.severity} />,
       trailing: (
-        <Inline wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%' }}>
+        <Inline wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%', marginLeft: -space.sm }}>
           <AlertSparkline alert={alert} width={48} />
-          <AlertValue alert={alert} />
+          <View style={{ minWidth: 62, alignItems: 'flex-end' }}>
+            <AlertValue alert={alert} />
+            <Hint tabular>{ageOf(alert, now)}</Hint>
+          </View>
         </Inline>
       ),
     };

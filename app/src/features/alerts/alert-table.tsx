@@ -6,6 +6,7 @@ import { useGo } from '../../navigation/go';
 import { useNow, useSiteTime } from '../../session/hooks';
 import { ConditionBadge } from '../../ui/badge';
 import { DataList, type Column } from '../../ui/data-list';
+import { Inline } from '../../ui/layout';
 import { TwoLines } from '../../ui/two-lines';
 import { usePointLookup } from '../points/point-picker';
 import { AlertSparkline, AlertValue, stateOf, useAlertRow } from './alert-row';
@@ -37,15 +38,15 @@ export function AlertTable(props: Props) {
       cell: ({ raised_at }) => siteTime(raised_at),
     },
     {
-      title: 'Value',
+      title: 'Value and 7 days',
       flex: 1.4,
       alignRight: true,
       value: ({ value }) => value,
       cell: (alert) => (
-        <>
+        <Inline gap="lg">
           <AlertValue alert={alert} />
           <AlertSparkline alert={alert} width={84} />
-        </>
+        </Inline>
       ),
     },
   ];

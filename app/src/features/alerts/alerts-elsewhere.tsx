@@ -1,12 +1,10 @@
-import { alerts, type Alert } from '@icm/domain/alerts/alert';
-import { isActive, worstFirst } from '@icm/domain/alerts/status';
+import type { Alert } from '@icm/domain/alerts/alert';
 import type { Asset } from '@icm/domain/assets/asset';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { View, type ViewStyle } from 'react-native';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import type { SectionName } from '../../navigation/sections';
-import { useRecordsWhere } from '../../store/hooks';
 import { conditions } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { RowCard, Section } from '../../ui/card';
@@ -22,8 +20,8 @@ import { alertsAddress, useAlertViews } from './views';
 const mostOnHome = 3;
 const mostOnBadge = 99;
 
-function useLinkedRow() {
-  const [go, rowOf] = [useGo(), useAlertRow()];
+function useLinkedRow(titledBy?: 'point') {
+  const [go, rowOf] = [useGo(), useAlertRow(titledBy)];
   return (alert: Alert) => (
     <Row key={alert.id} {...rowOf(alert)} onPress={() => go.to(addresses.alert(alert.id))} />
   );
@@ -59,8 +57,8 @@ export function NeedsAcknowledging() {
 }
 
 export function AssetAlerts({ asset }: { asset: Asset }) {
-  const linkedRow = useLinkedRow();
-  const active = useRecordsWhere(alerts, 'asset_id', asset.id).filter(isActive).sort(worstFirst);
+  const linkedRow = useLinkedRow('point');
+  const active = useAlertViews().active.filter(({ asset_id }) => asset_id === asset.id);
   if (active.length === 0) return null;
   return (
     <Section title="Active alerts">

@@ -3,16 +3,16 @@ import { oneOf } from '@icm/domain/api/collection';
 import { useParams } from '../../navigation/go';
 import { Detail, SplitScreen } from '../../navigation/split-screen';
 import { ServerData, useServerData } from '../../session/server-data';
-import { useRecord } from '../../store/hooks';
 import { PermissionBanner } from '../notifications/permission-banner';
 import { AlertDetail } from './alert-detail';
 import { AlertList } from './alert-list';
+import { useAlertViews } from './views';
 
 const getAlert = oneOf(alerts);
 
 /** An old alert is no longer on the device, and a notification can outrun a new one. */
 function SelectedAlert({ id }: { id: string }) {
-  const onDevice = useRecord(alerts, id);
+  const onDevice = useAlertViews().all.find((alert) => alert.id === id);
   const query = useServerData(getAlert, { id }, { enabled: !onDevice });
   const alert = onDevice ?? query.data;
   if (alert) return <AlertDetail alert={alert} />;

@@ -1,9 +1,8 @@
-import { alerts, type Alert } from '@icm/domain/alerts/alert';
+import type { Alert } from '@icm/domain/alerts/alert';
 import { isActive, isNotSeen, isOpen, worstFirst } from '@icm/domain/alerts/status';
 import { createSelector } from '@reduxjs/toolkit';
 import { useStoreValue } from '../../store/hooks';
-import { selectRecords } from '../../store/records';
-import type { State } from '../../store/store';
+import { selectKnownAlerts } from './known-alerts';
 
 export const viewNames = {
   open: 'Open',
@@ -17,7 +16,7 @@ export const alertsAddress = (view: AlertView) => `/alerts?show=${view}`;
 
 /** Each is worst first, and then newest first. */
 export const selectAlertViews = createSelector(
-  [(state: State) => selectRecords(state, alerts)],
+  [selectKnownAlerts],
   (unsorted): Record<AlertView, Alert[]> => {
     const all = [...unsorted].sort(worstFirst);
     return {

@@ -21,7 +21,7 @@ import { ageOf, AlertSparkline, useAlertRow } from '../alerts/alert-row';
 import { useLatest } from '../readings/latest';
 import { conditionLooks } from './condition-marks';
 
-const [shownAtFirst, shownMore] = [6, 20];
+const shown = { least: 3, mostAlerts: 6, more: 20 };
 const sparklineWidth = 72;
 
 function Cells({ concern: { asset, alert, pointId } }: { concern: Concern }) {
@@ -87,7 +87,9 @@ interface Props {
 }
 
 export function ConcernList({ concerns, isTable, selectedId, onPress }: Props) {
-  const [most, setMost] = useState(shownAtFirst);
+  const [extra, setExtra] = useState(0);
+  const alertCount = concerns.slice(0, shown.mostAlerts).filter(({ alert }) => alert).length;
+  const most = Math.max(shown.least, alertCount) + extra;
   const alertRow = useAlertRow();
 
   function rowOf(concern: Concern) {
@@ -116,7 +118,7 @@ export function ConcernList({ concerns, isTable, selectedId, onPress }: Props) {
         <Button
           kind="quiet"
           label={`Show more (${concerns.length - most})`}
-          onPress={() => setMost(most + shownMore)}
+          onPress={() => setExtra(extra + shown.more)}
         />
       )}
       {concerns.length === 0 && (

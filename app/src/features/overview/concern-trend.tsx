@@ -17,7 +17,9 @@ const chartHeight = 340;
 export const addressOfConcern = ({ alert, asset }: Concern) =>
   alert ? addresses.alert(alert.id) : addresses.asset(asset.id);
 
-const Cause = (props: { alert: Alert; point: Point }) => <Hint>{useCause(props)}</Hint>;
+const Cause = (props: { alert: Alert; point: Point }) => (
+  <Hint numberOfLines={3}>{useCause(props)}</Hint>
+);
 
 export function ConcernTrend({ concern }: { concern: Concern }) {
   const [go, point] = [useGo(), useRecord(points, concern.pointId)];

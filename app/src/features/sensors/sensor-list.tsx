@@ -93,8 +93,8 @@ export function SensorList({ selectedId }: { selectedId?: string }) {
           const { battery, signal, lastSeen } = words(sensor);
           const health = [`Seen ${lastSeen}`, battery, signal].filter(Boolean).join(' · ');
           return {
-            title: sensor.device_id,
-            subtitle: `${assetName(sensor)} · ${pointName(sensor) ?? ''}\n${health}`,
+            title: `${sensor.device_id} · ${assetName(sensor)}`,
+            subtitle: `${pointName(sensor) ?? ''}\n${health}`,
             trailing: <TroubleBadges sensor={sensor} most={1} />,
           };
         }}

@@ -53,7 +53,7 @@ export function chartFrame({ width, height, values, gutter, ...parts }: Parts): 
     valueTicks,
     plot: { left, right, top, bottom },
     x,
-    timeAt: (pixel) => x.invert(pixel),
+    timeAt: (pixel) => Math.min(Math.max(x.invert(pixel), from), to),
     y: (value) => shownY(unit.fromStored(value)),
   };
 }

@@ -2,7 +2,7 @@ import { breachOf } from '@icm/domain/points/limits';
 import { inTimeOrder, type ManualReading, type Sample } from '@icm/domain/readings/reading';
 import type { ChartMark } from './chart-additions';
 import type { ChartFrame } from './chart-frame';
-import { isWithin, knotsOf, type Knot, type Series } from './series';
+import { isWithin, knotsOf, nearestTo, type Knot, type Series } from './series';
 
 type TimedManual = ManualReading & Sample;
 
@@ -58,9 +58,23 @@ export function chartModel(frame: ChartFrame, series: Series, allMarks: ChartMar
   const manualAt = new Map(standing.map((reading) => [keyOf(reading), reading]));
   const readings = new Set([...knots.map((knot) => manualAt.get(keyOf(knot)) ?? knot), ...manual]);
   const inOrder = [...readings].sort(inTimeOrder);
-  const lone = marks.filter((mark) => !inOrder.some(({ at }) => isAtMark(at, mark, frame)));
+  const lone = marks.filter((mark) => !inOrder.some(({ at }) => isNear(at, mark, frame)));
   return { frame, knots, manual, marks, stops: [...inOrder, ...lone].sort((a, b) => a.at - b.at) };
 }
 
-export const isAtMark = (at: number, mark: ChartMark, { x }: ChartFrame) =>
-  Math.abs(x(at) - x(mark.at)) <= markEvery / 2;
+export const isNear = (at: number, other: { at: number }, { x }: ChartFrame) =>
+  Math.abs(x(at) - x(other.at)) <= markEvery / 2;
+
+/** Where the read-out rests for a moment. A spike is narrower than a finger, so it attracts. */
+export function stopAt(place: { at: number }, { frame, stops }: ChartModel): Stop | undefined {
+  if (!isWithin(place.at, frame)) return undefined;
+  const notable = stops.filter(
+    (stop) => isNear(place.at, stop, frame) && !('shows' in stop && stop.shows === 'mean'),
+  );
+  // Two readings can share a time, so a step passes the stop itself.
+  return (
+    stops.find((stop) => stop === place) ??
+    nearestTo(place.at, notable) ??
+    nearestTo(place.at, stops)
+  );
+}

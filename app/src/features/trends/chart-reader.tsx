@@ -8,9 +8,8 @@ import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../ui/button';
 import { Inline } from '../../ui/layout';
 import { ChartLegend } from './chart-marks';
-import type { ChartModel } from './chart-model';
+import { stopAt, type ChartModel } from './chart-model';
 import { ChartReadout } from './chart-readout';
-import { nearestTo } from './series';
 
 /** The moment that is being read. Charts on one time axis share it. */
 export const useCursor = () => useState<{ at: number } | null>(null);
@@ -32,7 +31,12 @@ function usePointing(onPoint: (x: number) => void) {
       Gesture.Simultaneous(
         Gesture.Hover().runOnJS(true).onBegin(point).onUpdate(point),
         Gesture.Tap().runOnJS(true).onStart(point),
-        Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onStart(point).onUpdate(point),
+        Gesture.Pan()
+          .runOnJS(true)
+          .activeOffsetX([-8, 8])
+          .failOffsetY([-16, 16])
+          .onStart(point)
+          .onUpdate(point),
       ),
     [point],
   );
@@ -50,15 +54,14 @@ export function ChartReader({ model, cursor, children }: Props) {
   const [place, setPlace] = cursor ?? ownCursor;
   const { frame, stops } = model;
   const pointing = usePointing((x) => setPlace({ at: frame.timeAt(x) }));
-  // Two readings can share a time, so a step holds on to the stop itself.
-  const stop = place
-    ? (stops.find((one) => one === place) ?? nearestTo(place.at, stops))
-    : undefined;
+  const stop = place && stopAt(place, model);
   const step = (by: number) =>
     setPlace((stop ? (stops[stops.indexOf(stop) + by] ?? stop) : stops.at(-1)) ?? null);
 
   return (
-    <View>
+    <View
+      onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && setPlace(null)}
+    >
       <GestureDetector gesture={pointing} touchAction="pan-y">
         <View accessible role="img" aria-label={useMemo(() => summaryOf(model), [model])}>
           {children}

@@ -6,7 +6,7 @@ import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useUserName } from '../users/people';
-import { isAtMark, type ChartModel, type Stop } from './chart-model';
+import { isNear, type ChartModel, type Stop } from './chart-model';
 
 const dotSize = 12;
 const yearShownAfter = 180 * day;
@@ -23,9 +23,9 @@ function useStopWords(model: ChartModel, stop: Stop): string[] {
     words.push(`Read by ${nameOf(stop.taken_by) ?? 'hand'}`, stop.comment ?? '');
   } else if (stop.shows !== 'reading') {
     const { count, min, max } = stop.slice;
-    words.push(`${inWords(stop.shows)} of ${count}: ${unit.number(min)} to ${unit.number(max)}`);
+    words.push(`${inWords(stop.shows)} of ${count}`, `${unit.number(min)} to ${unit.number(max)}`);
   }
-  const marks = model.marks.filter((mark) => isAtMark(stop.at, mark, model.frame));
+  const marks = model.marks.filter((mark) => isNear(stop.at, mark, model.frame));
   return [...words, ...marks.map(({ label }) => label)].filter(Boolean);
 }
 

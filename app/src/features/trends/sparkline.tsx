@@ -14,7 +14,7 @@ import { useSeries } from './use-series';
 const detail = { buckets: 42, refreshMs: 30 * second };
 const inset = 4;
 /** The height stands for at least this share of the value, so that noise does not look like news. */
-const leastShare = 0.25;
+const leastShare = 0.4;
 
 interface Props {
   point: Point;

@@ -5,7 +5,7 @@ import { toInstant } from '@icm/domain/time/durations';
 import Download from 'lucide-react-native/icons/download';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useParams } from '../../navigation/go';
 import { Screen } from '../../navigation/screen';
 import { NotFound } from '../../navigation/unavailable';
@@ -15,7 +15,6 @@ import { useShareFile } from '../../session/server-data';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Heading, Hint } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { usePointLookup, usePointsOf } from '../points/point-picker';
 import { LatestValue } from '../readings/latest-value';
@@ -41,7 +40,8 @@ function StackedCharts({ points, range }: { points: Point[]; range: TrendRange }
 }
 
 function PointTrend({ point, asset }: { point: Point; asset?: Asset }) {
-  const [{ link }, shareFile, isWide] = [useSession(), useShareFile(), useIsWide()];
+  const [{ link }, shareFile] = [useSession(), useShareFile()];
+  const height = Math.max(240, Math.round(useWindowDimensions().height * 0.48));
   const [range, setRange] = useState<TrendRange>('7 d');
   const [isStacked, setStacked] = useState(false);
   const others = usePointsOf(point.asset_id).filter(({ id }) => id !== point.id);
@@ -79,7 +79,7 @@ function PointTrend({ point, asset }: { point: Point; asset?: Asset }) {
         {isStacked ? (
           <StackedCharts points={shown} range={range} />
         ) : (
-          <TrendChart point={point} range={range} height={isWide ? 460 : 330} />
+          <TrendChart point={point} range={range} height={height} />
         )}
       </Card>
       <trendScreenSlot.Fills point={point} />

@@ -14,3 +14,9 @@ export const postHistory = (server, { gateway, message }, readings) =>
     '/ingest',
     readings.map(([hoursAgo, value]) => message(value, server.now(-hoursAgo * 3_600_000))),
   );
+
+/** Keeps notification cards from covering the screen. Muting never hides an alert from a list. */
+export async function muted(person) {
+  await person.patch('/api/me/settings', { muted_categories: ['alarm', 'warning', 'stale'] });
+  return person;
+}
