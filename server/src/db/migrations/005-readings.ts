@@ -54,7 +54,8 @@ create table reading_serials (${siteColumn} primary key, serial bigint not null)
   with (fillfactor = 50);
 
 -- The state of one source of a point's readings. It changes with every reading, so it has no
--- index but its key, and room to be updated in place. Its times are milliseconds since 1970.
+-- index but its key, and room for a whole page to be updated in place at once.
+-- Its times are milliseconds since 1970.
 create table feeds (
   ${siteColumn},
   point_id uuid not null,
@@ -72,7 +73,7 @@ create table feeds (
   rssi smallint,
   last_error text,
   primary key (site_id, point_id, source_id)
-) with (fillfactor = 50);
+) with (fillfactor = 35);
 
 create table history_changes (
   ${siteColumn},

@@ -1,3 +1,4 @@
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { intervalsUntilStale, isExcused, silentSince } from '@icm/domain/sensors/health';
 import type { Sensor } from '@icm/domain/sensors/sensor';
 import { toInstant } from '@icm/domain/time/durations';
@@ -19,8 +20,9 @@ type Silent = Pick<Sensor, 'id' | 'point_id' | 'created_at' | 'interval_s'> & {
 };
 
 /** The stale sensors that have no alert yet, and no outage to excuse them. */
-async function newlyStale(site: SiteReader): Promise<Silent[]> {
+async function newlyStale(site: SiteReader, among?: string[]): Promise<Silent[]> {
   const now = Date.parse(site.now);
+  const isAmong = among ? sql`id = any(${among}::uuid[])` : sql`true`;
   const silent = await site.query(sql<Silent>`
     select id, point_id, created_at, interval_s, last_seen,
       (select asset_id from points where site_id = ${site.id} and id = sensors.point_id)
@@ -28,7 +30,7 @@ async function newlyStale(site: SiteReader): Promise<Silent[]> {
       select last_seen from feeds
       where site_id = ${site.id} and point_id = sensors.point_id and source_id = sensors.id limit 1
     ) as feed on true
-    where site_id = ${site.id} and deleted_at is null
+    where site_id = ${site.id} and deleted_at is null and ${isAmong}
       and ${now} - coalesce(last_seen, ${inMs(sql`created_at`)})
         > interval_s * ${intervalsUntilStale * 1000}::bigint
       and id not in (
@@ -44,10 +46,10 @@ async function newlyStale(site: SiteReader): Promise<Silent[]> {
 }
 
 export async function raiseStaleAlerts(access: SiteAccess) {
-  for (let waiting = (await access.read(newlyStale)).length; waiting > 0;) {
-    waiting = await access.write(async (site) => {
-      const stale = await newlyStale(site);
-      const fresh = stale.splice(0, mostRaisedPerWrite).map((sensor) =>
+  const found = (await access.read(newlyStale)).map(({ id }) => id);
+  for (const ids of chunksOf(found, mostRaisedPerWrite)) {
+    await access.write(async (site) => {
+      const fresh = (await newlyStale(site, ids)).map((sensor) =>
         newAlert(site, {
           kind: 'stale',
           severity: 'stale',
@@ -58,7 +60,6 @@ export async function raiseStaleAlerts(access: SiteAccess) {
         }),
       );
       await raiseAlerts(site, fresh);
-      return stale.length;
     });
   }
 }

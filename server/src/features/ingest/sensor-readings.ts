@@ -7,7 +7,7 @@ import type { SiteWriter } from '../../db/site-writer';
 import { judgeReadings } from '../alerts/judge';
 import type { Arrival } from '../alerts/limit-ledger';
 import { Feeds } from '../readings/feeds';
-import { storeUnlessRetried } from '../readings/retries';
+import { withoutRetries } from '../readings/retries';
 import type { Feed } from '../readings/tables';
 
 /** A message of a registered sensor. */
@@ -74,8 +74,8 @@ export async function recordSensorReadings(site: SiteWriter, group: Heard[]) {
     if (at !== null) readings.push({ pointId: point.id, at, value, point, feed, newestBefore: at });
   }
 
-  const fresh = await storeUnlessRetried(site, feeds, readings);
-  for (const reading of fresh) reading.newestBefore = feeds.advanceUnpacked(reading.feed, reading);
+  const fresh = await withoutRetries(site, feeds, readings);
+  for (const reading of fresh) reading.newestBefore = feeds.store(reading.feed, reading);
   await judgeReadings(site, fresh, alive);
   await feeds.save();
 }

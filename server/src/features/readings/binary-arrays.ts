@@ -16,7 +16,7 @@ interface ElementType<Value> {
 function arrayOf<Value>({ name, oid, bytes, write }: ElementType<Value>) {
   const cast = sql.raw(`${name}[]`);
   return (values: readonly (Value | null)[]) => {
-    const buffer = Buffer.alloc(headerBytes + values.length * (4 + bytes));
+    const buffer = Buffer.allocUnsafe(headerBytes + values.length * (4 + bytes));
     const [dimensions, mayHaveNulls, firstIndex] = [1, 1, 1];
     let offset = 0;
     for (const word of [dimensions, mayHaveNulls, oid, values.length, firstIndex]) {
@@ -52,9 +52,19 @@ export const doubles = arrayOf<number>({
   write: (buffer, value, offset) => buffer.writeDoubleBE(value, offset),
 });
 
+/** Where each byte's two digits begin in a UUID's text. */
+const uuidPlaces = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
+
+/** Letters of either case have bit 6 set, and "a" has 1 in its low bits. */
+const hexDigit = (code: number) => (code & 15) + 9 * (code >> 6);
+
 export const uuids = arrayOf<string>({
   name: 'uuid',
   oid: 2950,
   bytes: 16,
-  write: (buffer, id, offset) => buffer.write(id.replaceAll('-', ''), offset, 16, 'hex'),
+  write(buffer, id, offset) {
+    for (const place of uuidPlaces) {
+      buffer[offset++] = 16 * hexDigit(id.charCodeAt(place)) + hexDigit(id.charCodeAt(place + 1));
+    }
+  },
 });

@@ -1,10 +1,11 @@
 import { groupBy } from '@icm/domain/lists/group-by';
-import type { Sample } from '@icm/domain/readings/reading';
+import type { PointSample, Sample } from '@icm/domain/readings/reading';
 import { signal } from '@icm/domain/sync/signals';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { SiteWriter } from '../../db/site-writer';
 import { doubles, uuids } from './binary-arrays';
+import { insertionOf } from './recent-store';
 import type { Feed } from './tables';
 
 /** A sensor's feed has the sensor's id as its source. These are the other two sources. */
@@ -36,9 +37,20 @@ const numberFields = stateFields.filter((field) => field !== 'last_error') as Nu
 const columns = sql.raw(fields.join());
 const assignments = sql.raw(stateFields.map((field) => `${field} = excluded.${field}`).join());
 
+/** One field of the feeds, for a select list. Several are nearly always null. */
+function columnOf<Field extends keyof Feed>(
+  feeds: Feed[],
+  field: Field,
+  asArray: (values: Feed[Field][]) => RawBuilder<unknown>,
+) {
+  const values = feeds.map((feed) => feed[field]);
+  return values.some((value) => value !== null) ? sql`unnest(${asArray(values)})` : sql`null`;
+}
+
 /** The feeds of some points, read under the site's lock, changed in memory and saved together. */
 export class Feeds {
   private readonly changed = new Set<Feed>();
+  private readonly unstored: PointSample[] = [];
   private readonly historyChangedFrom = new Map<string, number>();
 
   private constructor(
@@ -48,8 +60,9 @@ export class Feeds {
 
   static async of(site: SiteWriter, pointIds: Iterable<string>) {
     const rows = await site.query(sql<Feed>`
-      select ${columns} from feeds
-      where site_id = ${site.id} and point_id = any(${uuids([...new Set(pointIds)])})`);
+      select ${columns} from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
+        select ${columns} from feeds where site_id = ${site.id} and point_id = id offset 0
+      ) as feed`);
     return new Feeds(
       site,
       groupBy(rows, (feed) => feed.point_id),
@@ -84,8 +97,9 @@ export class Feeds {
     return newestBefore;
   }
 
-  /** `advance` for a reading that has yet to be packed. */
-  advanceUnpacked(feed: Feed, sample: Sample): number {
+  /** `advance` for a sensor reading that `save` is to store. */
+  store(feed: Feed, sample: PointSample): number {
+    this.unstored.push(sample);
     feed.unpacked_from = Math.min(feed.unpacked_from ?? sample.at, sample.at);
     return this.advance(feed, sample);
   }
@@ -98,20 +112,19 @@ export class Feeds {
     const { site, historyChangedFrom } = this;
     const feeds = [...this.changed];
     if (feeds.length === 0) return;
-    const arrays = [
-      uuids(feeds.map((feed) => feed.point_id)),
-      uuids(feeds.map((feed) => feed.source_id)),
-      sql`${feeds.map((feed) => feed.last_error)}::text[]`,
-      ...numberFields.map((field) => doubles(feeds.map((feed) => feed[field]))),
+    const values = [
+      columnOf(feeds, 'point_id', uuids),
+      columnOf(feeds, 'source_id', uuids),
+      columnOf(feeds, 'last_error', (errors) => sql`${errors}::text[]`),
+      ...numberFields.map((field) => columnOf(feeds, field, doubles)),
     ];
     const moves = await site.query(sql<{ serial: number }>`
-      with moved as (
+      with stored as (${insertionOf(site, this.unstored)}), moved as (
         insert into reading_serials values (${site.id}, 1)
         on conflict (site_id) do update set serial = reading_serials.serial + 1 returning serial
       ), saved as (
         insert into feeds (site_id, serial, ${columns})
-        select ${site.id}, serial, ${sql.join(arrays.map((array) => sql`unnest(${array})`))}
-        from moved
+        select ${site.id}, serial, ${sql.join(values)} from moved
         on conflict (site_id, point_id, source_id)
         do update set serial = excluded.serial, ${assignments}
       ), logged as (

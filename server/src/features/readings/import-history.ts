@@ -8,7 +8,7 @@ import { Feeds, importSource } from './feeds';
 import { packingCost } from './pack-sweep';
 import { addToPacked, byDay, runsByPoint, type DayRun } from './packed-store';
 import { takeRecent } from './recent-store';
-import { storeUnlessRetried } from './retries';
+import { withoutRetries } from './retries';
 
 /** Fewer readings of a day are stored like live ones: rewriting a packed row would cost more. */
 const fewestToPackAtOnce = 24;
@@ -31,9 +31,8 @@ async function storeUnpacked(site: SiteWriter, feeds: Feeds, days: DayRun[]) {
   const readings = days.flatMap(({ pointId, samples }) =>
     samples.map(({ at, value }) => ({ pointId, at, value })),
   );
-  const fresh = await storeUnlessRetried(site, feeds, readings);
-  for (const sample of fresh)
-    feeds.advanceUnpacked(feeds.open(sample.pointId, importSource), sample);
+  const fresh = await withoutRetries(site, feeds, readings);
+  for (const sample of fresh) feeds.store(feeds.open(sample.pointId, importSource), sample);
   return fresh.length;
 }
 

@@ -1,20 +1,27 @@
 import type { PointSample, Sample } from '@icm/domain/readings/reading';
-import type { SiteWriter } from '../../db/site-writer';
+import type { SiteReader } from '../../db/site-reader';
 import type { Feeds } from './feeds';
 import { packedAtTimesOf } from './packed-store';
-import { insertRecent, recentAtTimesOf } from './recent-store';
+import { recentAtTimesOf } from './recent-store';
 
 const keyOf = (pointId: string, { at, value }: Sample) => `${pointId} ${at} ${value}`;
 
 /**
- * Stores sensor readings and returns those that were new. One with the point, time and value of
- * another is a retry. Only one that is not newer than its point's newest needs looking for.
+ * A reading with the point, time and value of another is a retry. Only one that is not newer than
+ * its point's newest can be one, so the usual group costs no query.
  */
-export async function storeUnlessRetried<Reading extends PointSample>(
-  site: SiteWriter,
+export async function withoutRetries<Reading extends PointSample>(
+  site: SiteReader,
   feeds: Feeds,
   readings: Reading[],
 ): Promise<Reading[]> {
+  const newest = new Map<string, number>();
+  const isEachNewer = readings.every(
+    ({ pointId, at }) =>
+      at > (newest.get(pointId) ?? feeds.newestAt(pointId)) && newest.set(pointId, at),
+  );
+  if (isEachNewer) return readings;
+
   const known = new Set<string>();
   const suspects = readings.filter(({ pointId, at }) => at <= feeds.newestAt(pointId));
   for (const find of suspects.length > 0 ? [recentAtTimesOf, packedAtTimesOf] : []) {
@@ -22,11 +29,8 @@ export async function storeUnlessRetried<Reading extends PointSample>(
       for (const sample of samples) known.add(keyOf(pointId, sample));
     }
   }
-
-  const fresh = readings.filter((reading) => {
+  return readings.filter((reading) => {
     const key = keyOf(reading.pointId, reading);
     return !known.has(key) && known.add(key);
   });
-  await insertRecent(site, fresh);
-  return fresh;
 }
