@@ -32,7 +32,8 @@ export const intakeOf = perServer(({ database, bus, clock }) => {
 
     /** The live sensors of a device, one for each channel. Device ids ignore case. */
     async sensorsOf(siteId: string, deviceId: string) {
-      return (await intakeFor(siteId).currentSetup()).sensorsOf(deviceId);
+      const setup = await intakeFor(siteId).currentSetup();
+      return setup.channelsOf(deviceId).map(({ sensor }) => sensor);
     },
   };
 });

@@ -1,21 +1,19 @@
-import type { Point } from '@icm/domain/points/point';
 import { isClockWrong, type SensorMessage } from '@icm/domain/readings/ingest';
 import type { PointSample } from '@icm/domain/readings/reading';
 import { sensibleBattery, sensibleSignal } from '@icm/domain/sensors/health';
-import { scaled, type Sensor } from '@icm/domain/sensors/sensor';
+import { scaled } from '@icm/domain/sensors/sensor';
 import type { SiteWriter } from '../../db/site-writer';
 import { judgeReadings } from '../alerts/judge';
 import type { Arrival } from '../alerts/limit-ledger';
 import { Feeds } from '../readings/feeds';
 import { withoutRetries } from '../readings/retries';
 import type { Feed } from '../readings/tables';
+import type { Wiring } from './site-setup';
 
 /** A message of a registered sensor. */
-export interface Heard {
+export interface Heard extends Wiring {
   message: SensorMessage;
   receivedAt: number;
-  sensor: Sensor;
-  point: Point;
 }
 
 type SensorArrival = Arrival & PointSample & { feed: Feed };

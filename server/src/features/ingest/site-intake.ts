@@ -102,9 +102,8 @@ export class SiteIntake {
       }
       admitted.push(parcel);
       messages.forEach((message, place) => {
-        const sensor = setup.sensorAt(message.device_id, message.channel);
-        const point = sensor && setup.pointOf(sensor);
-        if (point) heard.push({ message, receivedAt, sensor, point });
+        const wiring = setup.wiringOf(message);
+        if (wiring) heard.push({ message, receivedAt, sensor: wiring.sensor, point: wiring.point });
         else parcel.unknown.push(place);
       });
     }

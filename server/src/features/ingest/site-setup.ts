@@ -1,9 +1,15 @@
 import { isLive } from '@icm/domain/api/collection';
 import { gatewaySecrets } from '@icm/domain/gateway-secrets/gateway-secret';
 import { points, type Point } from '@icm/domain/points/point';
+import type { SensorMessage } from '@icm/domain/readings/ingest';
 import { sensors, type Sensor } from '@icm/domain/sensors/sensor';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
+
+export interface Wiring {
+  sensor: Sensor;
+  point: Point;
+}
 
 const deviceKey = (deviceId: string) => deviceId.toLowerCase();
 
@@ -11,9 +17,8 @@ const deviceKey = (deviceId: string) => deviceId.toLowerCase();
 export class SiteSetup {
   private version = 0;
   private secretIds = new Set<string>();
-  private readonly sensors = new Map<string, Sensor>();
-  private readonly byDevice = new Map<string, Map<string | null, Sensor>>();
-  private readonly points = new Map<string, Point>();
+  private readonly bySensor = new Map<string, Wiring>();
+  private readonly byDevice = new Map<string, Wiring[]>();
 
   get isLoaded() {
     return this.version > 0;
@@ -23,16 +28,12 @@ export class SiteSetup {
     return this.secretIds.has(id);
   }
 
-  sensorsOf(deviceId: string): Sensor[] {
-    return [...(this.byDevice.get(deviceKey(deviceId))?.values() ?? [])];
+  channelsOf(deviceId: string): Wiring[] {
+    return this.byDevice.get(deviceKey(deviceId)) ?? [];
   }
 
-  sensorAt(deviceId: string, channel?: string | null) {
-    return this.byDevice.get(deviceKey(deviceId))?.get(channel || null);
-  }
-
-  pointOf(sensor: Sensor) {
-    return this.points.get(sensor.point_id);
+  wiringOf({ device_id, channel }: SensorMessage) {
+    return this.channelsOf(device_id).find(({ sensor }) => sensor.channel === (channel || null));
   }
 
   /** Costs one small query when nothing has changed. */
@@ -60,22 +61,28 @@ export class SiteSetup {
     if (version <= this.version) return;
     this.version = version;
     this.secretIds = new Set(secrets.map(({ id }) => id));
-    for (const point of changedPoints) this.points.set(point.id, point);
-    // All go before any comes, because one sensor may have taken another's device and channel.
-    for (const { id } of changedSensors) this.remove(id);
-    for (const sensor of changedSensors.filter(isLive)) this.add(sensor);
+    this.rewire(changedSensors, new Map(changedPoints.map((point) => [point.id, point])));
   }
 
-  private remove(id: string) {
-    const sensor = this.sensors.get(id);
-    if (sensor) this.byDevice.get(deviceKey(sensor.device_id))?.delete(sensor.channel);
-    this.sensors.delete(id);
-  }
-
-  private add(sensor: Sensor) {
-    const key = deviceKey(sensor.device_id);
-    const channels = this.byDevice.get(key) ?? new Map<string | null, Sensor>();
-    this.byDevice.set(key, channels.set(sensor.channel, sensor));
-    this.sensors.set(sensor.id, sensor);
+  private rewire(changedSensors: Sensor[], changedPoints: Map<string, Point>) {
+    for (const wiring of this.bySensor.values()) {
+      wiring.point = changedPoints.get(wiring.point.id) ?? wiring.point;
+    }
+    for (const sensor of changedSensors) {
+      const old = this.bySensor.get(sensor.id);
+      if (old) {
+        const channels = this.channelsOf(old.sensor.device_id);
+        channels.splice(channels.indexOf(old), 1);
+        this.bySensor.delete(sensor.id);
+      }
+      const point = changedPoints.get(sensor.point_id);
+      if (!point || !isLive(sensor)) continue;
+      const wiring = { sensor, point };
+      this.bySensor.set(sensor.id, wiring);
+      this.byDevice.set(deviceKey(sensor.device_id), [
+        ...this.channelsOf(sensor.device_id),
+        wiring,
+      ]);
+    }
   }
 }
