@@ -31,8 +31,8 @@ const countedAlert = alertSchema.pick({
 });
 export type CountedAlert = z.infer<typeof countedAlert>;
 
-const standingAlert = countedAlert.extend({ ...place, hours: z.number() });
-export type StandingAlert = z.infer<typeof standingAlert>;
+export const standingAlertSchema = countedAlert.extend({ ...place, hours: z.number() });
+export type StandingAlert = z.infer<typeof standingAlertSchema>;
 
 export const alertCounts = report({
   name: 'alert-counts',
@@ -50,7 +50,7 @@ export const alertCounts = report({
     periods: periodsWith(bySeverity),
     worst_points: z.array(row),
     floods: z.array(z.object({ began_at: instant, ended_at: instant, count: z.int() })),
-    standing: z.array(standingAlert),
+    standing: z.array(standingAlertSchema),
   },
 });
 

@@ -19,7 +19,7 @@ export default function draw({ definition, footer, fonts, fontFiles, ruledTable 
   });
 
   function numbered(page, pages) {
-    const row = structuredClone(footer);
+    const row = globalThis.structuredClone(footer);
     row.columns.push({ text: `Page ${page} of ${pages}`, alignment: 'right', width: 80 });
     return row;
   }

@@ -10,11 +10,11 @@ import { OverdueReport } from './overdue-report';
 import { rangeShelf } from './use-range';
 
 const reports = [
-  { path: '/reports/round-compliance', title: 'Compliance', component: ComplianceReport },
+  { path: '/reports/round-compliance', title: 'Rounds', component: ComplianceReport },
   { path: '/reports/overdue-maintenance', title: 'Overdue', component: OverdueReport },
   { path: '/reports/mtbf', title: 'MTBF', component: MtbfReport },
   { path: '/reports/backlog', title: 'Backlog', component: BacklogReport },
-  { path: '/reports/alert-counts', title: 'Alert counts', component: AlertReport },
+  { path: '/reports/alert-counts', title: 'Alerts', component: AlertReport },
 ];
 
 export const reportsFeature: AppFeature = {

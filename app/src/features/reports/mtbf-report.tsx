@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { useSiteTime } from '../../session/hooks';
+import { Stack } from '../../ui/layout';
 import { Hint } from '../../ui/text';
 import { useServerPages } from '../../session/server-pages';
 import { reportScreen, type TableProps } from './report-screen';
@@ -53,11 +54,13 @@ function Table({ data, range }: TableProps<OutputOf<typeof mtbf>>) {
         rows={data.rows}
         row={(row) => ({
           title: row.asset,
-          subtitle: [
-            `${counted(row.failures, 'failure')} in ${figure(row.operating_hours)} ${hoursBasisNames[row.hours_basis].toLowerCase()}`,
-            row.failures > 0 && `MTTR ${hours(row.mttr_hours)}`,
-          ],
-          trailing: <Headline>{hours(row.mtbf_hours)}</Headline>,
+          subtitle: `${counted(row.failures, 'failure')} in ${figure(row.operating_hours)} ${hoursBasisNames[row.hours_basis].toLowerCase()}`,
+          trailing: (
+            <Stack gap="none" align="flex-end">
+              <Headline>{hours(row.mtbf_hours)}</Headline>
+              {row.failures > 0 && <Hint>MTTR {hours(row.mttr_hours)}</Hint>}
+            </Stack>
+          ),
         })}
         columns={[
           nameColumn('Asset', (row) => [row.asset, row.tag]),

@@ -43,7 +43,7 @@ export const OverdueReport = reportScreen({
     {
       label: 'Assets affected',
       value: figure(new Set(data.rows.map(({ asset_id }) => asset_id)).size),
-      hint: 'At the end of the range',
+      hint: 'With overdue work',
     },
   ],
   chart: ({ rows }) => ({

@@ -43,7 +43,7 @@ export function reportScreen<Output extends z.ZodType>(view: ReportView<Output>)
     return (
       <Frame gap="md" align="stretch">
         <View style={isWide && { flex: 2, maxWidth: 440 }}>
-          <Columns minWidth={150}>
+          <Columns>
             {view.figures(data).map((figure) => (
               <Stat key={figure.label} {...figure} />
             ))}
@@ -79,7 +79,7 @@ export function reportScreen<Output extends z.ZodType>(view: ReportView<Output>)
     return (
       <Screen
         scroll={false}
-        title={isWide ? report.summary : undefined}
+        {...(isWide ? { title: report.summary } : { eyebrow: 'Reports' })}
         actions={
           <Button
             label="Export CSV"

@@ -5,6 +5,7 @@ import {
   listCountedAlerts,
   mostListed,
   standingAfterHours,
+  standingAlertSchema,
   worstPointCount,
   type AlertCountRow,
   type CountedAlert,
@@ -49,15 +50,16 @@ const countsByPeriod = (site: SiteReader, span: Span) =>
 async function standingAlerts(site: SiteReader, { start, asOf }: Span) {
   const until = sql`least(cleared_at, ${asOf})`;
   const hours = sql`date_part('epoch', ${until} - raised_at) / 3600`;
-  const stood = sql`
-    alerts where site_id = ${site.id} and ${until} > ${start} and ${hours} > ${standingAfterHours}`;
-  const [all] = await site.query(sql<{ count: number }>`select count(*) from ${stood}`);
-  const longest = await site.query(sql<StandingAlert>`
-    select longest.id, severity, raised_at, cleared_at, ${placeNames},
-      round((${hours})::numeric, 1) as hours
-    from (select * from ${stood} order by ${hours} desc, id limit ${mostListed}) as longest
-    ${joinPlace(site)} order by hours desc, longest.id`);
-  return { count: all?.count ?? 0, longest };
+  const listed = await site.query(sql<StandingAlert & { count: number }>`
+    select longest.*, ${placeNames} from (
+      select id, point_id, severity, raised_at, cleared_at, count(*) over (),
+        round((${hours})::numeric, 1) as hours
+      from alerts
+      where site_id = ${site.id} and ${until} > ${start} and ${hours} > ${standingAfterHours}
+      order by hours desc, id limit ${mostListed}
+    ) as longest ${joinPlace(site)}
+    order by hours desc, longest.id`);
+  return { count: listed[0]?.count ?? 0, longest: standingAlertSchema.array().parse(listed) };
 }
 
 const ascending = (times: number[]) => new Float64Array(times).sort();

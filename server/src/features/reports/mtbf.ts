@@ -16,9 +16,14 @@ const stoppedAt = sql`
   case when ${isFailure} then coalesce(failed_at, created_at) else closed_at end`;
 
 /** Orders that stopped their asset within the span, for a failure or for planned work. */
-const stoppages = (site: SiteReader, { start, end }: Span) => sql`
-  work_orders where site_id = ${site.id} and downtime_min > 0 and status <> 'cancelled'
-    and ${stoppedAt} >= ${start} and ${stoppedAt} < ${end}`;
+function stoppages(site: SiteReader, { start, end }: Span) {
+  const isWithin = (time: string) => sql`${sql.id(time)} >= ${start} and ${sql.id(time)} < ${end}`;
+  // This tests `stoppedAt` column by column, since the planner has no statistics for an expression.
+  return sql`
+    work_orders where site_id = ${site.id} and downtime_min > 0 and status <> 'cancelled' and (
+      ${isFailure} and (${isWithin('failed_at')} or failed_at is null and ${isWithin('created_at')})
+      or not ${isFailure} and ${isWithin('closed_at')})`;
+}
 
 function nearestLogEntry(side: '<' | '<=' | '>=' | '>', time: string) {
   const direction = sql.raw(side.startsWith('<') ? 'desc' : 'asc');
