@@ -1,7 +1,8 @@
+import { day } from '@icm/domain/time/durations';
 import { disconnectAll } from '../../dev/databases';
 import { client } from './support/client';
 import { expect, test } from './support/fixtures';
-import { unique } from './support/plant';
+import { password, unique } from './support/plant';
 import { startServer } from './support/server';
 import { openSocket } from './support/socket';
 
@@ -173,4 +174,25 @@ test('the server recovers from losing its database connections', async ({ server
       return socket.received('version').length;
     })
     .toBeGreaterThan(0);
+});
+
+test('a device is told to drop finished records once they are old', async ({ server, plant }) => {
+  const order = { asset_id: (await plant.addAsset()).id, title: 'Grease bearings' };
+  const [done, open] = [
+    await plant.admin.post('/api/work-orders', order),
+    await plant.admin.post('/api/work-orders', order),
+  ];
+  await plant.admin.post(`/api/work-orders/${done.id}/close`, { downtime_min: 0 });
+  const person = { ...plant.operator };
+  const device = follower(person);
+  await device.pull();
+  expect(device.idsOf('work_orders')).toHaveLength(2);
+
+  server.skip(100 * day);
+  person.get = client(
+    server.address,
+    (await server.nobody.post('/api/sign-in', { ...person, password })).token,
+  ).get;
+  await device.pull();
+  expect(device.idsOf('work_orders')).toEqual([open.id]);
 });

@@ -81,7 +81,16 @@ export function Screen({
         <View style={[body, { flex: 1 }]}>{children}</View>
       )}
       {(footer || thumbActions) && (
-        <View style={[column, { paddingVertical: space.sm, gap: space.sm }]}>
+        <View
+          style={[
+            column,
+            {
+              paddingVertical: space.sm,
+              gap: space.sm,
+              maxWidth: isWide ? widths.form + 2 * margin : undefined,
+            },
+          ]}
+        >
           {thumbActions && <Columns gap="sm">{unwrapped(thumbActions)}</Columns>}
           {footer}
         </View>

@@ -3,6 +3,7 @@ import { id, text } from '@icm/domain/api/fields';
 import { groupBy } from '@icm/domain/lists/group-by';
 import { invalidField } from '@icm/domain/problems/general';
 import { pull, type PullPage } from '@icm/domain/sync/pull';
+import { day, toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { SiteReader } from '../db/site-reader';
@@ -28,6 +29,8 @@ const cursorSchema = z.object({
   within: changeSchema.nullable(),
   /** The site's version at the device's first pull. Nothing older need be sent unless current. */
   joinedAt: z.int(),
+  /** When the device was last told which of its records had grown old. */
+  prunedAt: z.int().min(0),
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
@@ -77,6 +80,22 @@ async function recordsFor(site: SiteReader, offered: Source, changes: Change[], 
   return { collection: offered.collection.name, records, removed };
 }
 
+/** What the device may hold that is no longer current. Without this a cache would only grow. */
+async function outgrown(site: SiteReader, sources: Source[], since: number) {
+  const changes: PullPage['changes'] = [];
+  for (const offered of sources) {
+    if (!offered.isCurrent) continue;
+    const { name } = offered.collection;
+    const old = await site.query(sql<{ id: string }>`
+      select id from ${sql.table(name)} where site_id = ${site.id}
+        and (updated_at >= ${toInstant(since)} or (${offered.isCurrent(since)}))
+        and (${offered.isCurrent(Date.parse(site.now))}) is not true`);
+    if (old.length > 0)
+      changes.push({ collection: name, records: [], removed: old.map(({ id }) => id) });
+  }
+  return changes;
+}
+
 export function pullRoute(allSources: Source[]) {
   return onQuery(pull, async (site, input, { role }) => {
     const sent = input.cursor ? cursorText.decode(input.cursor) : null;
@@ -98,11 +117,18 @@ export function pullRoute(allSources: Source[]) {
       if (group) changes.push(await recordsFor(site, offered, group, joinedAt));
     }
 
+    const now = Date.parse(site.now);
+    let prunedAt = cursor?.prunedAt ?? now;
+    if (!within && now - prunedAt > day) {
+      changes.push(...(await outgrown(site, sources, prunedAt)));
+      prunedAt = now;
+    }
+
     return {
       reset,
       epoch,
       changes,
-      cursor: cursorText.encode({ epoch, role, seen, complete, within, joinedAt }),
+      cursor: cursorText.encode({ epoch, role, seen, complete, within, joinedAt, prunedAt }),
       more: within !== null,
       version: complete,
     };

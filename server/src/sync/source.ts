@@ -5,7 +5,7 @@ import type { SiteReader } from '../db/site-reader';
 /** How the server offers a collection: as `GET` routes and in the change feed. */
 export interface Source<Row extends SiteRecord = SiteRecord> {
   collection: Collection<Row>;
-  /** The condition for a device's first pull, which leaves out old finished records. */
+  /** Which records a device keeps. Old finished ones are left out, or taken back once a day. */
   isCurrent?(now: number): RawBuilder<unknown>;
   /** Adds to REST answers what changes too often for the feed, or depends on the time. */
   enrich?(site: SiteReader, records: Row[]): Promise<Row[]> | Row[];
