@@ -1,5 +1,5 @@
 import type { AppFeature } from '../../feature';
-import { pointCardSlot } from '../points/slots';
+import { pointActionSlot } from '../points/slots';
 import { takeReadingAddress } from '../rounds/rounds-screen';
 import { RunScreen } from './run-screen';
 import { TakeReadingButton, TakeReadingScreen } from './take-reading';
@@ -16,5 +16,5 @@ export const roundRunFeature: AppFeature = {
       ...withKeypad,
     },
   ],
-  fills: [pointCardSlot.fill(TakeReadingButton, 50)],
+  fills: [pointActionSlot.fill(TakeReadingButton, 50)],
 };

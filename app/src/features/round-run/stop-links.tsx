@@ -15,7 +15,11 @@ interface Props {
   onPrevious?: () => void;
 }
 
-const style = { flexGrow: 1, minHeight: touch.round, paddingHorizontal: space.sm };
+// Without an outline, so that they cannot be taken for keys of the keypad below.
+const look = {
+  kind: 'quiet',
+  style: { minHeight: touch.round, paddingHorizontal: space.sm },
+} as const;
 
 /** The ways out of a stop other than Next. */
 export const StopLinks = memo(function StopLinks({ roundId, onReport, onPrevious }: Props) {
@@ -23,12 +27,10 @@ export const StopLinks = memo(function StopLinks({ roundId, onReport, onPrevious
   const showAll = () => go.replace(addresses.round(roundId));
   return (
     <Columns gap="sm" minWidth={160}>
-      <Button label="Report a problem" icon={Camera} style={style} onPress={onReport} />
-      <Button label="All stops" icon={ListChecks} style={style} onPress={showAll} />
-      {onPrevious && (
-        <Button label="Previous stop" icon={Undo2} style={style} onPress={onPrevious} />
-      )}
-      <Button label="Pause round" icon={Pause} style={style} onPress={() => go.back('/')} />
+      <Button label="Report a problem" icon={Camera} {...look} onPress={onReport} />
+      <Button label="All stops" icon={ListChecks} {...look} onPress={showAll} />
+      {onPrevious && <Button label="Previous stop" icon={Undo2} {...look} onPress={onPrevious} />}
+      <Button label="Pause round" icon={Pause} {...look} onPress={() => go.back('/')} />
     </Columns>
   );
 });

@@ -1,19 +1,23 @@
 import { formFieldSchema } from '@icm/domain/forms/field';
-import { limitsSchema } from '@icm/domain/points/limits';
+import { breachOf, limitsSchema } from '@icm/domain/points/limits';
 import type { Point } from '@icm/domain/points/point';
 import { emptyEntry, hasOwnAnswers } from '@icm/domain/round-run/entry';
 import { takeReading } from '@icm/domain/submissions/take-reading';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useMemo, useState } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useGo, useParams } from '../../navigation/go';
 import { useLeaveGuard } from '../../navigation/leave-guard';
 import { Screen } from '../../navigation/screen';
 import { useSession } from '../../session/context';
 import { useUnits } from '../../session/hooks';
+import { useStoreValue } from '../../store/hooks';
+import { idsMentionedBy, selectQueued } from '../../store/outbox-items';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useAction } from '../../ui/use-action';
 import { FieldInputs } from '../forms/field-input/field-input';
+import { findingLooks } from '../forms/field-input/finding-note';
 import { Keypad } from '../forms/field-input/keypad';
 import { RevealingScroll } from '../forms/field-input/revealing-scroll';
 import { useFilling } from '../forms/field-input/use-filling';
@@ -27,6 +31,20 @@ const fieldFor = (point: Point) => ({
   point,
 });
 
+interface SavedReading {
+  id: string;
+  label: string;
+  isAlarm: boolean;
+}
+
+function SavedNote({ id, label, isAlarm }: SavedReading) {
+  const isUnsent = useStoreValue((state) =>
+    selectQueued(state).some((item) => idsMentionedBy(item).includes(id)),
+  );
+  if (!isAlarm || !isUnsent) return <Banner message={`Saved ${label}.`} />;
+  return <Banner tone="alarm" message={`Saved ${label}. ${findingLooks.alarm.advice}`} />;
+}
+
 /** One reading outside any round, by the same rules as on one. */
 export function TakeReadingScreen() {
   const { commands, platform } = useSession();
@@ -35,7 +53,7 @@ export function TakeReadingScreen() {
   const { point, asset } = usePointLookup()(pointId);
   const fields = useMemo(() => (point ? [fieldFor(point)] : []), [point]);
   const [entry, setEntry] = useState(emptyEntry);
-  const [saved, setSaved] = useState<string>();
+  const [saved, setSaved] = useState<SavedReading>();
   useLeaveGuard(hasOwnAnswers(entry));
 
   async function save() {
@@ -43,9 +61,10 @@ export function TakeReadingScreen() {
     if (!point || typeof value !== 'number') return;
     const label = `${asset?.name}, ${point.name}: ${unitOf(point.unit).format(value)}`;
     const seen = { point_id: point.id, limits: limitsSchema.parse(point) };
-    await commands.queue(takeReading, { id: platform.randomId(), value, comment, ...seen }, label);
+    const id = platform.randomId();
+    await commands.queue(takeReading, { id, value, comment, ...seen }, label);
     setEntry(emptyEntry);
-    setSaved(label);
+    setSaved({ id, label, isAlarm: breachOf(value, point)?.severity === 'alarm' });
   }
 
   function pick(id: string | null) {
@@ -59,20 +78,21 @@ export function TakeReadingScreen() {
     <Screen narrow scroll={false} footer={point && <Keypad filling={filling} nextLabel="Save" />}>
       <RevealingScroll>
         <PointPicker label="Point" value={pointId} onChange={pick} />
-        {saved !== undefined && entry === emptyEntry && <Banner message={`Saved ${saved}`} />}
+        {saved && <SavedNote {...saved} />}
         <FieldInputs filling={filling} />
       </RevealingScroll>
     </Screen>
   );
 }
 
-export function TakeReadingButton({ point }: { point: Point }) {
+export function TakeReadingButton({ point, style }: { point: Point; style: ViewStyle }) {
   const go = useGo();
   return (
     <Button
       label="Take a reading"
       aria-label={`Take a reading of ${point.name}`}
       icon={Gauge}
+      style={style}
       onPress={() => go.to(`${takeReadingAddress}?point=${point.id}`)}
     />
   );

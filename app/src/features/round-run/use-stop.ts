@@ -31,7 +31,8 @@ export function useStop(run: Run, { index, stop, entry }: Step) {
   }
 
   const id = `${stop.planned.id}/${entry.not_running ? 'stopped' : 'running'}`;
-  const filling = useFilling({ id, fields: stop.fields, entry, onChange, onDone: leave });
+  const { fields, history } = stop;
+  const filling = useFilling({ id, fields, history, entry, onChange, onDone: leave });
 
   function act(action: StopAction) {
     if (action === 'unskip') mark({ skip_reason: null });

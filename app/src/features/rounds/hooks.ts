@@ -10,17 +10,19 @@ import { useGo, useParams } from '../../navigation/go';
 import { useSession } from '../../session/context';
 import { useMe } from '../../session/hooks';
 import { useLookup, useRecords, useStoreValue } from '../../store/hooks';
-import { draftShelf, draftsOf } from './drafts';
+import { draftShelf, draftsOf, type Run } from './drafts';
 import { beginRound, beginRoute, visit } from './round-actions';
 
 const neverChanges = () => () => undefined;
 
 /** A screen that is out of view does not follow the run, so it adds nothing to a key press. */
-export function useRun(roundId = '') {
+export function useRunValue<Value>(roundId: string, select: (run: Run | undefined) => Value) {
   const drafts = draftsOf(useSession());
   const subscribe = useIsFocused() ? drafts.subscribe : neverChanges;
-  return useSyncExternalStore(subscribe, () => drafts.run(roundId));
+  return useSyncExternalStore(subscribe, () => select(drafts.run(roundId)));
 }
+
+export const useRun = (roundId: string) => useRunValue(roundId, (run) => run);
 
 export interface ListedRound extends Round {
   name: string;

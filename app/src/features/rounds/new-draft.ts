@@ -1,4 +1,5 @@
 import { assets } from '@icm/domain/assets/asset';
+import type { FormField } from '@icm/domain/forms/field';
 import { formTemplates, formVersions } from '@icm/domain/forms/form-template';
 import { fieldResolver } from '@icm/domain/forms/resolve';
 import { points } from '@icm/domain/points/point';
@@ -17,15 +18,19 @@ function needed<Found>(found: Found | undefined): Found {
   throw new Error('Part of this round has not reached the device yet. Connect and try again.');
 }
 
+export function resolvedAt(state: State, assetId: string, fields: readonly FormField[]) {
+  const named = fields.flatMap(({ point_id }) => selectRecord(state, points, point_id) ?? []);
+  const own = selectRecordsWhere(state, points, 'asset_id', assetId);
+  return fieldResolver([...own, ...named])(fields, assetId);
+}
+
 function fieldsAt(state: State, { asset_id, form_template_id, form_version }: PlannedStop) {
   const versions = selectRecordsWhere(state, formVersions, 'form_template_id', form_template_id);
   const { fields } = needed(
     versions.find(({ version }) => version === form_version) ??
       selectRecord(state, formTemplates, form_template_id),
   );
-  const named = fields.flatMap(({ point_id }) => selectRecord(state, points, point_id) ?? []);
-  const own = selectRecordsWhere(state, points, 'asset_id', asset_id);
-  return fieldResolver([...own, ...named])(fields, asset_id);
+  return resolvedAt(state, asset_id, fields);
 }
 
 /** Copies everything that a round needs out of the cache. */

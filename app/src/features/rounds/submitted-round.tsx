@@ -1,5 +1,6 @@
 import { answersOf, submissions } from '@icm/domain/submissions/submission';
 import { counted } from '@icm/domain/text/count';
+import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { useIsPending } from '../../navigation/pending-note';
 import { Detail } from '../../navigation/split-screen';
@@ -30,7 +31,7 @@ export function SubmittedRound({ round }: { round: ListedRound }) {
     <>
       <Button
         label="See all answers"
-        onPress={() => go.to(`/submissions/${round.submission_id}`)}
+        onPress={() => go.to(addresses.submission(round.submission_id ?? ''))}
       />
       {!isWide && <Button kind="primary" label="Done" onPress={() => go.back()} />}
     </>

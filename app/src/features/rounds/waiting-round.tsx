@@ -31,7 +31,7 @@ export function WaitingRound({ round }: { round: ListedRound }) {
   const isOpen = !isFinished(round) && !round.deleted_at;
   const [canWork, canPlan] = [isOpen && mayWork(round, me), useCan(moveRound) && isOpen];
   const claim = () => commands.queue(claimRound, { id: round.id }, `Claim ${round.name}`);
-  const plan = () => go.to(`${addresses.round(round.id)}/plan`);
+  const plan = () => go.to(addresses.roundPlan(round.id));
 
   const actions = canWork && (
     <>

@@ -12,6 +12,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Row } from '../../ui/row';
 import { Hint, Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
 import { FindingLine } from '../forms/field-input/finding-note';
 import { useListedRounds, useRun, useWalking, type ListedRound } from './hooks';
 import { NoRounds } from './no-rounds';
@@ -46,7 +47,7 @@ function RoundCard({ round }: { round: ListedRound }) {
       </Inline>
       {run && <ProgressBar label="Stops done" fraction={done / round.stopCount} />}
       {run?.steps.some(hasAlarm) && <FindingLine finding="alarm" />}
-      <Button kind="primary" large {...nextAction()} />
+      <Button kind="primary" large style={useIsWide() && { width: 280 }} {...nextAction()} />
     </Card>
   );
 }

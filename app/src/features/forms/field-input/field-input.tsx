@@ -1,3 +1,4 @@
+import type { LastAnswer } from '@icm/domain/round-run/quick';
 import { memo, useContext, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { useUnits } from '../../../session/hooks';
@@ -7,9 +8,9 @@ import { Hint, Text } from '../../../ui/text';
 import { themedStyles, useColors } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { PhotoButtons } from '../../photos/photo-input';
-import { FieldCaption, PointScale } from './field-context';
 import { FindingNote } from './finding-note';
 import { NumberInput, NumberQuestion } from './number-input';
+import { CarriedFrom, PastValues, PointScale } from './past-values';
 import { PickInput } from './pick-input';
 import { Reveal } from './revealing-scroll';
 import type { FieldProps, Filling } from './use-filling';
@@ -42,9 +43,11 @@ interface Props extends FieldProps {
   isActive: boolean;
   hasKeypad: boolean;
   error?: string;
+  earlier?: LastAnswer;
 }
 
-const FieldInput = memo(function FieldInput({ isActive, hasKeypad, error, ...props }: Props) {
+const FieldInput = memo(function FieldInput(all: Props) {
+  const { isActive, hasKeypad, error, earlier, ...props } = all;
   const { field, answer, actions } = props;
   const [styles, colors] = [useStyles(), useColors()];
   const unit = useUnits()(field.point?.unit ?? '');
@@ -53,7 +56,10 @@ const FieldInput = memo(function FieldInput({ isActive, hasKeypad, error, ...pro
   const isOutOfLimit = isNumber && finding !== null;
   const trouble = isOutOfLimit || error ? 'alarm' : finding && 'warning';
   const edge = trouble ?? (isActive ? 'action' : null);
-  const ink = answer?.carried_from ? 'muted' : 'ink';
+  const carriedFrom = answer?.carried_from;
+  const ink = carriedFrom ? 'muted' : 'ink';
+  const number = typeof answer?.value === 'number' && !isWaiting ? answer.value : null;
+  const past = field.point && { point: field.point, unit, earlier };
 
   const card = useRef<View>(null);
   const reveal = useContext(Reveal);
@@ -61,7 +67,7 @@ const FieldInput = memo(function FieldInput({ isActive, hasKeypad, error, ...pro
     if (!isActive) return;
     reveal(card.current);
     return () => reveal(null);
-  }, [reveal, isActive, finding, error, answer?.is_doubted]);
+  }, [reveal, field, isActive, finding, error, answer?.is_doubted]);
 
   return (
     <View
@@ -74,7 +80,7 @@ const FieldInput = memo(function FieldInput({ isActive, hasKeypad, error, ...pro
         <View style={styles.top}>
           <View style={styles.titles}>
             <Text variant="strong">{field.label}</Text>
-            <FieldCaption field={field} carriedFrom={answer?.carried_from} unit={unit} />
+            {carriedFrom ? <CarriedFrom at={carriedFrom} /> : past && <PastValues {...past} />}
           </View>
           {isNumber && (
             <NumberInput
@@ -86,7 +92,7 @@ const FieldInput = memo(function FieldInput({ isActive, hasKeypad, error, ...pro
           )}
           {field.kind === 'checkbox' && <PickInput {...props} />}
         </View>
-        {field.point && <PointScale point={field.point} value={isWaiting ? null : answer?.value} />}
+        {past && <PointScale {...past} value={number} />}
       </Pressable>
       {field.guidance !== null && <Hint>{field.guidance}</Hint>}
       <WideInput {...props} />
@@ -97,15 +103,20 @@ const FieldInput = memo(function FieldInput({ isActive, hasKeypad, error, ...pro
   );
 });
 
-/** A card for each field that is in view. */
+/**
+ * A card for each field that is in view. The next stop reuses the cards, which is quicker than
+ * building them. A photo's card is tied to its stop, since the photo may be ready only after Next.
+ */
 export function FieldInputs({ filling }: { filling: Filling }) {
-  const { id, shown, entry, active, actions, wantsKeypad, errors } = filling;
+  const { id, shown, entry, active, actions, pinnedActions, wantsKeypad, errors, history } =
+    filling;
   return shown.map((field) => (
     <FieldInput
-      key={`${id}/${field.key}`}
+      key={field.kind === 'photo' ? `${id}/${field.key}` : field.key}
       field={field}
       answer={entry.answers[field.key]}
-      actions={actions}
+      earlier={history?.[field.key]}
+      actions={field.kind === 'photo' ? pinnedActions : actions}
       isActive={field === active}
       hasKeypad={field === active && wantsKeypad}
       error={errors.find(({ key }) => key === field.key)?.message}

@@ -1,6 +1,6 @@
 import type { Key } from '@icm/domain/round-run/typing';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo } from 'react';
+import { memo, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
@@ -23,6 +23,9 @@ const rows: Key[][] = [
 
 const spoken: Partial<Record<Key, string>> = { sign: 'Minus', [decimalMark]: 'Decimal point' };
 
+// In a browser, a key would otherwise take the focus from the number that it types into.
+const leavesFocusAlone = { onMouseDown: (event: SyntheticEvent) => event.preventDefault() };
+
 interface Props {
   actions: Filling['actions'];
   nextLabel: string;
@@ -31,7 +34,7 @@ interface Props {
 const Keys = memo(function Keys({ actions: { press, next }, nextLabel }: Props) {
   const styles = useStyles();
   return (
-    <View role="group" aria-label="Keypad" style={styles.row}>
+    <View role="group" aria-label="Keypad" style={styles.row} {...leavesFocusAlone}>
       <View style={[styles.column, { flex: 3.15 }]}>
         {rows.map((keys, index) => (
           <View key={index} style={styles.row}>

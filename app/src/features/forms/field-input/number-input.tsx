@@ -24,10 +24,10 @@ export function NumberInput(props: Props & { color: ColorName; hasKeypad: boolea
   const box = useRef<TextInput>(null);
   const text = textOf(answer, unit);
 
-  // In a browser each key of the keypad takes the focus, so it is fetched back after each.
+  // A button that changes the text, such as "Type it again", has taken the focus.
   useEffect(() => {
-    if (hasKeypad) box.current?.focus();
-  }, [hasKeypad, text]);
+    if (hasKeypad && !box.current?.isFocused()) box.current?.focus();
+  }, [hasKeypad, field, text]);
 
   return (
     <Inline gap="xs" align="baseline" style={styles.figure}>

@@ -9,6 +9,7 @@ import {
   type DraftEntry,
   type Obstacle,
 } from '@icm/domain/round-run/entry';
+import type { History } from '@icm/domain/round-run/quick';
 import { afterKey, textOf, typedAnswer, type Key } from '@icm/domain/round-run/typing';
 import { toInstant } from '@icm/domain/time/durations';
 import { useState } from 'react';
@@ -23,6 +24,7 @@ interface Form {
   id: string;
   fields: readonly StopField[];
   entry: DraftEntry;
+  history?: History;
   /** Takes the focus only once a field is tapped, for a form beside other inputs. */
   waitsForTap?: boolean;
   onChange: (change: (entry: DraftEntry) => DraftEntry) => void;
@@ -52,7 +54,7 @@ function firstCursor({ id, fields, entry, waitsForTap }: Form): Cursor {
 
 /** Which field of a form is being answered, and what each key and tap does to the entry. */
 export function useFilling(form: Form) {
-  const { id, fields, entry, onChange, onDone } = form;
+  const { id, fields, entry, history, onChange, onDone } = form;
   const [session, unitOf] = [useSession(), useUnits()];
   const [cursor, setCursor] = useState(() => firstCursor(form));
   if (cursor.formId !== id) setCursor(firstCursor(form));
@@ -77,7 +79,7 @@ export function useFilling(form: Form) {
   }
 
   function type(field: StopField, text: string, mark: string | null = groupingMark) {
-    const last = lastAnswerTo(session, field)?.value;
+    const last = lastAnswerTo(session, field, history)?.value;
     const context = { unit: unitFor(field), groupingMark: mark };
     answer(
       field,
@@ -129,9 +131,12 @@ export function useFilling(form: Form) {
   return {
     id,
     entry,
+    history,
     shown,
     active,
     actions,
+    /** Answers this form, whichever is open by then. */
+    pinnedActions: { ...actions, answer },
     wantsKeypad: active?.kind === 'number' && !cursor.isWriting,
     errors: obstacles.filter(({ key }) => cursor.flagged.includes(key)),
     stopAtUrgent: () => stopAt(obstacles.filter(isUrgent)),
