@@ -13,6 +13,7 @@ import type { History } from '@icm/domain/round-run/quick';
 import { afterKey, textOf, typedAnswer, type Key } from '@icm/domain/round-run/typing';
 import { toInstant } from '@icm/domain/time/durations';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useSession } from '../../../session/context';
 import { useUnits } from '../../../session/hooks';
@@ -103,6 +104,7 @@ export function useFilling(form: Form) {
   }
 
   function next() {
+    if (cursor.isWriting) Keyboard.dismiss();
     if (stopAt(obstacles.filter((one) => one.key === active?.key && isUrgent(one)))) return;
     const following = fieldAfter(fields, entry, active?.key);
     if (following) return focus(following);
