@@ -1,6 +1,6 @@
 import { raised, signal } from '../domain/test/support/signals';
 import { rowsUntilNow, watchedMachine, wearing } from '../server/test/support/watched-machine';
-import { button, fill, follow, pick, press, see, synced } from './support/actions';
+import { button, fill, follow, pick, press, see, synced, text } from './support/actions';
 import { desk, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
@@ -59,7 +59,7 @@ test('a planner names the running point, and has the pump relearned after a repa
   const page = await open(plant.planner, `/assets/${pump.asset.id}`, { viewport: desk });
 
   await press(page, /Watching 2 of 2 points/);
-  await see(page, /Normal is .* A · learned 31 Dec to 2 Jan 2027/);
+  await text(page, /Normal is .* A · learned 31 Dec to 2 Jan 2027/).scrollIntoViewIfNeeded();
   await inspect(page, 'asset-learning');
   await press(page, 'Adjust learning');
   await pick(page, 'Running point', 'Motor current');

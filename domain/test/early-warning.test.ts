@@ -34,7 +34,9 @@ describe('what raises a warning', () => {
 
   test('a drift over weeks is not taken for normal, however often it is read', () => {
     const creep = signal(40_000, (row) => 2 + row / 20_000, { every: minute });
-    expect(warningsIn({ creep }).at(-1)).toMatchObject({ clearedAt: null });
+    const warning = warningsIn({ creep }).at(-1);
+    expect(warning.clearedAt).toBeNull();
+    expect(warning.raisedAt).toBeLessThan(start + 11 * day);
   });
 
   test('several points that each move a little warn together', () => {

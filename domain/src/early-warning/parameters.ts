@@ -26,6 +26,8 @@ export const parameters = {
   bandWidth: 3,
   /** The band widens by this factor at most, so that no drift is too slow to notice. */
   bandGrowth: 3,
+  /** An excursion proves harmless by coming back. Until then it widens the band only this much. */
+  unprovenGrowth: 2,
   /** A level means little until the machine has warmed up and been through a day and a night. */
   bandAfterMs: day,
 

@@ -15,6 +15,8 @@ export interface Watch {
   /** The smoothed distance from the normal mean, with wild readings clipped. */
   offset: number;
   bandVariance: number;
+  /** `bandVariance` when the point was last near its mean. */
+  provenVariance: number;
   /** The smoothed value, for telling people. */
   level: number;
   streak: Streak;
@@ -40,6 +42,7 @@ export function beginWatch(lesson: Lesson, learnedUntil: number): Watch {
     surpriseVariance: leastSurpriseVariance(normal),
     offset: 0,
     bandVariance: normal.deviation ** 2,
+    provenVariance: normal.deviation ** 2,
     level: normal.mean,
     streak: calmStreak(learnedUntil),
   };
@@ -88,23 +91,32 @@ export function judge(watch: Watch, value: number, at: number, usesBand: boolean
   extend(watch.streak, scoreOf(watch, usesBand), at);
 }
 
-/** Takes the reading just judged as one more example of normal running. */
-export function adapt(watch: Watch) {
-  const { normal, surprise, surpriseVariance, bandVariance } = watch;
-  const { biasAdaptation, varianceAdaptation, adaptationClip, clip, bandGrowth } = parameters;
-  watch.count += 1;
-  watch.bias += biasAdaptation * surprise;
-
+function adaptSurprise(watch: Watch) {
+  const { normal, surprise, surpriseVariance } = watch;
+  const { biasAdaptation, varianceAdaptation, adaptationClip } = parameters;
   const square = Math.min(surprise ** 2, adaptationClip ** 2 * surpriseVariance);
+  watch.bias += biasAdaptation * surprise;
   watch.surpriseVariance = Math.max(
     surpriseVariance + varianceAdaptation * (square - surpriseVariance),
     leastSurpriseVariance(normal),
   );
+}
 
+function adaptBand(watch: Watch) {
+  const { normal, bandVariance, provenVariance } = watch;
+  const { biasAdaptation, clip, bandGrowth, unprovenGrowth } = parameters;
   const distance = Math.min(Math.abs(watch.recent[0] - normal.mean), clip * spreadOf(watch));
+  watch.count += 1;
   watch.bandVariance = clamp(
     bandVariance + Math.min(biasAdaptation, 1 / watch.count) * (distance ** 2 - bandVariance),
     normal.deviation ** 2,
-    (bandGrowth * normal.deviation) ** 2,
+    Math.min((bandGrowth * normal.deviation) ** 2, unprovenGrowth ** 2 * provenVariance),
   );
+  if (Math.abs(watch.offset) <= normal.deviation) watch.provenVariance = spreadOf(watch) ** 2;
+}
+
+/** Takes the reading just judged as one more example of normal running. */
+export function adapt(watch: Watch) {
+  adaptSurprise(watch);
+  adaptBand(watch);
 }

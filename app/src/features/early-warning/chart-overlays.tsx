@@ -28,7 +28,7 @@ export function NormalBand({ point, x, y, plot }: ChartFrame) {
         fill={ink}
         fillOpacity={0.09}
       />
-      <ChartText x={plot.right - 6} y={Math.min(bottom + 12, plot.bottom - 3)} textAnchor="end">
+      <ChartText x={plot.right - 6} y={top - 4} textAnchor="end">
         Normal
       </ChartText>
     </G>
