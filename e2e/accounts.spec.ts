@@ -32,6 +32,7 @@ test('a newcomer creates a site and becomes its administrator', async ({ open })
   await inspect(page, 'new-site');
   await press(page, 'Create site');
 
+  await see(page, /^No rounds scheduled\.$/);
   await see(page, 'Set up your site');
   await inspect(page, 'empty-home');
   await press(page, 'Signed in as Ada Okafor');

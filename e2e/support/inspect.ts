@@ -9,6 +9,13 @@ const wcag = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
  * of it at phone and desk size, light and dark.
  */
 export async function inspect(page, name) {
+  // A toast fades through every contrast, and on a phone a notice lies over the header.
+  await expect(page.locator('[data-sonner-toast]')).toHaveCount(0);
+  if (page.viewportSize().width < desk.width) {
+    await page
+      .getByLabel('Dismiss notification')
+      .evaluateAll((all) => all.forEach((one) => one.click()));
+  }
   const { violations } = await new AxeBuilder({ page }).withTags(wcag).setLegacyMode().analyze();
   const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(found, `accessibility of ${name}`).toEqual([]);
