@@ -9,7 +9,7 @@ import { useRecord } from '../../store/hooks';
 import { ConditionBadge, conditions } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Inline } from '../../ui/layout';
-import { Hint, Text } from '../../ui/text';
+import { Hint, Text, type Props as TextProps } from '../../ui/text';
 import { formatLimit } from '../points/describe-limits';
 import { BigValue } from '../readings/big-value';
 import { useLatest } from '../readings/latest';
@@ -21,20 +21,23 @@ interface Props {
   point: Point;
 }
 
-/** Why there is an alert, in a sentence. */
-export function useCause({ alert, point }: Props) {
+/** Why there is an alert, in a sentence. An early warning brings its own, in `alertSummarySlot`. */
+export function Cause({ alert, point, ...look }: Props & TextProps) {
   const [unit, sensor] = [useUnits()(point.unit), useRecord(sensors, alert.sensor_id)];
-  const { kind, limit, side, message } = alert;
-  if (kind === 'stale') return `${sensor?.device_id ?? 'Its sensor'} stopped reporting.`;
-  if (limit === null || side === null) return message ?? '';
-  return `At or ${side === 'high' ? 'above' : 'below'} the ${side} limit of ${formatLimit(limit, unit)}.`;
+  const { kind, limit, side } = alert;
+  if (kind === 'stale')
+    return <Text {...look}>{`${sensor?.device_id ?? 'Its sensor'} stopped reporting.`}</Text>;
+  if (limit === null || side === null) return null;
+  const beyond = side === 'high' ? 'above' : 'below';
+  return (
+    <Text {...look}>{`At or ${beyond} the ${side} limit of ${formatLimit(limit, unit)}.`}</Text>
+  );
 }
 
 export function AlertSummary({ alert, point }: Props) {
   const [now, siteTime, nameOf] = [useNow(), useSiteTime(), useUserName()];
   const [latest, unit] = [useLatest(point.id), useUnits()(point.unit)];
   const { kind, severity, value, taken_at, began_at, acked_at, acked_by, cleared_at } = alert;
-  const cause = useCause({ alert, point });
   const trigger = value === null ? undefined : { value, at: Date.parse(taken_at ?? began_at) };
   const shown = kind === 'limit' || !isActive(alert) ? trigger : (latest ?? trigger);
   const color = kind === 'limit' && isActive(alert) ? conditions[severity].tone : 'ink';
@@ -63,7 +66,7 @@ export function AlertSummary({ alert, point }: Props) {
         </View>
         <ConditionBadge condition={severity} />
       </Inline>
-      {kind !== 'early_warning' && <Text>{cause}</Text>}
+      <Cause alert={alert} point={point} />
       <alertSummarySlot.Fills alert={alert} />
       {notes.map((note, index) => note && <Hint key={index}>{note}</Hint>)}
     </Card>

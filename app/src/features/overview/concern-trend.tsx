@@ -1,25 +1,29 @@
-import type { Alert } from '@icm/domain/alerts/alert';
 import type { Concern } from '@icm/domain/overview/condition';
-import { points, type Point } from '@icm/domain/points/point';
+import { points } from '@icm/domain/points/point';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { useRecord } from '../../store/hooks';
-import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
-import { Heading, Hint } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
+import { radius, touch } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
 import { AlertActions } from '../alerts/alert-actions';
-import { useCause } from '../alerts/alert-summary';
+import { Cause } from '../alerts/alert-summary';
 import { AlertTrend } from '../alerts/alert-trend';
+import { alertSummarySlot } from '../alerts/slots';
 import { TrendCard } from '../trends/trend-card';
 
-const chartHeight = 340;
+const chartHeight = 320;
+const headingStyle = {
+  minHeight: touch.normal,
+  justifyContent: 'center',
+  borderRadius: radius.sm,
+} as const;
 
 export const addressOfConcern = ({ alert, asset }: Concern) =>
   alert ? addresses.alert(alert.id) : addresses.asset(asset.id);
-
-const Cause = (props: { alert: Alert; point: Point }) => (
-  <Hint numberOfLines={3}>{useCause(props)}</Hint>
-);
 
 export function ConcernTrend({ concern }: { concern: Concern }) {
   const [go, point] = [useGo(), useRecord(points, concern.pointId)];
@@ -29,16 +33,25 @@ export function ConcernTrend({ concern }: { concern: Concern }) {
     point,
     height: chartHeight,
     heading: (
-      <>
-        <Heading>{`${asset.name} · ${point.name}`}</Heading>
-        {alert ? <Cause alert={alert} point={point} /> : <Hint>No recent readings.</Hint>}
-      </>
+      <Touchable role="link" onPress={() => go.to(addressOfConcern(concern))} style={headingStyle}>
+        <Inline gap="xs">
+          <Text variant="heading">{`${asset.name} · ${point.name}`}</Text>
+          <Icon shape={ChevronRight} color="action" />
+        </Inline>
+        {alert ? (
+          <Cause alert={alert} point={point} variant="small" color="muted" />
+        ) : (
+          <Hint>No recent readings.</Hint>
+        )}
+      </Touchable>
     ),
-    children: (
-      <Inline wrap justify="space-between">
-        <Button kind="quiet" label="Details" onPress={() => go.to(addressOfConcern(concern))} />
-        {alert && <AlertActions alert={alert} />}
-      </Inline>
+    children: alert && (
+      <>
+        <alertSummarySlot.Fills alert={alert} />
+        <Inline justify="flex-end">
+          <AlertActions alert={alert} />
+        </Inline>
+      </>
     ),
   };
   return alert ? (

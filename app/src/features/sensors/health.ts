@@ -3,7 +3,6 @@ import { isStale, neverHeard, type SensorHealth } from '@icm/domain/sensors/heal
 import { sensors, type Sensor } from '@icm/domain/sensors/sensor';
 import { useMemo } from 'react';
 import { useSession } from '../../session/context';
-import type { Session } from '../../session/session';
 import { useRecords } from '../../store/hooks';
 import { useLiveLookup, useLiveRow } from '../../store/live-hooks';
 import { healthOf, lastCheck } from './health-rows';
@@ -13,11 +12,6 @@ export type SensorStatus = Sensor & SensorHealth & { isStale: boolean };
 function statusOf(sensor: Sensor, row: SensorRow | undefined, checkedAt = 0): SensorStatus {
   const health = row ? sensorHealthOf(row) : neverHeard;
   return { ...sensor, ...health, isStale: isStale(sensor, health.last_seen, checkedAt) };
-}
-
-export function readSensorStatus(session: Session, sensor: Sensor) {
-  const { rows, check } = healthOf(session);
-  return statusOf(sensor, rows.get(sensor.id), check.get(lastCheck)?.[1]);
 }
 
 /** The time as of which the device knows the plant's values. Undefined until it first does. */

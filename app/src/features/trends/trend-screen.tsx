@@ -67,9 +67,16 @@ function PointTrend({ point, asset }: { point: Point; asset?: Asset }) {
   );
 
   return (
-    <Screen title={point.name} eyebrow={asset?.name} actions={actions}>
+    <Screen title={asset?.name} eyebrow="Trend" actions={actions}>
       <Card style={{ paddingBottom: space.xs }}>
-        <ChartHeader heading={<LatestValue point={point} />}>
+        <ChartHeader
+          heading={
+            <>
+              <Heading variant="strong">{point.name}</Heading>
+              <LatestValue point={point} />
+            </>
+          }
+        >
           <RangeChoice range={range} onChange={setRange} />
         </ChartHeader>
         {typeof range !== 'string' && <SpanBoxes range={range} onChange={setRange} />}
