@@ -16,7 +16,10 @@ import { useLatest } from '../readings/latest';
 import { Sparkline } from '../trends/sparkline';
 import { viewNames } from './views';
 
-export function stateOf(alert: Alert, now: number) {
+export function stateOf(
+  alert: Pick<Alert, 'acked_at' | 'cleared_at' | 'shelved_until'>,
+  now: number,
+) {
   if (!isActive(alert)) return isNotSeen(alert) ? viewNames.unseen : 'Cleared';
   if (isShelved(alert, now)) return 'Shelved';
   return isOpen(alert) ? viewNames.open : 'Acknowledged';
