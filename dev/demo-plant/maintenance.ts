@@ -1,3 +1,4 @@
+import { alerts } from '@icm/domain/alerts/alert';
 import { listOf } from '@icm/domain/api/collection';
 import { parts, type Part } from '@icm/domain/parts/part';
 import { createProgram, generateOrders } from '@icm/domain/programs/commands';
@@ -10,6 +11,7 @@ import {
   tickStep,
   updateWorkOrder,
 } from '@icm/domain/work-orders/commands';
+import { createOrderFromAlert } from '@icm/domain/work-orders/from-alert';
 import { dueOn } from '@icm/domain/work-orders/rules';
 import { workOrders, type WorkOrder } from '@icm/domain/work-orders/work-order';
 import type { Person } from '../api-client';
@@ -150,6 +152,16 @@ function leaveWorkInHand(plant: Plant) {
   at(end - 1.5 * hour, () => report(plant, 'B302', repairs.belt));
 }
 
+/** The sensors have been warning of a blinded screen for some hours. */
+async function answerAlert(plant: Plant) {
+  const { planner, operators, machine, end } = plant;
+  const { items } = await planner.call(listOf(alerts), { asset_id: machine('S102').id });
+  const alert = items.findLast(({ cleared_at }) => cleared_at === null);
+  if (!alert) return;
+  const order = await planner.call(createOrderFromAlert, { id: alert.id });
+  await plan(plant, order, repairs.blockage, operators[0], end);
+}
+
 export const maintenance: Storyline = async (demo) => {
   const plant = { ...demo, catalogue: (await demo.planner.call(listOf(parts), {})).items };
   await keepRunHours(plant);
@@ -157,4 +169,5 @@ export const maintenance: Storyline = async (demo) => {
   doPreventiveWork(plant);
   repairFailures(plant);
   leaveWorkInHand(plant);
+  plant.at(plant.end - hour / 4, () => answerAlert(plant));
 };

@@ -130,6 +130,19 @@ test('a paused program makes no order, unless a planner asks for it', async ({ s
   expect(await plant.planner.status('POST', path, plan)).toBe(409);
 });
 
+test('an order that a restore lost is made again, and takes the resent work', async ({
+  server,
+  plant,
+}) => {
+  await addProgram(plant, { ...overdue(server), steps: ['Isolate'] });
+  const restore = await server.backUp();
+  const [order] = await generate(plant);
+  await restore();
+  expect(await generate(plant)).toHaveLength(1);
+  await plant.operator.post(orderPath(order, 'tick'), { step_id: order.steps[0].id });
+  expect((await plant.operator.post(orderPath(order, 'close'), {})).status).toBe('done');
+});
+
 test('a deleted asset raises no new order', async ({ server, plant }) => {
   const { planner } = plant;
   const program = await addProgram(plant, overdue(server));

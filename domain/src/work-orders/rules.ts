@@ -7,6 +7,8 @@ import { prioritySchema, type WorkOrder, type WorkStatus } from './work-order';
 export const isUnfinished = ({ status }: { status: WorkStatus }) =>
   status !== 'done' && status !== 'cancelled';
 
+export const finishedAt = ({ closed_at, cancelled_at }: WorkOrder) => closed_at ?? cancelled_at;
+
 export const isOverdue = (order: WorkOrder, now: number) =>
   isUnfinished(order) && order.due_at !== null && Date.parse(order.due_at) < now;
 

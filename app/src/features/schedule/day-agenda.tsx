@@ -5,7 +5,7 @@ import { themedStyles } from '../../ui/theme';
 import { radius, space, touch } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useToday } from '../work-orders/orders';
-import { Cell, WithoutDay } from './cell';
+import { Cell, WithoutDay, type Person } from './cell';
 import { DragScroller } from './drag-scroller';
 import { DropArea } from './drop-area';
 import type { LayoutProps } from './week-grid';
@@ -50,28 +50,23 @@ function DayStrip({ dates, date: chosen, onPick }: Props) {
 export function DayAgenda(props: Props) {
   const styles = useStyles();
   const { date, people, entries } = props;
+  const card = ({ item: person }: { item: Person }) => (
+    <Cell person={person} date={date} entriesAt={entries.at} style={styles.person}>
+      <Inline justify="space-between" pad="xs">
+        <Heading variant="strong">{person.display_name}</Heading>
+        {entries.at({ assignee_id: person.id, date }).length === 0 && <Hint>Nothing planned</Hint>}
+      </Inline>
+    </Cell>
+  );
   return (
     <>
       <DayStrip {...props} />
-      <DragScroller contentContainerStyle={{ gap: space.sm }}>
-        <WithoutDay entries={entries.withoutDay} />
-        {people.map((person) => (
-          <Cell
-            key={person.id}
-            person={person}
-            date={date}
-            entriesAt={entries.at}
-            style={styles.person}
-          >
-            <Inline justify="space-between" pad="xs">
-              <Heading variant="strong">{person.display_name}</Heading>
-              {entries.at({ assignee_id: person.id, date }).length === 0 && (
-                <Hint>Nothing planned</Hint>
-              )}
-            </Inline>
-          </Cell>
-        ))}
-      </DragScroller>
+      <DragScroller
+        data={people}
+        renderItem={card}
+        ListHeaderComponent={<WithoutDay entries={entries.withoutDay} />}
+        contentContainerStyle={{ gap: space.sm }}
+      />
     </>
   );
 }

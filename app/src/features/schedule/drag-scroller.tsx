@@ -1,12 +1,12 @@
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { useBoard } from './drag';
 
 /** Scrolls by itself while an entry is held near its top or bottom. */
-export function DragScroller(props: ScrollViewProps) {
+export function DragScroller<Item>(props: FlatListProps<Item>) {
   const { drag } = useBoard();
   return (
     <View ref={drag.viewport} collapsable={false} style={{ flexShrink: 1 }}>
-      <ScrollView
+      <FlatList
         ref={drag.scroller}
         tabIndex={0}
         scrollEventThrottle={16}

@@ -1,7 +1,7 @@
 import type { Entry, Place } from '@icm/domain/schedule/week';
 import { repeat, type Clock } from '@icm/domain/time/clock';
 import { createContext, createRef, useSyncExternalStore } from 'react';
-import { Animated, type ScrollView, type View } from 'react-native';
+import { Animated, type FlatList, type View } from 'react-native';
 import { Listeners } from '../../sync/listeners';
 import { useProvided } from '../../ui/use-provided';
 
@@ -37,7 +37,7 @@ export class Drag {
   readonly board = createRef<View>();
   /** The part of the board through which the cells scroll. */
   readonly viewport = createRef<View>();
-  readonly scroller = createRef<ScrollView>();
+  readonly scroller = createRef<FlatList>();
   readonly targets = new Map<View, Target>();
   readonly ghostPosition = new Animated.ValueXY();
   scrollTop = 0;
@@ -94,7 +94,10 @@ export class Drag {
       const step =
         depth < edgeWidth ? -scrollStep : depth > viewport.height - edgeWidth ? scrollStep : 0;
       if (step)
-        this.scroller.current?.scrollTo({ y: Math.max(0, this.scrollTop + step), animated: false });
+        this.scroller.current?.scrollToOffset({
+          offset: Math.max(0, this.scrollTop + step),
+          animated: false,
+        });
     }
     if (over === this.over) return;
     this.over = over;

@@ -60,9 +60,7 @@ function adviceFor(entries: Entry[], isPast: boolean, mayMove: boolean) {
   if (isPast) return 'Older finished work may be missing here. Reports and Work have all of it.';
   if (entries.length === 0)
     return 'Nothing is planned. Rounds and work orders appear here by their due dates.';
-  return mayMove
-    ? 'Drag an entry to a person or a day, or press it to choose them.'
-    : 'Press an entry to open it.';
+  return mayMove ? 'To move an entry, drag it or press it.' : 'Press an entry to open it.';
 }
 
 export function ScheduleScreen() {
@@ -99,7 +97,7 @@ export function ScheduleScreen() {
   };
 
   const footer = (
-    <Inline justify="space-between" style={{ minHeight: touch.normal, marginTop: 'auto' }}>
+    <Inline gap="lg" style={{ minHeight: touch.normal, marginTop: 'auto' }}>
       <Hint role="status" color={lastMessage ? 'ink' : 'muted'}>
         {lastMessage ?? adviceFor(entries.all, monday < mondayOf(today), mayMove)}
       </Hint>

@@ -35,8 +35,8 @@ function loadOf(entries: Entry[]) {
 
 export function WeekGrid({ dates, people, entries }: LayoutProps) {
   const [styles, today] = [useStyles(), useToday()];
-  const row = (person: Person) => (
-    <View key={person.id} style={styles.row}>
+  const row = ({ item: person }: { item: Person }) => (
+    <View style={styles.row}>
       <View style={styles.person}>
         <Text variant="strong">{person.display_name}</Text>
         <Hint>{loadOf(dates.flatMap((date) => entries.at({ assignee_id: person.id, date })))}</Hint>
@@ -70,7 +70,7 @@ export function WeekGrid({ dates, people, entries }: LayoutProps) {
             </View>
           ))}
         </View>
-        <DragScroller>{people.map(row)}</DragScroller>
+        <DragScroller data={people} renderItem={row} />
       </Card>
     </>
   );

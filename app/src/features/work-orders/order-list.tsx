@@ -2,7 +2,7 @@ import { assets } from '@icm/domain/assets/asset';
 import { matcherFor } from '@icm/domain/text/search';
 import { updateWorkOrder } from '@icm/domain/work-orders/commands';
 import { searchFinishedWork } from '@icm/domain/work-orders/queries';
-import { isOverdue } from '@icm/domain/work-orders/rules';
+import { isInInbox, isOverdue } from '@icm/domain/work-orders/rules';
 import { workOrderCode } from '@icm/domain/work-orders/wording';
 import { workOrders, type WorkOrder } from '@icm/domain/work-orders/work-order';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -12,13 +12,15 @@ import { useCan, useMe, useNow } from '../../session/hooks';
 import { ServerData } from '../../session/server-data';
 import { useServerPages } from '../../session/server-pages';
 import { useLookup } from '../../store/hooks';
+import { Unreachable } from '../../sync/api';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchBox } from '../../ui/inputs/text-box';
 import { Columns, Inline, Stack } from '../../ui/layout';
 import { optionsFrom, Segmented } from '../../ui/segmented';
+import { Hint } from '../../ui/text';
 import { FilterButton, setFiltersOf, type OrderFilters } from './order-filters';
 import { OrderTable, type Picking } from './order-table';
-import { useUnfinishedOrders } from './orders';
+import { useFinishedOrders, useUnfinishedOrders } from './orders';
 
 const viewNames = { mine: 'Mine', open: 'All open', overdue: 'Overdue', finished: 'Finished' };
 type View = keyof typeof viewNames;
@@ -41,29 +43,45 @@ interface ListProps extends Picking {
   empty: ReactNode;
 }
 
-function Unfinished({ view, search, filters, ...table }: ListProps & { view: View }) {
-  const [me, now, assetOf] = [useMe(), useNow(), useLookup(assets)];
+function OnDevice({ orders, search, filters, ...table }: ListProps & { orders: WorkOrder[] }) {
+  const assetOf = useLookup(assets);
   const [matches, fields] = [matcherFor(search), setFiltersOf(filters)];
   const isFound = (order: WorkOrder) => {
     const { name, tag } = assetOf(order.asset_id) ?? {};
     return matches(`${workOrderCode(order)} ${order.title} ${name} ${tag}`.toLowerCase());
   };
-  const orders = useUnfinishedOrders().filter(
+  const shown = orders.filter(
     (order) =>
-      (view !== 'mine' || order.assignee_id === me.id) &&
-      (view !== 'overdue' || isOverdue(order, now)) &&
-      fields.every((field) => order[field] === filters[field]) &&
-      (search === '' || isFound(order)),
+      fields.every((field) => order[field] === filters[field]) && (search === '' || isFound(order)),
   );
-  return <OrderTable orders={orders} {...table} />;
+  return <OrderTable orders={shown} {...table} />;
 }
 
-function Finished({ search, filters, ...table }: ListProps) {
+function Unfinished({ view, ...list }: ListProps & { view: Exclude<View, 'finished'> }) {
+  const [{ id }, now] = [useMe(), useNow()];
+  const isInView: Record<typeof view, (order: WorkOrder) => boolean> = {
+    mine: (order) => order.assignee_id === id || (isInInbox(order) && order.created_by === id),
+    open: () => true,
+    overdue: (order) => isOverdue(order, now),
+  };
+  return <OnDevice orders={useUnfinishedOrders().filter(isInView[view])} {...list} />;
+}
+
+const FinishedOnDevice = (list: ListProps) => (
+  <>
+    <Hint>Without a connection, only recently finished work is shown.</Hint>
+    <OnDevice orders={useFinishedOrders()} {...list} />
+  </>
+);
+
+function Finished(list: ListProps) {
+  const { search, filters, ...table } = list;
   const pages = useServerPages(
     searchFinishedWork,
     { search, ...filters },
     { follows: [workOrders] },
   );
+  if (pages.error instanceof Unreachable) return <FinishedOnDevice {...list} />;
   return (
     <ServerData query={pages}>
       {(orders) => <OrderTable orders={orders} onEndReached={pages.loadMore} {...table} />}

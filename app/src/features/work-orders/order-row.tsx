@@ -1,6 +1,12 @@
 import { assets } from '@icm/domain/assets/asset';
 import { siteDateOf } from '@icm/domain/time/site-time';
-import { isInInbox, isOverdue, isUnfinished, stepsLeft } from '@icm/domain/work-orders/rules';
+import {
+  finishedAt,
+  isInInbox,
+  isOverdue,
+  isUnfinished,
+  stepsLeft,
+} from '@icm/domain/work-orders/rules';
 import {
   describeDue,
   priorityNames,
@@ -47,10 +53,10 @@ export function useOrderWords() {
   const assetName = (order: WorkOrder) => assetOf(order.asset_id)?.name;
 
   /** When it is due, or else when it finished. */
-  function when({ due_at, closed_at, cancelled_at }: WorkOrder) {
-    const finishedAt = closed_at ?? cancelled_at;
-    if (finishedAt) return siteTime(finishedAt, 'date');
-    return due_at && describeDue(siteDateOf(due_at, timezone), today);
+  function when(order: WorkOrder) {
+    const finished = finishedAt(order);
+    if (finished) return siteTime(finished, 'date');
+    return order.due_at && describeDue(siteDateOf(order.due_at, timezone), today);
   }
 
   const flags = (order: WorkOrder) => [
@@ -60,7 +66,8 @@ export function useOrderWords() {
 
   function row(order: WorkOrder): RowContent {
     const { steps, status, priority } = order;
-    const [flag] = isUnfinished(order) ? flags(order) : [statusBadgeOf(order)];
+    const showsStatus = isInInbox(order) || !isUnfinished(order);
+    const [flag = showsStatus ? statusBadgeOf(order) : undefined] = flags(order);
     const progress =
       steps.length > 0 ? `${steps.length - stepsLeft(order)} of ${steps.length} steps` : 'Started';
     return {

@@ -1,3 +1,4 @@
+import { finishedAt } from '@icm/domain/work-orders/rules';
 import { priorityNames, workOrderCode } from '@icm/domain/work-orders/wording';
 import { prioritySchema, type WorkOrder } from '@icm/domain/work-orders/work-order';
 import type { ReactNode } from 'react';
@@ -45,7 +46,7 @@ export function OrderTable({ orders, ...list }: Props) {
     {
       title: 'When',
       flex: 1.1,
-      value: (order) => order.closed_at ?? order.cancelled_at ?? order.due_at,
+      value: (order) => finishedAt(order) ?? order.due_at,
       cell: (order) => (
         <Text color={words.flags(order).includes(overdueBadge) ? 'warning' : 'ink'}>
           {words.when(order) ?? '—'}

@@ -1,8 +1,8 @@
 import { oneOf } from '@icm/domain/api/collection';
 import { points } from '@icm/domain/points/point';
 import { siteDateOf } from '@icm/domain/time/site-time';
-import { byUrgency, isInInbox, isUnfinished } from '@icm/domain/work-orders/rules';
-import { workOrders } from '@icm/domain/work-orders/work-order';
+import { byUrgency, finishedAt, isInInbox, isUnfinished } from '@icm/domain/work-orders/rules';
+import { workOrders, type WorkOrder } from '@icm/domain/work-orders/work-order';
 import { createSelector } from '@reduxjs/toolkit';
 import { useNow, useTimezone } from '../../session/hooks';
 import { useServerData } from '../../session/server-data';
@@ -10,14 +10,20 @@ import { useStoreValue } from '../../store/hooks';
 import { selectRecord, selectRecords, selectRecordsWhere } from '../../store/records';
 import type { State } from '../../store/store';
 
-const selectUnfinished = createSelector(
-  [(state: State) => selectRecords(state, workOrders)],
-  (all) => all.filter(isUnfinished).sort(byUrgency),
+const selectOrders = (state: State) => selectRecords(state, workOrders);
+const finishTimeOf = (order: WorkOrder) => Date.parse(finishedAt(order) ?? '');
+
+const selectFinished = createSelector([selectOrders], (all) =>
+  all.filter(finishedAt).sort((a, b) => finishTimeOf(b) - finishTimeOf(a)),
+);
+const selectUnfinished = createSelector([selectOrders], (all) =>
+  all.filter(isUnfinished).sort(byUrgency),
 );
 const selectInbox = createSelector([selectUnfinished], (orders) => orders.filter(isInInbox));
 
 /** Most urgent first. */
 export const useUnfinishedOrders = () => useStoreValue(selectUnfinished);
+export const useFinishedOrders = () => useStoreValue(selectFinished);
 export const useInbox = () => useStoreValue(selectInbox);
 
 export function* pointsUnderWork(state: State) {

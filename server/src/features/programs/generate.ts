@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { chunksOf } from '@icm/domain/lists/chunks';
 import { dueDateToday, outlookOf } from '@icm/domain/programs/next-due';
 import { orderFieldsOf, type Program } from '@icm/domain/programs/program';
@@ -17,27 +17,34 @@ import { isUnfinishedSql } from '../work-orders/queries';
 /** So that an import of many overdue programs never holds the site's lock for long. */
 const ordersPerWrite = 100;
 
-export function draftFor(program: Program, due_at: string): WorkOrderDraft {
+/**
+ * After a restore from a backup, an order is made again. It and its steps get the same ids as before,
+ * so that the work which devices resend finds them.
+ */
+const idFrom = (...seeds: (string | number)[]) =>
+  hash('sha256', seeds.join()).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+
+export function draftFor(program: Program, id: string, due_at: string): WorkOrderDraft {
   const lists = { steps: program.steps.map((text) => ({ text })), parts: program.parts };
-  return {
-    ...orderFieldsOf(program),
-    ...storedLists(lists, [], randomUUID),
-    due_at,
-  };
+  let items = 0;
+  const { steps, parts } = storedLists(lists, [], () => idFrom(id, items++));
+  return { ...orderFieldsOf(program), id, due_at, steps, parts };
 }
+
+const isOfProgram = sql`site_id = programs.site_id and program_id = programs.id`;
 
 /** The SQL only leaves out programs that are plainly not due. `dueDateToday` decides. */
 async function draftsDue(site: SiteReader, among = sql`true`) {
-  const near = await site.query(sql<Program & { run_hours: number | null }>`
-    select programs.*, run_hours from programs
+  const near = await site.query(sql<Program & { run_hours: number | null; made: number }>`
+    select programs.*, run_hours,
+      (select count(*) from work_orders where ${isOfProgram}) as made
+    from programs
     join assets on assets.site_id = programs.site_id and assets.id = programs.asset_id
     where programs.site_id = ${site.id} and ${among}
       and not paused and programs.deleted_at is null and assets.deleted_at is null
       and (last_done_at + make_interval(days => interval_days - coalesce(lead_days, 0) - 2) < ${site.now}
         or last_done_hours + interval_hours - 1 < run_hours)
-      and not exists (
-        select from work_orders
-        where site_id = programs.site_id and program_id = programs.id and ${isUnfinishedSql})
+      and not exists (select from work_orders where ${isOfProgram} and ${isUnfinishedSql})
     order by programs.created_at, programs.id`);
   if (near.length === 0) return [];
 
@@ -45,7 +52,7 @@ async function draftsDue(site: SiteReader, among = sql`true`) {
   const today = siteDateOf(site.now, timezone);
   return near.flatMap((program) => {
     const date = dueDateToday(program, outlookOf(program, program.run_hours, timezone), today);
-    return date ? draftFor(program, dueOn(date, timezone)) : [];
+    return date ? draftFor(program, idFrom(program.id, program.made), dueOn(date, timezone)) : [];
   });
 }
 

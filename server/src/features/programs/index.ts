@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { assets } from '@icm/domain/assets/asset';
 import { invalidInput } from '@icm/domain/problems/general';
 import { lastDoneInFuture } from '@icm/domain/problems/work';
@@ -74,7 +75,7 @@ export const programsFeature: FeatureFactory = () => ({
       const program = await site.getLive(programs, id);
       await site.getLive(assets, program.asset_id);
       await checkAssignee(site, plan.assignee_id);
-      const draft = { ...draftFor(program, due_at), ...plan, id: work_order_id };
+      const draft = { ...draftFor(program, work_order_id ?? randomUUID(), due_at), ...plan };
       return (await issue(site, [{ ...draft, created_by: user.id }]))[0] as WorkOrder;
     }),
 

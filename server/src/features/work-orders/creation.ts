@@ -3,7 +3,7 @@ import { alerts } from '@icm/domain/alerts/alert';
 import { planners } from '@icm/domain/api/access';
 import { assets } from '@icm/domain/assets/asset';
 import { points } from '@icm/domain/points/point';
-import { onlyPlannersAssign } from '@icm/domain/problems/work';
+import { failureAfterRepair, onlyPlannersAssign } from '@icm/domain/problems/work';
 import { createWorkOrder } from '@icm/domain/work-orders/commands';
 import { createOrderFromAlert, draftFromAlert } from '@icm/domain/work-orders/from-alert';
 import { storedLists } from '@icm/domain/work-orders/lists';
@@ -33,6 +33,7 @@ export const creationRoutes = [
   onCommand(createWorkOrder, async (site, input, user) => {
     // A problem that was reported offline is kept, though its asset was deleted meanwhile.
     await site[input.is_request ? 'get' : 'getLive'](assets, input.asset_id, 'asset_id');
+    if (input.failed_at && input.failed_at > site.now) throw failureAfterRepair();
     const { steps, parts } = storedLists(input, [], randomUUID);
     return raise(site, { ...input, steps, parts }, user);
   }),

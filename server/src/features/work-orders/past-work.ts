@@ -13,10 +13,13 @@ export const finishedAtSql = sql<string>`coalesce(closed_at, cancelled_at)`;
 
 function mentions(site: SiteReader, word: string) {
   const number = /^(?:wo-?)?(\d{1,9})$/.exec(word)?.[1];
+  // Lower-casing by the database's locale is the slow part, and only other alphabets need it.
+  const collation = sql.id(/^\p{ASCII}+$/u.test(word) ? 'C' : 'default');
+  const isIn = (text: string) =>
+    sql`strpos(lower(${sql.id(text)} collate ${collation}), ${word}) > 0`;
   return sql`(
-    number = ${number ?? null} or strpos(lower(title), ${word}) > 0 or asset_id in (
-      select id from assets
-      where site_id = ${site.id} and strpos(lower(name || ' ' || tag), ${word}) > 0))`;
+    number = ${number ?? null} or ${isIn('title')} or asset_id in (
+      select id from assets where site_id = ${site.id} and (${isIn('name')} or ${isIn('tag')})))`;
 }
 
 export const pastWorkRoutes = [
