@@ -158,3 +158,24 @@ describe('after the server is restored from a backup', () => {
     expect(await plant.admin.list('/api/assets')).toHaveLength(2);
   });
 });
+
+test('a tab that gets the lead only after its first pull keeps and saves the site', async ({
+  server,
+  plant,
+}) => {
+  await plant.addAsset();
+  const phone = await startPhone(server, plant.admin);
+  const { openStorage } = phone.platform;
+  let elect;
+  const elected = new Promise((resolve) => (elect = resolve));
+  phone.platform.openStorage = async (name) =>
+    Object.assign(await openStorage(name), { whenLeader: () => elected });
+  await phone.signIn(plant.operator);
+
+  phone.goOffline();
+  elect();
+  await phone.sync();
+  expect(phone.records(assets)).toHaveLength(1);
+  await phone.restart();
+  expect(phone.records(assets)).toHaveLength(1);
+});

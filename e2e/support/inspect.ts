@@ -30,7 +30,10 @@ export async function inspect(page, name) {
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(
-        () => new Promise((settled) => requestIdleCallback(() => requestAnimationFrame(settled))),
+        () =>
+          new Promise((settled) =>
+            requestIdleCallback(() => requestAnimationFrame(settled), { timeout: 1000 }),
+          ),
       );
       await page.screenshot({ path: `${folder}/${name}-${size}-${colorScheme}.png` });
     }

@@ -135,9 +135,7 @@ export class SyncEngine {
     if (!this.isFollowing) return void store.dispatch(cacheChanged(emptyCache));
 
     const isTakingOver = this.isLeader && !this.hasPulledAsLeader;
-    // A tab that takes over goes on from the disk, where a restore may not have been noticed yet.
-    if (isTakingOver && this.lastPullAt !== null)
-      store.dispatch(cacheChanged(await this.disk.load()));
+    if (isTakingOver && this.lastPullAt !== null) await this.takeOverDisk();
     this.hasPulledAsLeader ||= isTakingOver;
     this.lastPullAt = platform.clock.now();
 
@@ -145,6 +143,14 @@ export class SyncEngine {
     if (isTakingOver) await this.outbox.forgetOldSent(link.now());
     if (selectQueued(store.getState()).length > 0) void this.send();
   });
+
+  /** Goes on from the disk, where a restore may not have been noticed yet, unless it has no site. */
+  private async takeOverDisk() {
+    const { store, shelves } = this.parts;
+    const saved = await this.disk.load();
+    if (saved.position?.version) store.dispatch(cacheChanged(saved));
+    else await shelves.reportingFailure(this.disk.save(store.getState().cache)).catch(alreadyShown);
+  }
 
   private probe() {
     const { link, platform } = this.parts;

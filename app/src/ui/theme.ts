@@ -1,7 +1,15 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { darkColors, lightColors, widths, type Colors } from './tokens';
 
-export const useIsDark = () => useColorScheme() === 'dark';
+function onSchemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+const isDark = () => Appearance.getColorScheme() === 'dark';
+
+// In a browser `useColorScheme` misses a change between a first render and its effects.
+export const useIsDark = () => useSyncExternalStore(onSchemeChange, isDark);
 
 export const useColors = (): Colors => (useIsDark() ? darkColors : lightColors);
 

@@ -13,7 +13,7 @@ let openLink;
 
 async function fetchNotingFeed(url, init) {
   const response = await nodeFetch(url, init);
-  if (url.endsWith('/api/sync')) {
+  if (url.includes('/api/sync') && feed.size === 0) {
     for (const { collection, records } of (await response.json()).changes)
       feed.set(collection, records);
   }
@@ -58,6 +58,8 @@ const paths = screens.flatMap(({ path }) =>
 );
 
 test.each(paths)('%s renders with the demo plant', async (path) => {
+  // The tab empties the stack, but the screen before may have hidden the tabs.
+  await openLink('/more');
   await act(async () => fireEvent.press(screen.getByRole('link', { name: /More/ })));
   await openLink(addressFor(path));
 
