@@ -53,8 +53,12 @@ const trendSize = { width: 64, height: 28 };
 
 /** Drawn a moment after its field, so that the next stop does not wait for it. */
 const SmallTrend = memo(function SmallTrend({ point }: { point: Point }) {
-  const isDue = useDeferredValue(true, false);
-  return <View style={trendSize}>{isDue && <Sparkline point={point} {...trendSize} />}</View>;
+  const drawn = useDeferredValue<Point | null>(point, null);
+  return (
+    <View style={[trendSize, drawn !== point && { opacity: 0 }]}>
+      {drawn && <Sparkline point={drawn} {...trendSize} />}
+    </View>
+  );
 });
 
 export function PointScale({ value, ...props }: Props & { value: number | null }) {
