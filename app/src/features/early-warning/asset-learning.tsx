@@ -16,12 +16,11 @@ import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Row, RowFrame } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { usePointsOf } from '../points/point-picker';
 import { PointLearning } from './point-learning';
-import { useLearning } from './use-learning';
+import { useLearnablePoints, useLearning } from './use-learning';
 
 function LearningOfPoints({ asset }: { asset: Asset }) {
-  const points = usePointsOf(asset.id);
+  const points = useLearnablePoints(asset.id);
   const { query, progressOf } = useLearning(asset.id);
   const [isOpen, setOpen] = useState(false);
   const watched = points.filter(({ id }) => progressOf(id)?.band).length;
@@ -66,7 +65,7 @@ function LearningOfPoints({ asset }: { asset: Asset }) {
 
 export function AssetLearning({ asset }: { asset: Asset }) {
   const [go, canAdjust] = [useGo(), useCan(setBaseline)];
-  if (usePointsOf(asset.id).length === 0) return null;
+  if (useLearnablePoints(asset.id).length === 0) return null;
   const adjust = canAdjust && (
     <Button
       kind="quiet"

@@ -7,6 +7,8 @@ import { ChartText } from '../trends/chart-backdrop';
 import type { ChartFrame } from '../trends/chart-frame';
 import { useLearning } from './use-learning';
 
+const roomForLabel = 20;
+
 export function NormalBand({ point, x, y, plot }: ChartFrame) {
   const { ink } = useColors();
   const progress = useLearning(point.asset_id).progressOf(point.id);
@@ -28,7 +30,11 @@ export function NormalBand({ point, x, y, plot }: ChartFrame) {
         fill={ink}
         fillOpacity={0.09}
       />
-      <ChartText x={plot.right - 6} y={top - 4} textAnchor="end">
+      <ChartText
+        x={plot.right - 6}
+        y={(bottom - top > roomForLabel ? bottom : top) - 4}
+        textAnchor="end"
+      >
         Normal
       </ChartText>
     </G>

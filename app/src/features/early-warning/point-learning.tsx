@@ -8,7 +8,7 @@ import { Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Hint } from '../../ui/text';
 import { TimeToLimit } from './time-to-limit';
-import { useLearning } from './use-learning';
+import { useLearnablePoints, useLearning } from './use-learning';
 
 export function PointLearning({ point, progress }: { point: Point; progress?: PointProgress }) {
   const [unit, siteTime] = [useUnits()(point.unit), useSiteTime()];
@@ -35,6 +35,7 @@ export function PointLearning({ point, progress }: { point: Point; progress?: Po
 
 export function PointOutlook({ point }: { point: Point }) {
   const { query, progressOf } = useLearning(point.asset_id);
+  if (!useLearnablePoints(point.asset_id).some(({ id }) => id === point.id)) return null;
   return (
     <Section title="Outlook">
       <Card gap="sm">

@@ -6,12 +6,12 @@ import { useCan } from '../../session/hooks';
 import { useRecord } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { usePointsOf } from '../points/point-picker';
+import { useLearnablePoints } from './use-learning';
 
 export function RelearnOffer({ order: { asset_id, kind, closed_at } }: { order: WorkOrder }) {
   const { commands } = useSession();
   const learnsFrom = useRecord(baselines, asset_id)?.learn_from ?? '';
-  const [canRelearn, hasPoints] = [useCan(setBaseline), usePointsOf(asset_id).length > 0];
+  const [canRelearn, hasPoints] = [useCan(setBaseline), useLearnablePoints(asset_id).length > 0];
   if (!canRelearn || !hasPoints || kind !== 'corrective' || !closed_at) return null;
   if (learnsFrom >= closed_at) {
     return <Banner message="Early warning uses only readings taken since this repair." />;
