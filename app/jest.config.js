@@ -9,6 +9,7 @@ const untranspiled = [
   'react-redux',
   'immer',
   'lucide',
+  '@noble',
   'async-mutex',
   'd3-',
   'internmap',

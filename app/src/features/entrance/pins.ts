@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Secrets } from '../../platform/storage';
 
 // A PIN stops a colleague from working under the wrong name. It never leaves the device, where the
@@ -14,7 +14,7 @@ interface StoredPin {
 }
 
 export function pinOf(secrets: Secrets, userId: string) {
-  const hashOf = (pin: string) => bytesToHex(sha256(userId + pin));
+  const hashOf = (pin: string) => bytesToHex(sha256(utf8ToBytes(userId + pin)));
   const read = async () =>
     JSON.parse((await secrets.get(userId, 'pin')) ?? 'null') as StoredPin | null;
   const write = (stored: StoredPin) => secrets.set(userId, 'pin', JSON.stringify(stored));
