@@ -3,12 +3,11 @@ import { everyone } from '../api/access';
 import { endpoint } from '../api/endpoint';
 import { id, instant } from '../api/fields';
 import { points } from '../points/point';
-import { mostPointsAtOnce, pointIdList, rangeInOrder } from '../readings/commands';
+import { pointIdList, rangeInOrder } from '../readings/commands';
 import { manualReadingSchema } from '../readings/reading';
 
 export const mostBuckets = 1000;
 export const mostManualReadings = 2000;
-export const mostTrendsAtOnce = mostPointsAtOnce;
 
 /** Stretches with no readings have no bucket. */
 const bucketSchema = z.object({
