@@ -1,6 +1,7 @@
 import type { Storyline } from './plant';
 import { handovers } from './handovers';
 import { maintenance } from './maintenance';
+import { newDevices } from './new-devices';
 import { purchasing } from './purchasing';
 import { rounds } from './rounds';
 import { sensorReadings } from './sensor-readings';
@@ -8,6 +9,7 @@ import { stores } from './stores';
 
 export const storylines: Storyline[] = [
   sensorReadings,
+  newDevices,
   rounds,
   stores,
   maintenance,

@@ -4,6 +4,7 @@ import { byName } from '@icm/domain/text/search';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { Copyable } from '../../forms/copyable';
 import { TextField } from '../../forms/fields';
 import { FormDialog } from '../../forms/form-screen';
 import { useCommandForm } from '../../forms/use-command-form';
@@ -17,7 +18,7 @@ import { useConfirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { Hint } from '../../ui/text';
-import { Copyable } from '../../forms/copyable';
+import { gatewaysSlot } from './slots';
 
 function NewSecretDialog({
   onCreated,
@@ -104,6 +105,7 @@ export function SecretsScreen() {
           </Hint>
         )}
       </Section>
+      <gatewaysSlot.Fills />
       {isCreating && <NewSecretDialog onCreated={setFresh} onClose={() => setCreating(false)} />}
     </Screen>
   );

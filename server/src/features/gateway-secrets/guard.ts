@@ -1,6 +1,7 @@
 import { nothing } from '@icm/domain/api/fields';
 import { wrongGatewaySecret } from '@icm/domain/problems/equipment';
 import { signal } from '@icm/domain/sync/signals';
+import type { FastifyRequest } from 'fastify';
 import { accessChanged } from '../../auth/callers';
 import { guardedBy } from '../../http/handlers';
 import { bearerToken, type Exchange } from '../../http/route';
@@ -48,9 +49,15 @@ export const knownGateways = perServer(({ bus, database }) => {
   return { holderOf, forget };
 });
 
+/** The password of HTTP Basic, for senders that offer nothing else. Any user name will do. */
+function basicPassword({ headers }: FastifyRequest) {
+  const encoded = /^Basic +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+  return /:(.*)/.exec(Buffer.from(encoded, 'base64').toString())?.[1];
+}
+
 export const onGatewayCall = guardedBy<'gateway', GatewayCall>(
   async (_endpoint, { request, reply, services }) => {
-    const secret = bearerToken(request);
+    const secret = bearerToken(request) ?? basicPassword(request);
     if (!secret) throw wrongGatewaySecret();
     const { siteId, secretId } = await knownGateways(services).holderOf(secret);
     return { request, reply, services, siteId, secretId };

@@ -8,9 +8,12 @@ export interface Sender {
   secretId?: string;
 }
 
+type Listener = (sender: Sender, message: SensorMessage) => void;
+
 /** The one way in for sensors' messages, whichever protocol brought them. */
 export const intakeOf = perServer(({ database, bus, clock }) => {
   const intakes = new Map<string, SiteIntake>();
+  const unregisteredListeners: Listener[] = [];
   // The database may have been restored meanwhile, and would then reuse its version numbers.
   const forgetSetups = () => intakes.forEach((intake) => intake.forgetSetup());
   bus.onLoss(forgetSetups);
@@ -27,13 +30,20 @@ export const intakeOf = perServer(({ database, bus, clock }) => {
      * Resolves once the readings and their alerts are on disk, to the indexes of the messages whose
      * sensor is not registered. After a failure, it is safe to submit the same messages again.
      */
-    submit: ({ siteId, secretId }: Sender, messages: SensorMessage[]) =>
-      intakeFor(siteId).submit(messages, clock.now(), secretId),
+    async submit(sender: Sender, messages: SensorMessage[]) {
+      const unknown = await intakeFor(sender.siteId).submit(messages, clock.now(), sender.secretId);
+      for (const message of unknown.flatMap((place) => messages[place] ?? []))
+        unregisteredListeners.forEach((listener) => listener(sender, message));
+      return unknown;
+    },
 
-    /** The live sensors of a device, one for each channel. Device ids ignore case. */
-    async sensorsOf(siteId: string, deviceId: string) {
+    /** The sender waits for the listener, so it has to be quick. */
+    onUnregistered: (listener: Listener) => void unregisteredListeners.push(listener),
+
+    /** Gives a function from a device's id, in any case, to its live sensors. */
+    async sensorsOf(siteId: string) {
       const setup = await intakeFor(siteId).currentSetup();
-      return setup.channelsOf(deviceId).map(({ sensor }) => sensor);
+      return (deviceId: string) => setup.channelsOf(deviceId).map(({ sensor }) => sensor);
     },
   };
 });
