@@ -1,3 +1,4 @@
+import { updateFormTemplate } from '@icm/domain/forms/commands';
 import { day, minute, second } from '@icm/domain/time/durations';
 import { client } from '../../server/test/support/client';
 import { expect, test } from '../../server/test/support/fixtures';
@@ -154,4 +155,46 @@ test('a route started offline prefills from a round that has not been sent yet',
 
   expect(await submissionsAt(plant)).toHaveLength(2);
   expect(await plant.planner.list(`/api/points/${points[0].id}/readings`)).toHaveLength(1);
+});
+
+test('a number whose point was deleted before the start needs no comment', async ({
+  server,
+  plant,
+}) => {
+  const { round, points } = await addRound(plant);
+  await plant.admin.delete(`/api/points/${points[0].id}`);
+  const phone = await startWalker(server, plant.operator, round);
+  await phone.begin();
+  await phone.enter(0, { temp: { value: 85 } });
+  await phone.submit();
+  await phone.sync();
+  expect(await submissionsAt(plant)).toMatchObject([{ exceptions: { equipment_deleted: 1 } }]);
+});
+
+test('a round is accepted though an offline edit of its form was not', async ({
+  server,
+  plant,
+}) => {
+  const { round, form } = await addRound(plant);
+  const phone = await startWalker(server, plant.planner, round);
+  phone.goOffline();
+  const fields = [temperature, { key: 'flow', label: 'Flow', kind: 'number', point_name: 'Flow' }];
+  await phone.session.commands.queue(updateFormTemplate, { id: form.id, fields });
+  await phone.begin();
+  await phone.enter(0, { temp: { value: 50 } });
+  await phone.submit();
+  await phone.goOnline();
+  expect(await submissionsAt(plant)).toMatchObject([{ stops: [{ form_version: 1 }] }]);
+});
+
+test('a round begun elsewhere starts here without an asset deleted since', async ({
+  server,
+  plant,
+}) => {
+  const { path, assets } = await addRound(plant, { pumps: 2 });
+  const round = await plant.operator.post(`${path}/start`, {});
+  await plant.planner.delete(`/api/assets/${assets[0].id}`);
+  const phone = await startWalker(server, plant.operator, round);
+  await phone.begin();
+  expect(phone.run().draft.stops).toMatchObject([{ tag: 'P102' }]);
 });

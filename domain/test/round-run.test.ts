@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { formFieldSchema } from '../src/forms/field';
+import { visibleFields } from '../src/forms/rules';
 import { statusOf, stepAfter, submissionOf } from '../src/round-run/draft';
 import {
   emptyEntry,
@@ -138,6 +139,16 @@ describe('Quick', () => {
     expect(submissionOf({ round: {}, stops: [] }, [skipped]).stops[0].answers).toEqual({
       b: { value: 55, point_id: 'b', limits },
     });
+  });
+
+  test('a skipped stop keeps a typed follow-up to a prefilled answer', () => {
+    const shown_when = { key: 'running', test: 'is', value: true };
+    const followUp = field('temp', 'number', { required: true, shown_when });
+    const fields = [field('running', 'checkbox'), followUp];
+    const entry = typed('55', followUp, 'metric', quick(fields, { running: true }));
+    const skipped = step({ ...entry, skip_reason: 'Unsafe' }, fields);
+    const [sent] = submissionOf({ round: {}, stops: [] }, [skipped]).stops;
+    expect(visibleFields(fields, sent)).toContain(followUp);
   });
 });
 

@@ -111,6 +111,7 @@ test("another site's ids are unknown in every reference", async ({ server, plant
   const ours = await addRound(plant);
   const [stop] = ours.route.stops;
   const schedule = { route_id: ours.route.id, rrule: 'FREQ=DAILY', due_window_min: 60 };
+  const plan = [{ ...theirs.route.stops[0], form_version: 1 }];
   const calls = [
     [
       '/api/form-templates',
@@ -126,10 +127,9 @@ test("another site's ids are unknown in every reference", async ({ server, plant
       `${ours.path}/submissions`,
       ours.answering({ temp: { value: 50, point_id: theirs.points[0].id } }),
     ],
-    [
-      `${ours.path}/submissions`,
-      { plan: [{ ...theirs.route.stops[0], form_version: 1 }], stops: [] },
-    ],
+    ['/api/rounds', { route_id: ours.route.id, plan }],
+    [`${ours.path}/start`, { plan }],
+    [`${ours.path}/submissions`, { plan, stops: [] }],
     ['/api/readings', { point_id: theirs.points[0].id, value: 50 }],
   ];
   for (const [path, body] of calls) {

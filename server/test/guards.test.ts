@@ -50,7 +50,7 @@ test("no route shows or changes another site's records", async ({ server, plant 
 
   for (const endpoint of endpointsOf(server).filter(({ access }) => Array.isArray(access))) {
     const key = keyOf(endpoint);
-    const [collectionPath, rest] = endpoint.path.split('/:id');
+    const [, collectionPath, rest] = /^(.*?)\/:\w*id\b(.*)$/.exec(endpoint.path) ?? [];
     const input = bodies[key] ?? {};
     const inQuery = endpoint.method === 'GET' || endpoint.accepts;
     const query = inQuery ? `?${new URLSearchParams(input)}` : '';

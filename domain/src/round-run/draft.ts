@@ -1,11 +1,19 @@
 import type { Answer, StopEntry } from '../forms/answer';
+import { namesPoint } from '../forms/field';
 import type { StopField } from '../forms/resolve';
 import { visibleFields } from '../forms/rules';
 import { limitsSchema } from '../points/limits';
 import type { PlannedStop } from '../rounds/plan';
 import type { Round } from '../rounds/round';
 import type { SubmissionInput } from '../submissions/commands';
-import { findingsOf, hasOwnAnswers, obstaclesOf, type DraftEntry, type FormMode } from './entry';
+import {
+  findingsOf,
+  hasOwnAnswers,
+  isOwn,
+  obstaclesOf,
+  type DraftEntry,
+  type FormMode,
+} from './entry';
 import type { History } from './quick';
 
 export interface DraftStop {
@@ -60,17 +68,33 @@ export function currentStep(steps: readonly Step[]): Step | undefined {
 export const stepAfter = (steps: readonly Step[], index: number) =>
   [...steps.slice(index + 1), ...steps.slice(0, index)].find((step) => !isSettled(step));
 
+/**
+ * What the operator saw of a number's point. If it had been deleted they saw no limits, and the
+ * server, which still has them, must not ask for a comment.
+ */
+function pointSeen(field: StopField): Partial<Answer> {
+  if (field.point) return { point_id: field.point.id, limits: limitsSchema.parse(field.point) };
+  const limits = { low_alarm: null, low_warn: null, high_warn: null, high_alarm: null };
+  return namesPoint(field) ? { limits } : {};
+}
+
+/** Nobody vouches for a skipped stop's prefilled answers, but a typed follow-up needs its source. */
+function behindOwnAnswers(fields: StopField[], { answers }: DraftEntry) {
+  return fields.reduceRight<StopField[]>((later, field) => {
+    const isSource = later.some(({ shown_when }) => shown_when?.key === field.key);
+    return isSource || isOwn(answers[field.key]) ? [field, ...later] : later;
+  }, []);
+}
+
 function entryToSend({ stop, entry }: Step): StopEntry {
   const { presence = 'unconfirmed', skip_reason, not_running } = entry;
+  const visible = visibleFields(stop.fields, entry);
   const answers: Record<string, Answer> = {};
-  for (const { key, point } of visibleFields(stop.fields, entry)) {
-    const answer = entry.answers[key];
-    // Nobody looked at a skipped stop, so nothing is vouched for as unchanged.
-    if (!answer || (skip_reason && answer.carried_from)) continue;
+  for (const field of skip_reason ? behindOwnAnswers(visible, entry) : visible) {
+    const answer = entry.answers[field.key];
+    if (!answer) continue;
     const { typed, is_doubted, ...sent } = answer;
-    answers[key] = point
-      ? { ...sent, point_id: point.id, limits: limitsSchema.parse(point) }
-      : sent;
+    answers[field.key] = { ...sent, ...pointSeen(field) };
   }
   return { stop_id: stop.planned.id, presence, skip_reason, not_running, answers };
 }

@@ -31,6 +31,7 @@ export const lowestRank = {
 export const validInput = {
   'POST /api/round-schedules/:id/pause': { reason: 'Shutdown' },
   'POST /api/rounds/:id/cancel': { reason: 'Shutdown' },
+  'POST /api/rounds/:round_id/submissions': { stops: [] },
 };
 
 export async function samples(plant) {

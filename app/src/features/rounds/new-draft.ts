@@ -1,3 +1,4 @@
+import { isLive } from '@icm/domain/api/collection';
 import { assets } from '@icm/domain/assets/asset';
 import type { FormField } from '@icm/domain/forms/field';
 import { formTemplates, formVersions } from '@icm/domain/forms/form-template';
@@ -24,8 +25,16 @@ export function resolvedAt(state: State, assetId: string, fields: readonly FormF
   return fieldResolver([...own, ...named])(fields, assetId);
 }
 
+const versionsOf = (state: State, formId: string) =>
+  selectRecordsWhere(state, formVersions, 'form_template_id', formId);
+
+/** An edit that is not sent yet does not count: the server may refuse it, or number it otherwise. */
+const newestVersion = (state: State, formId: string) => ({
+  version: Math.max(1, ...versionsOf(state, formId).map(({ version }) => version)),
+});
+
 function fieldsAt(state: State, { asset_id, form_template_id, form_version }: PlannedStop) {
-  const versions = selectRecordsWhere(state, formVersions, 'form_template_id', form_template_id);
+  const versions = versionsOf(state, form_template_id);
   const { fields } = needed(
     versions.find(({ version }) => version === form_version) ??
       selectRecord(state, formTemplates, form_template_id),
@@ -36,14 +45,16 @@ function fieldsAt(state: State, { asset_id, form_template_id, form_version }: Pl
 /** Copies everything that a round needs out of the cache. */
 export function newDraft(state: State, round: Round, mode: FormMode, submissionId: string): Draft {
   const route = needed(selectRecord(state, routes, round.route_id));
-  const plan = round.plan ?? planOf(route.stops, (id) => selectRecord(state, formTemplates, id));
+  const plan = round.plan ?? planOf(route.stops, (id) => newestVersion(state, id));
   const historyAt = historyIn(selectRecordsWhere(state, submissions, 'route_id', route.id));
-  if (plan.length === 0) throw new Error('This route has no stops left. Tell a planner.');
 
-  const stops = plan.map((planned) => {
-    const { name, tag } = needed(selectRecord(state, assets, planned.asset_id));
+  const stops = plan.flatMap((planned) => {
+    const asset = needed(selectRecord(state, assets, planned.asset_id));
+    if (!isLive(asset)) return [];
     const fields = fieldsAt(state, planned);
-    return { planned, name, tag, fields, history: historyAt(planned, fields) };
+    const history = historyAt(planned, fields);
+    return { planned, name: asset.name, tag: asset.tag, fields, history };
   });
+  if (stops.length === 0) throw new Error('This route has no stops left. Tell a planner.');
   return { round, route_name: route.name, submission_id: submissionId, mode, stops };
 }

@@ -28,7 +28,7 @@ import { onCommand } from '../../http/handlers';
 import { source } from '../../sync/source';
 import { checkAssignee } from '../users/membership';
 import { isOpen, missedSweep } from './missed';
-import { currentPlan } from './plans';
+import { startingPlan } from './plans';
 
 /** Older rounds and submissions stay on the server. */
 export const startOfRecentPast = (now: number) => toInstant(now - 7 * day);
@@ -46,14 +46,14 @@ export const roundsFeature: FeatureFactory = () => ({
   sweeps: [missedSweep],
   routes: [
     onCommand(startRouteNow, async (site, input, user) => {
-      const plan = input.plan ?? (await currentPlan(site, input.route_id));
+      const plan = await startingPlan(site, input.route_id, input.plan);
       return site.insert(rounds, { ...input, ...startingOnDemand(actor(site, user)), plan });
     }),
 
     onCommand(startRound, async (site, { id, plan }, user) => {
       const round = await site.get(rounds, id);
       if (!mayWork(round, user)) return round;
-      const kept = plan ?? (await currentPlan(site, round.route_id));
+      const kept = await startingPlan(site, round.route_id, plan);
       return site.update(rounds, { id, ...starting(round, kept, actor(site, user)) });
     }),
 

@@ -1,8 +1,7 @@
 import { isLive } from '@icm/domain/api/collection';
-import { assets, type Asset } from '@icm/domain/assets/asset';
+import type { Asset } from '@icm/domain/assets/asset';
 import type { StopEntry } from '@icm/domain/forms/answer';
 import type { FormField } from '@icm/domain/forms/field';
-import { formVersions } from '@icm/domain/forms/form-template';
 import { fieldResolver } from '@icm/domain/forms/resolve';
 import { points } from '@icm/domain/points/point';
 import { invalidField, notFound } from '@icm/domain/problems/general';
@@ -13,7 +12,7 @@ import type { SubmissionInput } from '@icm/domain/submissions/commands';
 import type { WalkedStop } from '@icm/domain/submissions/recording';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
-import { planFor } from '../rounds/plans';
+import { loadPlan, planFor } from '../rounds/plans';
 import { stopsEverOn } from '../routes/former-stops';
 import { pointsAt } from '../routes/queries';
 
@@ -31,15 +30,6 @@ async function stopsWalked(site: SiteReader, round: Round, route: Route, input: 
   return stops;
 }
 
-async function versionsUsed(site: SiteReader, stops: PlannedStop[]) {
-  const formIds = stops.map((stop) => stop.form_template_id);
-  const versions = stops.map((stop) => stop.form_version);
-  return site.where(
-    formVersions,
-    sql`(form_template_id, version) in (select * from unnest(${formIds}::uuid[], ${versions}::int[]))`,
-  );
-}
-
 /** An answer stays with the point that the operator saw, whatever has that name now. */
 function pinned(field: FormField, entry: StopEntry): FormField {
   const point_id = entry.answers[field.key]?.point_id;
@@ -54,23 +44,12 @@ export async function retrace(
   input: SubmissionInput,
 ) {
   const stops = await stopsWalked(site, round, route, input);
-  const visited = await site.findMany(
-    assets,
-    stops.map((stop) => stop.asset_id),
-  );
-  const forms = await versionsUsed(site, stops);
+  const loaded = await loadPlan(site, stops);
+  const asked = loaded.flatMap(({ form }) => form.fields);
   const answers = input.stops.flatMap((entry) => Object.values(entry.answers));
-  const resolve = fieldResolver(
-    await pointsAt(site, stops, [...forms.flatMap((form) => form.fields), ...answers]),
-  );
+  const resolve = fieldResolver(await pointsAt(site, stops, [...asked, ...answers]));
 
-  return stops.flatMap((stop): (WalkedStop & { asset: Asset })[] => {
-    const asset = visited.find(({ id }) => id === stop.asset_id);
-    const form = forms.find(
-      (one) => one.form_template_id === stop.form_template_id && one.version === stop.form_version,
-    );
-    if (!asset || !form) throw notFound(asset ? formVersions.noun : assets.noun, 'plan');
-
+  return loaded.flatMap(({ stop, asset, form }): (WalkedStop & { asset: Asset })[] => {
     const sent = input.stops.find(({ stop_id }) => stop_id === stop.id);
     if (!sent && !isLive(asset)) return [];
     const entry = sent ?? { stop_id: stop.id, answers: {} };
