@@ -3,6 +3,7 @@ import { createContext, type ComponentType } from 'react';
 import type { SectionName } from './navigation/sections';
 import type { Fill } from './navigation/slots';
 import type { SessionExtension } from './session/session';
+import type { State } from './store/store';
 
 export interface ScreenDefinition {
   /** Its address, such as `/assets/:id?`. */
@@ -23,6 +24,8 @@ export interface AppFeature extends SessionExtension {
   screens?: ScreenDefinition[];
   /** Parts that appear in the screens of features which do not know this one. */
   fills?: Fill[];
+  /** Work that is begun on the device and sent only when finished. Sign-out names what is left. */
+  drafts?: { noun: string; count: (state: State) => number };
 }
 
 export const FeaturesContext = createContext<AppFeature[]>([]);

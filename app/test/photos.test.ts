@@ -3,6 +3,7 @@ import { expect, test } from '../../server/test/support/fixtures';
 import { jpeg } from '../../server/test/support/photos';
 import { keepPhoto, keptPicture, photoShelf } from '../src/features/photos/kept-photos';
 import { photoQueueOf, photoSending } from '../src/features/photos/photo-queue';
+import { recoverShots, shotShelf, takeShot } from '../src/features/photos/shots';
 import { networks, startPhone } from './support/phone';
 
 const picture = jpeg.toString('base64');
@@ -93,4 +94,21 @@ test('a sent photo leaves the device after a week', async ({ server, plant }) =>
     await phone.sendPhotos();
     expect(await keptPicture(phone.session, id)).toBe(kept);
   }
+});
+
+test('a shot is recovered for its input if the app was closed behind the camera', async ({
+  server,
+  plant,
+}) => {
+  const phone = await phoneWithCamera(server, plant.operator);
+  const shots = () => shotShelf.select(phone.session.store.getState());
+  phone.platform.photos = { take: () => new Promise(() => undefined) };
+  void takeShot(phone.session, 'camera', 'stop 41', 'Gland');
+  await expect.poll(shots).toHaveProperty('stop 41');
+
+  await phone.restart();
+  phone.platform.photos = { recover: async () => picture };
+  await recoverShots(phone.session);
+  await phone.sendPhotos();
+  expect(await authorsOf(server, shots()['stop 41'].photoId)).toEqual([plant.operator.id]);
 });

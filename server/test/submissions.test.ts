@@ -246,10 +246,10 @@ describe('work is never lost', () => {
 
 test('one reading taken on demand follows the same rules', async ({ plant }) => {
   const { points } = await addRoute(plant);
-  const reading = { id: randomUUID(), point_id: points[0].id, value: 85 };
+  const reading = { id: randomUUID(), point_id: points[0].id, value: 85, entered_at: at('06:30') };
   expect(await plant.operator.status('POST', '/api/readings', reading)).toBe(400);
   const send = () =>
-    plant.operator.post('/api/readings', { ...reading, comment: 'Hot' }, doneAt(at('06:30')));
+    plant.operator.post('/api/readings', { ...reading, comment: 'Hot' }, doneAt(at('06:45')));
   await send();
   await send();
   expect(await readingsOf(plant, points[0])).toMatchObject([{ value: 85, taken_at: at('06:30') }]);

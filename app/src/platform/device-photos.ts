@@ -1,9 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 import type { Photos } from './photos';
 
@@ -28,13 +30,19 @@ async function shrink({ uri, width, height }: ImagePickerAsset) {
   return saved.base64 ?? null;
 }
 
+function pictureIn({ assets }: ImagePickerResult) {
+  if (!assets?.[0]) return null;
+  return shrink(assets[0]).catch((cause: unknown) => {
+    throw new Error('That picture could not be read. Try another.', { cause });
+  });
+}
+
 export const devicePhotos: Photos = {
-  async take(source) {
-    const result = await (source === 'camera' ? launchCamera() : launchImageLibraryAsync());
-    const picture = result.assets?.[0];
-    if (!picture) return null;
-    return shrink(picture).catch((cause: unknown) => {
-      throw new Error('That picture could not be read. Try another.', { cause });
-    });
+  take: async (source) =>
+    pictureIn(await (source === 'camera' ? launchCamera() : launchImageLibraryAsync())),
+
+  async recover() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? pictureIn(result) : null;
   },
 };

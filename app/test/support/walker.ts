@@ -3,6 +3,7 @@ import { withAnswer } from '@icm/domain/round-run/entry';
 import { toInstant } from '@icm/domain/time/durations';
 import { photoSending } from '../../src/features/photos/photo-queue';
 import { draftKeeping, draftsOf } from '../../src/features/rounds/drafts';
+import { entriesOf } from '../../src/features/rounds/entries';
 import { beginRound, submit, visit } from '../../src/features/rounds/round-actions';
 import { startPhone } from './phone';
 
@@ -27,7 +28,7 @@ export async function startWalker(server, person, round) {
           withAnswer(entry, key, { ...answer, entered_at }),
         );
       }
-      return drafts.save();
+      return entriesOf(phone.session).save();
     },
     /** Lets this many more writes reach the disk. Returns the function that mends it. */
     breakDiskAfter(writes) {

@@ -16,10 +16,13 @@ export interface WalkedStop {
   entry: StopEntry;
 }
 
+/** When a value was typed, which cannot be after the work was finished. */
+export const timeOfEntry = ({ entered_at }: Pick<Answer, 'entered_at'>, finishedAt: string) =>
+  entered_at && entered_at < finishedAt ? entered_at : finishedAt;
+
 function recordAnswer(field: StopField, answer: Answer | undefined, finishedAt: string) {
   const value = answer && !isBlank(answer.value) ? answer.value : null;
   const carriedFrom = value === null ? null : (answer?.carried_from ?? null);
-  const enteredAt = answer?.entered_at ?? finishedAt;
   const limits = answer?.limits ?? field.point;
   return {
     key: field.key,
@@ -29,7 +32,7 @@ function recordAnswer(field: StopField, answer: Answer | undefined, finishedAt: 
     comment: answer?.comment ?? null,
     // A limit tightened meanwhile raises an alert, so the reviewer should see that value too.
     finding: carriedFrom ? null : (findingOf(field, { value }) ?? findingOf(field, answer)),
-    entered_at: enteredAt < finishedAt ? enteredAt : finishedAt,
+    entered_at: timeOfEntry(answer ?? {}, finishedAt),
     carried_from: carriedFrom,
     point_id: field.point?.id ?? null,
     unit: field.point?.unit ?? null,

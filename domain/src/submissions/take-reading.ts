@@ -13,7 +13,7 @@ export const takeReading = endpoint({
   status: 201,
   access: everyone,
   input: answerSchema
-    .pick({ comment: true, limits: true })
+    .pick({ comment: true, entered_at: true, limits: true })
     .extend({ id: id.optional(), point_id: id, value: z.number() }),
   output: manualReadingSchema.pick({
     id: true,

@@ -10,6 +10,7 @@ import { Banner } from '../../ui/banner';
 import { secret } from '../../ui/inputs/text-box';
 import { Text } from '../../ui/text';
 import { useActiveUsers } from '../users/people';
+import { useDraftsInWords } from './use-drafts';
 
 export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
   const { api, platform } = useSession();
@@ -45,7 +46,10 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const [device, session, site] = [useDevice(), useSession(), useSite()];
   const isAlone = useActiveUsers().length === 1;
+  const drafts = useDraftsInWords();
   const form = useCommandForm(deleteAccount, { password: '' }, async ({ password }) => {
+    if (drafts && !isAlone)
+      throw new Error(`You have begun ${drafts}. Finish or discard that work first.`);
     await session.link.onWake.tell();
     if (selectUnsentCount(session.store.getState()) > 0)
       throw new Error('You have work that is not sent yet. Let it sync first.');

@@ -13,14 +13,18 @@ import { Row } from '../../ui/row';
 import { ChangePasswordDialog, DeleteAccountDialog } from './account-dialogs';
 import { SharedDevice } from './shared-device';
 import { OthersOnDevice } from './switch-person';
+import { useDraftsInWords } from './use-drafts';
 
 function useSignOut() {
   const [device, session, confirm] = [useDevice(), useSession(), useConfirm()];
+  const drafts = useDraftsInWords();
   return async () => {
     await session.link.onWake.tell();
     const state = session.store.getState();
     const [unsent, refused] = [selectUnsentCount(state), selectRefused(state).length];
     const message = [
+      drafts !== '' &&
+        `You have begun ${drafts}. Nobody sees that work until you sign in on this device again and finish it.`,
       unsent > 0 &&
         `${counted(unsent, 'item')} could not be sent yet. Unsent work stays on this device and goes out under your name when the connection returns.`,
       refused > 0 &&

@@ -1,4 +1,5 @@
 import { mostPhotos } from '@icm/domain/photos/photo';
+import { useRoute } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import useLatestCallback from 'use-latest-callback';
@@ -8,25 +9,29 @@ import { Button } from '../../ui/button';
 import { Labelled, type InputProps } from '../../ui/inputs/labelled';
 import { Inline, Stack } from '../../ui/layout';
 import { Hint } from '../../ui/text';
-import { keepPhoto } from './kept-photos';
 import { PhotoStrip } from './photo-strip';
+import { useRecoveredPhoto } from './shot-recovery';
+import { takeShot } from './shots';
 
 type Props = InputProps<string[]> & {
+  /** Tells this input from all others, and is the same after the app has been restarted. */
+  place: string;
   /** The size for use on a round. */
   large?: boolean;
 };
 
 /** The photos and the buttons that add one, for a place that shows the label itself. */
-export function PhotoButtons({ label, value, onChange, large }: Props) {
+export function PhotoButtons({ label, value, onChange, place, large }: Props) {
   const session = useSession();
   const ids = value ?? [];
 
   // Shrinking takes a moment, in which another photo can be added or removed.
   const append = useLatestCallback((id: string) => onChange([...ids, id]));
+  useRecoveredPhoto(place, append);
 
   async function add(source: PhotoSource) {
-    const picture = await session.platform.photos.take(source);
-    if (picture !== null) await append(await keepPhoto(session, picture, label));
+    const id = await takeShot(session, source, place, label);
+    if (id !== null) await append(id);
   }
 
   const look = { large, style: { flexGrow: 1 } };
@@ -52,8 +57,11 @@ export function PhotoButtons({ label, value, onChange, large }: Props) {
 }
 
 /** Its value is a list of photo ids. Each photo is on disk and queued before it joins the list. */
-export const PhotoInput = (props: Props) => (
-  <Labelled label={props.label} hint={props.hint} error={props.error}>
-    <PhotoButtons {...props} />
-  </Labelled>
-);
+export function PhotoInput(props: Omit<Props, 'place'>) {
+  const { name, params = {} } = useRoute();
+  return (
+    <Labelled label={props.label} hint={props.hint} error={props.error}>
+      <PhotoButtons {...props} place={JSON.stringify([name, params, props.label])} />
+    </Labelled>
+  );
+}

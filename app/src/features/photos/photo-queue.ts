@@ -14,6 +14,7 @@ import {
   photosIn,
   type KeptPhoto,
 } from './kept-photos';
+import { shotShelf } from './shots';
 
 const keepSentMs = 7 * day;
 
@@ -130,6 +131,6 @@ class PhotoQueue {
 export const photoQueueOf = perSession((session) => new PhotoQueue(session));
 
 export const photoSending: SessionExtension = {
-  shelves: [photoShelf],
+  shelves: [photoShelf, shotShelf],
   whileSignedIn: (session) => photoQueueOf(session).start(),
 };

@@ -1,12 +1,16 @@
 import type { AppFeature } from '../../feature';
+import { todaySlot } from '../home/slots';
 import { pointActionSlot } from '../points/slots';
 import { takeReadingAddress } from '../rounds/rounds-screen';
+import { selectDraftedPoints } from './reading-drafts';
 import { RunScreen } from './run-screen';
 import { TakeReadingButton, TakeReadingScreen } from './take-reading';
+import { UnsavedReadings } from './unsaved-readings';
 
 const withKeypad = { section: 'rounds', fullScreen: true } as const;
 
 export const roundRunFeature: AppFeature = {
+  drafts: { noun: 'reading', count: (state) => selectDraftedPoints(state).length },
   screens: [
     { path: '/rounds/:id/run', title: 'Round', component: RunScreen, ...withKeypad },
     {
@@ -16,5 +20,5 @@ export const roundRunFeature: AppFeature = {
       ...withKeypad,
     },
   ],
-  fills: [pointActionSlot.fill(TakeReadingButton, 50)],
+  fills: [pointActionSlot.fill(TakeReadingButton, 50), todaySlot.fill(UnsavedReadings, 21)],
 };

@@ -1,13 +1,12 @@
 import { formFieldSchema } from '@icm/domain/forms/field';
 import { breachOf, limitsSchema } from '@icm/domain/points/limits';
 import type { Point } from '@icm/domain/points/point';
-import { emptyEntry, hasOwnAnswers } from '@icm/domain/round-run/entry';
+import { hasOwnAnswers } from '@icm/domain/round-run/entry';
 import { takeReading } from '@icm/domain/submissions/take-reading';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useMemo, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useGo, useParams } from '../../navigation/go';
-import { useLeaveGuard } from '../../navigation/leave-guard';
 import { Screen } from '../../navigation/screen';
 import { useSession } from '../../session/context';
 import { useUnits } from '../../session/hooks';
@@ -23,6 +22,9 @@ import { RevealingScroll } from '../forms/field-input/revealing-scroll';
 import { useFilling } from '../forms/field-input/use-filling';
 import { PointPicker, usePointLookup } from '../points/point-picker';
 import { takeReadingAddress } from '../rounds/rounds-screen';
+import { useReadingDraft } from './reading-drafts';
+
+export const readingAddress = (pointId: string) => `${takeReadingAddress}?point=${pointId}`;
 
 const key = 'reading';
 
@@ -52,34 +54,31 @@ export function TakeReadingScreen() {
   const [pointId, setPointId] = useState(useParams<'point'>().point ?? null);
   const { point, asset } = usePointLookup()(pointId);
   const fields = useMemo(() => (point ? [fieldFor(point)] : []), [point]);
-  const [entry, setEntry] = useState(emptyEntry);
+  const { entry, onChange, remove } = useReadingDraft(pointId ?? '');
   const [saved, setSaved] = useState<SavedReading>();
-  useLeaveGuard(hasOwnAnswers(entry));
 
   async function save() {
-    const { value, comment } = entry.answers[key] ?? {};
+    const { value, comment, entered_at } = entry.answers[key] ?? {};
     if (!point || typeof value !== 'number') return;
     const label = `${asset?.name}, ${point.name}: ${unitOf(point.unit).format(value)}`;
     const seen = { point_id: point.id, limits: limitsSchema.parse(point) };
     const id = platform.randomId();
-    await commands.queue(takeReading, { id, value, comment, ...seen }, label);
-    setEntry(emptyEntry);
+    const reading = { id, value, comment, entered_at, ...seen };
+    await remove((changes) => commands.queue(takeReading, reading, label, changes));
     setSaved({ id, label, isAlarm: breachOf(value, point)?.severity === 'alarm' });
   }
 
-  function pick(id: string | null) {
-    setPointId(id);
-    setEntry(emptyEntry);
-  }
-
   const onDone = useAction(save).run;
-  const filling = useFilling({ id: pointId ?? '', fields, entry, onChange: setEntry, onDone });
+  const filling = useFilling({ id: pointId ?? '', fields, entry, onChange, onDone });
   return (
     <Screen narrow scroll={false} footer={point && <Keypad filling={filling} nextLabel="Save" />}>
       <RevealingScroll>
-        <PointPicker label="Point" value={pointId} onChange={pick} />
+        <PointPicker label="Point" value={pointId} onChange={setPointId} />
         {saved && <SavedNote {...saved} />}
         <FieldInputs filling={filling} />
+        {hasOwnAnswers(entry) && (
+          <Button kind="quiet" label="Discard reading" onPress={() => remove()} />
+        )}
       </RevealingScroll>
     </Screen>
   );
@@ -93,7 +92,7 @@ export function TakeReadingButton({ point, style }: { point: Point; style: ViewS
       aria-label={`Take a reading of ${point.name}`}
       icon={Gauge}
       style={style}
-      onPress={() => go.to(`${takeReadingAddress}?point=${point.id}`)}
+      onPress={() => go.to(readingAddress(point.id))}
     />
   );
 }

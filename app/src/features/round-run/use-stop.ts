@@ -6,7 +6,7 @@ import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { useSession } from '../../session/context';
 import { useFilling } from '../forms/field-input/use-filling';
-import { draftsOf, type Run } from '../rounds/drafts';
+import { draftsOf, entryKey, type Run } from '../rounds/drafts';
 import { visit } from '../rounds/round-actions';
 import type { StopAction } from './stop-bar';
 
@@ -30,7 +30,7 @@ export function useStop(run: Run, { index, stop, entry }: Step) {
     if (entry.presence === 'scanned' && !next.entry.presence) setDialog('scan');
   }
 
-  const id = `${stop.planned.id}/${entry.not_running ? 'stopped' : 'running'}`;
+  const id = `${entryKey(run.draft, stop)}/${entry.not_running ? 'stopped' : 'running'}`;
   const { fields, history } = stop;
   const filling = useFilling({ id, fields, history, entry, onChange, onDone: leave });
 

@@ -1,20 +1,22 @@
 import type { Draft, DraftStop, Step } from '@icm/domain/round-run/draft';
-import { emptyEntry, type DraftEntry } from '@icm/domain/round-run/entry';
+import type { DraftEntry } from '@icm/domain/round-run/entry';
 import { repeat } from '@icm/domain/time/clock';
 import { second } from '@icm/domain/time/durations';
-import type { StorageChange } from '../../platform/storage';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { perSession, type Session, type SessionExtension } from '../../session/session';
 import { shelf } from '../../store/shelves';
-import { Listeners } from '../../sync/listeners';
-import { oneAtATime } from '../../sync/one-at-a-time';
+import { entriesOf, entryShelf, type Write } from './entries';
 
 /** By round id. */
 export const draftShelf = shelf<Draft>('round-drafts');
 
-/** One small document for each stop, so that a key press writes little however long the round. */
-const entryShelf = shelf<DraftEntry>('round-entries');
+export const entryKey = (draft: Draft, stop: DraftStop) =>
+  `${draft.submission_id}/${stop.planned.id}`;
 
-const entryKey = (draft: Draft, stop: DraftStop) => `${draft.submission_id}/${stop.planned.id}`;
+// Every stop is looked up several times at each key press, and a new key would be hashed each time.
+const keyedStops = weakMapMemoize((draft: Draft) =>
+  draft.stops.map((stop) => ({ key: entryKey(draft, stop), stop })),
+);
 
 /** A draft with everything that has been entered so far. */
 export interface Run {
@@ -22,21 +24,11 @@ export interface Run {
   steps: Step[];
 }
 
-type Write = (changes: StorageChange[]) => Promise<void>;
-
-/** The rounds that one person has begun on this device. An entry shows at once and is then saved. */
+/** The rounds that one person has begun on this device. */
 class Drafts {
-  private readonly onEntered = new Listeners();
   private readonly runs = new WeakMap<Draft, Run>();
-  /** Entries stay here until they are on disk, so that a failed save can be tried again. */
-  private readonly unsaved = new Map<string, DraftEntry>();
 
   constructor(private readonly session: Session) {}
-
-  readonly subscribe = (listener: () => void) => {
-    const stops = [this.onEntered.add(listener), this.session.store.subscribe(listener)];
-    return () => stops.forEach((stop) => stop());
-  };
 
   /** The same objects for as long as nothing in them has changed. */
   run(roundId: string): Run | undefined {
@@ -45,8 +37,9 @@ class Drafts {
     if (!draft) return undefined;
 
     const before = this.runs.get(draft)?.steps;
-    const steps = draft.stops.map((stop, index) => {
-      const entry = this.entry(entryKey(draft, stop));
+    const entries = entriesOf(this.session);
+    const steps = keyedStops(draft).map(({ key, stop }, index) => {
+      const entry = entries.get(key);
       return before?.[index]?.entry === entry ? before[index] : { index, stop, entry };
     });
     if (!before?.every((step, index) => step === steps[index]))
@@ -55,44 +48,20 @@ class Drafts {
   }
 
   enter(draft: Draft, stop: DraftStop, change: (entry: DraftEntry) => DraftEntry) {
-    const key = entryKey(draft, stop);
-    this.unsaved.set(key, change(this.entry(key)));
-    void this.onEntered.tell();
-    void this.save();
+    entriesOf(this.session).change(entryKey(draft, stop), change);
   }
 
-  /** Never rejects: a failure shows as a banner on every screen. */
-  readonly save = oneAtATime(async () => {
-    const saving = [...this.unsaved];
-    try {
-      await this.session.shelves.save(entryShelf, Object.fromEntries(saving));
-    } catch {
-      return;
-    }
-    for (const [key, entry] of saving)
-      if (this.unsaved.get(key) === entry) this.unsaved.delete(key);
-  });
-
-  /** `write` stores the changes together with a command, so a crash leaves both or neither. */
   async add(draft: Draft, write: Write) {
     await write([{ area: draftShelf.area, key: draft.round.id, value: JSON.stringify(draft) }]);
     await this.session.shelves.load([draftShelf.area]);
   }
 
-  async remove(draft: Draft, write: Write) {
-    const keys = draft.stops.map((stop) => entryKey(draft, stop));
-    await this.save();
-    await write([
-      { area: draftShelf.area, key: draft.round.id, value: null },
-      ...keys.map((key) => ({ area: entryShelf.area, key, value: null })),
-    ]);
-    await this.session.shelves.load([draftShelf.area, entryShelf.area]);
-    for (const key of keys) this.unsaved.delete(key);
-  }
-
-  private entry(key: string) {
-    const saved = entryShelf.select(this.session.store.getState());
-    return this.unsaved.get(key) ?? saved[key] ?? emptyEntry;
+  remove(draft: Draft, write: Write) {
+    const keys = keyedStops(draft).map(({ key }) => key);
+    return entriesOf(this.session).remove(keys, async (changes) => {
+      await write([{ area: draftShelf.area, key: draft.round.id, value: null }, ...changes]);
+      await this.session.shelves.load([draftShelf.area]);
+    });
   }
 }
 
@@ -103,5 +72,5 @@ const retrySaveEveryMs = 5 * second;
 export const draftKeeping: SessionExtension = {
   shelves: [draftShelf, entryShelf],
   whileSignedIn: (session) =>
-    repeat(session.platform.clock, retrySaveEveryMs, () => void draftsOf(session).save()),
+    repeat(session.platform.clock, retrySaveEveryMs, () => void entriesOf(session).save()),
 };

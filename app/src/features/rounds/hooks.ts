@@ -11,15 +11,16 @@ import { useSession } from '../../session/context';
 import { useMe } from '../../session/hooks';
 import { useLookup, useRecords, useStoreValue } from '../../store/hooks';
 import { draftShelf, draftsOf, type Run } from './drafts';
+import { entriesOf } from './entries';
 import { beginRound, beginRoute, visit } from './round-actions';
 
 const neverChanges = () => () => undefined;
 
 /** A screen that is out of view does not follow the run, so it adds nothing to a key press. */
 export function useRunValue<Value>(roundId: string, select: (run: Run | undefined) => Value) {
-  const drafts = draftsOf(useSession());
-  const subscribe = useIsFocused() ? drafts.subscribe : neverChanges;
-  return useSyncExternalStore(subscribe, () => select(drafts.run(roundId)));
+  const session = useSession();
+  const subscribe = useIsFocused() ? entriesOf(session).subscribe : neverChanges;
+  return useSyncExternalStore(subscribe, () => select(draftsOf(session).run(roundId)));
 }
 
 export const useRun = (roundId: string) => useRunValue(roundId, (run) => run);

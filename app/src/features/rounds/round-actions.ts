@@ -10,6 +10,7 @@ import { toInstant } from '@icm/domain/time/durations';
 import type { Session } from '../../session/session';
 import { lastAnswerTo } from '../forms/field-input/last-answer';
 import { draftShelf, draftsOf, type Run } from './drafts';
+import { writeAlone } from './entries';
 import { newDraft } from './new-draft';
 
 async function begin(
@@ -78,6 +79,6 @@ export function discard(session: Session, { draft }: Run) {
   return draftsOf(session).remove(draft, (changes) =>
     schedule_id === null && assignee_id === session.account.id
       ? session.commands.queue(discardRound, { id }, `Discard ${draft.route_name}`, changes)
-      : session.shelves.save(draftShelf, {}, changes),
+      : writeAlone(session)(changes),
   );
 }

@@ -7,6 +7,7 @@ import { points } from '@icm/domain/points/point';
 import { invalidField } from '@icm/domain/problems/general';
 import { formInUse } from '@icm/domain/problems/rounds';
 import { submitRound } from '@icm/domain/submissions/commands';
+import { timeOfEntry } from '@icm/domain/submissions/recording';
 import { submissions } from '@icm/domain/submissions/submission';
 import { takeReading } from '@icm/domain/submissions/take-reading';
 import { sql } from 'kysely';
@@ -48,7 +49,8 @@ export const submissionsFeature: FeatureFactory = () => ({
       if (breachOf(value, limits ?? point) && !isComment(comment)) {
         throw invalidField('comment', commentNeeded);
       }
-      const reading = { id, point_id, value, comment, taken_at: site.actedAt, taken_by: user.id };
+      const taken_at = timeOfEntry(input, site.actedAt);
+      const reading = { id, point_id, value, comment, taken_at, taken_by: user.id };
       await recordManualReadings(site, [reading]);
       return reading;
     }),

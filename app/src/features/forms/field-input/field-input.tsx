@@ -1,3 +1,4 @@
+import type { FormField } from '@icm/domain/forms/field';
 import type { LastAnswer } from '@icm/domain/round-run/quick';
 import { memo, useContext, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
@@ -17,13 +18,13 @@ import type { FieldProps, Filling } from './use-filling';
 import { useVerdict } from './use-verdict';
 
 /** The inputs that need the card's whole width. */
-function WideInput(props: FieldProps) {
+function WideInput({ place, ...props }: FieldProps & { place: string }) {
   const { field, answer, actions } = props;
   const onChange = (value: string | string[]) => actions.answer(field, { value });
   if (field.kind === 'choice') return <PickInput {...props} />;
   if (field.kind === 'photo') {
     const ids = Array.isArray(answer?.value) ? answer.value : [];
-    return <PhotoButtons large label={field.label} value={ids} onChange={onChange} />;
+    return <PhotoButtons large place={place} label={field.label} value={ids} onChange={onChange} />;
   }
   if (field.kind !== 'text') return null;
   return (
@@ -40,6 +41,7 @@ function WideInput(props: FieldProps) {
 }
 
 interface Props extends FieldProps {
+  place: string;
   isActive: boolean;
   hasKeypad: boolean;
   error?: string;
@@ -47,7 +49,7 @@ interface Props extends FieldProps {
 }
 
 const FieldInput = memo(function FieldInput(all: Props) {
-  const { isActive, hasKeypad, error, earlier, ...props } = all;
+  const { place, isActive, hasKeypad, error, earlier, ...props } = all;
   const { field, answer, actions } = props;
   const [styles, colors] = [useStyles(), useColors()];
   const unit = useUnits()(field.point?.unit ?? '');
@@ -95,7 +97,7 @@ const FieldInput = memo(function FieldInput(all: Props) {
         {past && <PointScale {...past} value={number} />}
       </Pressable>
       {field.guidance !== null && <Hint>{field.guidance}</Hint>}
-      <WideInput {...props} />
+      <WideInput {...props} place={place} />
       {isNumber && !isWaiting && <NumberQuestion {...props} unit={unit} />}
       {finding && !answer?.is_doubted && <FindingNote {...props} finding={finding} />}
       {error && <FieldError message={error} />}
@@ -110,9 +112,11 @@ const FieldInput = memo(function FieldInput(all: Props) {
 export function FieldInputs({ filling }: { filling: Filling }) {
   const { id, shown, entry, active, actions, pinnedActions, wantsKeypad, errors, history } =
     filling;
+  const placeOf = ({ kind, key }: FormField) => (kind === 'photo' ? `${id}/${key}` : key);
   return shown.map((field) => (
     <FieldInput
-      key={field.kind === 'photo' ? `${id}/${field.key}` : field.key}
+      key={placeOf(field)}
+      place={placeOf(field)}
       field={field}
       answer={entry.answers[field.key]}
       earlier={history?.[field.key]}
