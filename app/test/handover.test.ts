@@ -10,9 +10,10 @@ import {
   passHandovers,
   selectHandovers,
 } from '../src/features/handover/passing';
+import { heldShelf, selectUnsentCount } from '../src/store/outbox-items';
 import { networks, startPhone } from './support/phone';
 
-const extensions = [{ shelves: [noteShelf, copyShelf], whileSignedIn: passHandovers }];
+const extensions = [{ shelves: [noteShelf, copyShelf, heldShelf], whileSignedIn: passHandovers }];
 const read = (phone, select) => select(phone.session.store.getState());
 
 /** Moves the phone's timers on until `value` is as expected. */
@@ -65,6 +66,7 @@ test('on a shared phone with no signal, an acceptance waits for its handover and
   phone.clock.advance(minute);
   await phone.sync();
   expect(phone.outbox).toEqual([]);
+  expect(read(phone, selectUnsentCount)).toBe(1);
 
   await phone.device.switchTo(outgoing.id);
   server.skip(30 * minute);
@@ -88,4 +90,17 @@ test('someone of another site on the same phone is left no copy', async ({ serve
   await handOverShift(phone.session, 'For our crew');
   await phone.device.switchTo(outsider.id);
   expect(read(phone, selectHandovers)).toEqual([]);
+});
+
+test('a handover is sent though a request that it lists is refused', async ({ server, plant }) => {
+  const phone = await startPhone(server, plant.operator, { extensions });
+  phone.goOffline();
+  const request = { id: randomUUID(), asset_id: randomUUID(), title: 'Leak', is_request: true };
+  await phone.queue(createWorkOrder, request);
+  await handOverShift(phone.session, 'P-101 is isolated');
+  await phone.goOnline();
+  expect(phone.outbox).toMatchObject([{ name: createWorkOrder.name, state: 'refused' }]);
+  expect(await plant.planner.list('/api/handovers')).toMatchObject([
+    { summary: { requests: { items: [{ title: 'Leak' }] } } },
+  ]);
 });

@@ -1,5 +1,6 @@
 import type { Effect } from '@icm/domain/api/effects';
 import type { ApiRequest } from '@icm/domain/api/endpoint';
+import { handOver } from '@icm/domain/handover/commands';
 import type { ProblemDocument } from '@icm/domain/problems/problem';
 import { createSelector } from '@reduxjs/toolkit';
 import { shelf } from './shelves';
@@ -41,16 +42,25 @@ export const selectQueued = inState('queued');
 export const selectAccepted = inState('accepted');
 export const selectRefused = inState('refused');
 
+/** When the person acted, by record id, for commands that must wait for someone else's outbox. */
+export const heldShelf = shelf<string>('held-commands');
+
 export const selectUnsentCount = (state: State) =>
-  selectQueued(state).length + state.status.unsentFiles;
+  selectQueued(state).length +
+  Object.keys(heldShelf.select(state)).length +
+  state.status.unsentFiles;
 
 const anyId = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 export const idsMentionedBy = ({ request }: Pick<OutboxItem, 'request'>): string[] =>
   JSON.stringify(request).match(anyId) ?? [];
 
+/** These only quote other records, and so succeed without them. */
+const selfContained: string[] = [handOver.name];
+
 /** Whether an item refers to a record that another one creates. */
 export function dependsOn(item: OutboxItem, other: OutboxItem): boolean {
+  if (selfContained.includes(item.name)) return false;
   const mentioned = idsMentionedBy(item);
   return other.effects.some(({ kind, id }) => kind === 'create' && mentioned.includes(id));
 }

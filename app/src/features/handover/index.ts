@@ -1,13 +1,15 @@
 import type { AppFeature } from '../../feature';
+import { heldShelf } from '../../store/outbox-items';
 import { todaySlot } from '../home/slots';
 import { HistoryScreen, shiftAddress } from './history-screen';
-import { noteShelf } from './outgoing';
+import { noteShelf, selectNote } from './outgoing';
 import { copyShelf, passHandovers } from './passing';
 import { ShiftScreen } from './shift-screen';
 import { WaitingHandovers } from './waiting';
 
 export const handoverFeature: AppFeature = {
-  shelves: [noteShelf, copyShelf],
+  shelves: [noteShelf, copyShelf, heldShelf],
+  drafts: { noun: 'handover note', count: (state) => (selectNote(state).trim() ? 1 : 0) },
   whileSignedIn: passHandovers,
   screens: [
     {

@@ -6,7 +6,7 @@ import { second, toInstant } from '@icm/domain/time/durations';
 import { createSelector } from '@reduxjs/toolkit';
 import type { Platform } from '../../platform/platform';
 import type { Session } from '../../session/session';
-import { selectOutbox } from '../../store/outbox-items';
+import { heldShelf, selectOutbox } from '../../store/outbox-items';
 import { selectRecord, selectRecords } from '../../store/records';
 import { shelf } from '../../store/shelves';
 import type { State } from '../../store/store';
@@ -15,22 +15,13 @@ import { oneAtATime } from '../../sync/one-at-a-time';
 // People who share a device have separate stores, and with no signal nothing passes between them.
 // A handover is written to be read by the next person, so each of them is left a copy.
 
-interface Copy {
-  handover: Handover;
-  /** When this person accepted. The command is held back until the server has the handover. */
-  heldAcceptance?: string;
-}
-
 /** By the handover's id. A copy goes once the real record has arrived. */
-export const copyShelf = shelf<Copy>('handover-copies');
+export const copyShelf = shelf<Handover>('handover-copies');
 
 /** Newest first, copies included. */
 export const selectHandovers = createSelector(
   [(state: State) => selectRecords(state, handovers), copyShelf.select],
-  (records, copies) => {
-    const copied = Object.values(copies).map(({ handover }) => handover);
-    return mergedById(copied, records);
-  },
+  (records, copies) => mergedById(Object.values(copies), records),
 );
 
 /** Newest first, and each once. */
@@ -52,7 +43,7 @@ const crewOf = ({ platform, account, api }: Session) =>
 export async function leaveCopies(author: Session, handover: Handover) {
   const others = crewOf(author).filter((other) => other !== author);
   await Promise.allSettled(
-    others.map(({ shelves }) => shelves.save(copyShelf, { [handover.id]: { handover } })),
+    others.map(({ shelves }) => shelves.save(copyShelf, { [handover.id]: handover })),
   );
 }
 
@@ -66,7 +57,9 @@ export async function accept(session: Session, handover: Handover) {
 
   const at = toInstant(link.stamp());
   const accepted = { ...handover, ...accepting(handover, account.id, at) };
-  await shelves.save(copyShelf, { [id]: { handover: accepted, heldAcceptance: at } });
+  // The command is held back until the server has the handover.
+  await shelves.save(heldShelf, { [id]: at });
+  await shelves.save(copyShelf, { [id]: accepted });
 }
 
 function hasReachedServer(session: Session, { id, author_id }: Handover) {
@@ -78,15 +71,17 @@ function hasReachedServer(session: Session, { id, author_id }: Handover) {
     .every(({ state }) => state === 'accepted');
 }
 
-async function settle(session: Session, { handover, heldAcceptance }: Copy) {
+async function settle(session: Session, handover: Handover) {
   const { commands, link, shelves, store } = session;
   const { id } = handover;
-  if (heldAcceptance) {
-    if (!hasReachedServer(session, handover)) return;
+  const acceptedAt = heldShelf.select(store.getState())[id];
+  const isOld = !isRecent(handover, link.now());
+  if (acceptedAt) {
+    if (!isOld && !hasReachedServer(session, handover)) return;
     // A crash between these two sends the acceptance twice, which changes nothing.
-    await commands.queue(acceptHandover, { id, at: heldAcceptance }, label);
-    await shelves.save(copyShelf, { [id]: { handover } });
-  } else if (!selectIsOnlyCopied(store.getState(), id) || !isRecent(handover, link.now())) {
+    await commands.queue(acceptHandover, { id, at: acceptedAt }, label);
+    await shelves.save(heldShelf, { [id]: null });
+  } else if (!selectIsOnlyCopied(store.getState(), id) || isOld) {
     await shelves.save(copyShelf, { [id]: null });
   }
 }
