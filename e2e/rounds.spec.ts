@@ -8,6 +8,7 @@ import {
   follow,
   goOffline,
   goOnline,
+  installed,
   pick,
   press,
   see,
@@ -17,7 +18,15 @@ import {
 } from './support/actions';
 import { desk, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { addPumpRound, card, keyIn, numberField, openCamera, read } from './support/round-run';
+import {
+  addPumpRound,
+  card,
+  keyIn,
+  numberField,
+  openCamera,
+  read,
+  untilSaved,
+} from './support/round-run';
 
 test('a new site has no rounds, and one left undone is missed but can still be sent', async ({
   open,
@@ -150,9 +159,10 @@ test("one reading or any route is taken on demand, offline, in the operator's un
 }) => {
   const { points } = await addPumpRound(plant, 1, [numberField('temp')]);
   await plant.operator.patch('/api/me/settings', { units: 'imperial' });
-  const page = await open(plant.operator, '/rounds');
+  const page = await open(plant.operator, '/rounds', { serviceWorkers: 'allow' });
   await see(page, 'Due 08:00');
   await inspect(page, 'round-list');
+  await installed(page);
   await goOffline(page);
 
   await press(page, 'Take a reading');
@@ -163,9 +173,22 @@ test("one reading or any route is taken on demand, offline, in the operator's un
   await see(page, 'Add a comment of at least 3 characters.');
   await page.getByRole('checkbox', { name: 'Noisy' }).click();
   await inspect(page, 'take-reading');
+
+  await test.step('a reading that is left unsaved is kept, and sign-out says so', async () => {
+    await press(page, /^Signed in as/);
+    await press(page, 'Sign out');
+    await see(dialog(page), 'You have begun 1 reading.');
+    await press(dialog(page), 'Cancel');
+    await untilSaved(page, 'Noisy');
+    await page.goto('/');
+    await see(page, 'Readings not saved yet');
+    await inspect(page, 'unsaved-reading');
+    await press(page, /^Pump P-101/);
+  });
   await press(page, 'Save');
   await see(page, 'Saved Pump P-101, Bearing temperature: 185 °F. Alarm, not sent yet.');
   await press(page, 'Back');
+  await follow(page, 'Rounds');
 
   async function startRoute() {
     await press(page, 'Start a route');

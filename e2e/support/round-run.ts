@@ -69,3 +69,27 @@ export async function addPumpRound(plant, pumps, fields) {
   const submissions = () => plant.planner.list('/api/submissions');
   return { route, round, points, schedule, submissions };
 }
+
+/** A key press shows before it is on disk. This waits for an entry with this in its JSON. */
+export const untilSaved = (page, part) =>
+  expect
+    .poll(() =>
+      page.evaluate(async () => {
+        const result = (request) =>
+          new Promise<IDBDatabase>((done) => (request.onsuccess = () => done(request.result)));
+        const entries = IDBKeyRange.bound(['round-entries'], ['round-entries', []]);
+        const saved = [];
+        for (const { name } of await indexedDB.databases()) {
+          const db = await result(indexedDB.open(name));
+          saved.push(
+            await result(db.transaction('entries').objectStore('entries').getAll(entries)),
+          );
+          db.close();
+        }
+        return saved
+          .flat()
+          .map(({ value }) => value)
+          .join();
+      }),
+    )
+    .toContain(part);
