@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -9,7 +10,7 @@ const initialsOf = (name: string) =>
     .map(([first = '']) => first.toUpperCase())
     .join('');
 
-export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({ name, size = 36 }: { name: string; size?: number }) {
   return (
     <View aria-hidden style={[useStyles().circle, { width: size, height: size }]}>
       <Text variant="label" allowFontScaling={false} style={{ fontSize: size * 0.38 }}>
@@ -17,7 +18,7 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   circle: {

@@ -2,6 +2,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Diamond from 'lucide-react-native/icons/diamond';
 import Octagon from 'lucide-react-native/icons/octagon';
 import Triangle from 'lucide-react-native/icons/triangle';
+import { memo } from 'react';
 import { Icon, type IconShape } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
@@ -39,7 +40,7 @@ const pill = {
   gap: 6,
 };
 
-export function Badge({ label, tone = 'neutral', icon, filled }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, filled }: BadgeProps) {
   const { color, wash } = toneColors(tone);
   return (
     <Inline style={[pill, { backgroundColor: useColors()[wash] }]}>
@@ -49,7 +50,7 @@ export function Badge({ label, tone = 'neutral', icon, filled }: BadgeProps) {
       </Text>
     </Inline>
   );
-}
+});
 
 export const ConditionBadge = ({ condition }: { condition: Condition }) => (
   <Badge {...conditions[condition]} />

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
@@ -13,11 +14,16 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({ shape: Shape, color = 'muted', size = 20, filled }: Props) {
+export const Icon = memo(function Icon({
+  shape: Shape,
+  color = 'muted',
+  size = 20,
+  filled,
+}: Props) {
   const paint = useColors()[color];
   return (
     <View aria-hidden>
       <Shape color={paint} fill={filled ? paint : 'none'} size={size} />
     </View>
   );
-}
+});

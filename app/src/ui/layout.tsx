@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Children, type ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, type Space } from './tokens';
 
 interface Props extends ViewProps {
@@ -11,19 +12,37 @@ interface Props extends ViewProps {
   pad?: Space;
 }
 
+// A registered style is compiled once. A literal would be compiled again at every render.
+const layoutFor = weakMapMemoize(
+  (
+    flexDirection: FlexStyle['flexDirection'],
+    gap: Space,
+    alignItems: Props['align'],
+    justifyContent: Props['justify'],
+    pad?: Space,
+    grow?: boolean,
+    wrap?: boolean,
+  ) =>
+    StyleSheet.create({
+      layout: {
+        flexDirection,
+        gap: space[gap],
+        alignItems,
+        justifyContent,
+        ...(pad && { padding: space[pad] }),
+        ...(grow && { flex: 1 }),
+        ...(wrap && { flexWrap: 'wrap' }),
+      },
+    }).layout,
+);
+
 export function Stack({ gap = 'md', align, justify, grow, pad, style, ...rest }: Props) {
-  const layout = {
-    gap: space[gap],
-    padding: pad && space[pad],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View style={[layout, grow && { flex: 1 }, style]} {...rest} />;
+  return <View style={[layoutFor('column', gap, align, justify, pad, grow), style]} {...rest} />;
 }
 
-export function Inline({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  const row = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' } as const;
-  return <Stack gap="sm" align="center" style={[row, style]} {...rest} />;
+export function Inline(props: Props & { wrap?: boolean }) {
+  const { gap = 'sm', align = 'center', justify, grow, pad, wrap, style, ...rest } = props;
+  return <View style={[layoutFor('row', gap, align, justify, pad, grow, wrap), style]} {...rest} />;
 }
 
 /** Equal columns that wrap onto more lines once they would be narrower than `minWidth`. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from './theme';
 import { radius, space } from './tokens';
@@ -6,7 +7,13 @@ export const Loading = () => (
   <ActivityIndicator aria-label="Loading" color={useColors().muted} style={{ padding: space.xl }} />
 );
 
-export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  fraction,
+}: {
+  label: string;
+  fraction: number;
+}) {
   const colors = useColors();
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
   const bar = { height: 6, borderRadius: radius.full };
@@ -20,4 +27,4 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       <View style={[bar, { width: `${percent}%`, backgroundColor: colors.ink }]} />
     </View>
   );
-}
+});

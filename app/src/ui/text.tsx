@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useColors } from './theme';
 import { textStyles, type ColorName } from './tokens';
@@ -16,7 +17,14 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
 });
 
-export function Text({ variant = 'body', color = 'ink', align, tabular, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'ink',
+  align,
+  tabular,
+  style,
+  ...rest
+}: Props) {
   const look = { color: useColors()[color], textAlign: align };
   const hasFigures = tabular ?? variant === 'figure';
   return (
@@ -25,7 +33,7 @@ export function Text({ variant = 'body', color = 'ink', align, tabular, style, .
       {...rest}
     />
   );
-}
+});
 
 /** Small grey text that supports the line above it. */
 export const Hint = (props: Props) => <Text variant="small" color="muted" {...props} />;

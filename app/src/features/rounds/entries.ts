@@ -32,7 +32,8 @@ class Entries {
   change(key: string, change: (entry: DraftEntry) => DraftEntry) {
     this.unsaved.set(key, change(this.get(key)));
     void this.onChanged.tell();
-    void this.save();
+    // Opening a transaction takes long enough to hold up the frame that shows the change.
+    this.session.platform.clock.after(0, () => void this.save());
   }
 
   /** Never rejects: a failure shows as a banner on every screen. */

@@ -22,12 +22,14 @@ interface Props {
   height?: number;
   /** Of the dot on the newest reading. By default, the limits decide. */
   color?: ColorName;
+  prefersKept?: boolean;
 }
 
 /** The shape of the last seven days. It takes its room at once, and fills it when it can. */
-export const Sparkline = memo(function Sparkline({ point, width = 64, height = 28, color }: Props) {
+export const Sparkline = memo(function Sparkline(props: Props) {
+  const { point, width = 64, height = 28, color, prefersKept } = props;
   const colors = useColors();
-  const { series, from, to } = useSeries(point.id, '7 d', detail);
+  const { series, from, to } = useSeries(point.id, '7 d', { ...detail, prefersKept });
   const knots = knotsOf(series?.slices ?? [], point);
   const newest = knots.at(-1);
   if (!newest) return <View style={{ width, height }} />;

@@ -18,24 +18,28 @@ interface Detail {
   buckets: number;
   /** While readings arrive, the server is asked again at most this often. */
   refreshMs: number;
+  /** Asks the server only if the device keeps nothing for the point. */
+  prefersKept?: boolean;
 }
 
 /**
  * A point's readings in a range, kept live. Until the server answers they come from the device,
  * and `keptSpan` tells what it holds. `series` is undefined while neither has them.
  */
-export function useSeries(pointId: string, range: TrendRange, { buckets, refreshMs }: Detail) {
+export function useSeries(pointId: string, range: TrendRange, detail: Detail) {
+  const { buckets, refreshMs, prefersKept } = detail;
   const [session, queries] = [useSession(), useQueryClient()];
   const queryKey = ['series', pointId, range, buckets];
+  const kept = useQuery({
+    queryKey: ['kept-series', pointId],
+    queryFn: () => keptTrendsOf(session).read(pointId),
+    enabled: !queries.getQueryData(queryKey),
+  });
   const asked = useQuery({
     queryKey,
     queryFn: () => fetchTogether(session, pointId, range, buckets),
     structuralSharing: false,
-  });
-  const kept = useQuery({
-    queryKey: ['kept-series', pointId],
-    queryFn: () => keptTrendsOf(session).read(pointId),
-    enabled: !asked.data,
+    enabled: !prefersKept || kept.data === null,
   });
 
   const askAgain = useEffectEvent(() => queries.refetchQueries({ queryKey }));

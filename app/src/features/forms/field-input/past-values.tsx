@@ -56,12 +56,14 @@ const SmallTrend = memo(function SmallTrend({ point }: { point: Point }) {
   const drawn = useDeferredValue<Point | null>(point, null);
   return (
     <View style={[trendSize, drawn !== point && { opacity: 0 }]}>
-      {drawn && <Sparkline point={drawn} {...trendSize} />}
+      {drawn && <Sparkline prefersKept point={drawn} {...trendSize} />}
     </View>
   );
 });
 
-export function PointScale({ value, ...props }: Props & { value: number | null }) {
+type ScaleProps = Props & { value: number | null };
+
+const Scale = memo(function Scale({ value, ...props }: ScaleProps) {
   const { last, sensed } = usePast(props);
   return (
     <Inline gap="md" align="flex-start">
@@ -71,4 +73,10 @@ export function PointScale({ value, ...props }: Props & { value: number | null }
       {(last ?? sensed) && <SmallTrend point={props.point} />}
     </Inline>
   );
+});
+
+/** The needle follows a moment after a key press, so that the digit does not wait for it. */
+export function PointScale({ value, ...props }: ScaleProps) {
+  const settled = useDeferredValue(value);
+  return <Scale {...props} value={value === null ? null : settled} />;
 }
