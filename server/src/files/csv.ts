@@ -12,7 +12,6 @@ export type CsvCell = string | number | boolean | Decimal | null | undefined;
 export type CsvRow = readonly CsvCell[];
 
 const mediaType = 'text/csv; charset=utf-8';
-const unescaped = (value: string) => ({ value, escape_formulas: false });
 
 // Without the byte-order mark, Excel reads the file in the machine's own code page.
 const forSpreadsheets: Options = {
@@ -23,8 +22,7 @@ const forSpreadsheets: Options = {
   escape_formulas: true,
   cast: {
     boolean: String,
-    number: (value) => unescaped(String(value)),
-    object: (value) => unescaped((value as unknown as Decimal).decimal),
+    object: (value) => ({ value: (value as unknown as Decimal).decimal, escape_formulas: false }),
   },
 };
 

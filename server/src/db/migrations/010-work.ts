@@ -78,7 +78,13 @@ create index on work_orders (site_id, asset_id);
 create index on work_orders (site_id, program_id, closed_at) where program_id is not null;
 create index on work_orders (site_id, alert_id) where alert_id is not null;
 create index on work_orders (site_id, external_id) where external_id is not null;
-create index on work_orders (site_id, coalesce(closed_at, cancelled_at), id);
+-- These two hold all that the search of finished work and the failure report read.
+create index on work_orders (site_id, coalesce(closed_at, cancelled_at), id, lower(title))
+  include (number, title, asset_id, assignee_id, kind, priority, closed_at, cancelled_at);
+create index on work_orders
+  (site_id, (case when kind = 'corrective' then coalesce(failed_at, created_at) else closed_at end))
+  include (asset_id, kind, downtime_min, failed_at, created_at, closed_at)
+  where downtime_min > 0 and status <> 'cancelled';
 
 create table work_notes (
   ${recordColumns},

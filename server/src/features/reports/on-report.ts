@@ -1,6 +1,5 @@
 import { spanOf, type DateRange, type Span } from '@icm/domain/reports/range';
 import { noFigure, type Report } from '@icm/domain/reports/report';
-import { sql } from 'kysely';
 import type { z } from 'zod';
 import { valueOf } from '../../db/field-changes';
 import type { SiteReader } from '../../db/site-reader';
@@ -33,8 +32,6 @@ export function onReport<Output extends z.ZodType<{ rows: object[] }>>(
 ) {
   return onMemberCall(report, async (call, { format, from, to }) => {
     const { span, answer } = await call.site.read(async (site) => {
-      // PostgreSQL would spend longer compiling these queries than that saves.
-      await site.query(sql`set local jit = off`);
       const span = await spanAt(site, { from, to });
       return { span, answer: await compile(site, span) };
     });
