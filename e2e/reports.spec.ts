@@ -52,7 +52,9 @@ test("a planner reads last month's reports and follows them to their records", a
   await see(page, '29.4%');
   await inspect(page, 'report-alerts');
   await choose(page, 'Floods');
-  await see(page, '12 alerts');
+  await press(page, /12 alerts/);
+  await expect(button(dialog(page), /Warning/)).toHaveCount(12);
+  await press(page, 'Close');
 
   await page.setViewportSize(phone);
   await follow(page, 'MTBF');

@@ -154,4 +154,7 @@ test('alert counts', async () => {
 
   const ofB = await report('alert-counts/alerts', `${march}&point_id=${rows[1].point_id}`);
   expect(ofB.items.map(({ severity }) => severity)).toEqual(['warning', 'alarm']);
+  const ofFlood = await report('alert-counts/alerts', `${march}&${new URLSearchParams(floods[0])}`);
+  expect(new Set(ofFlood.items.map(({ point }) => point)).size).toBe(12);
+  expect(ofFlood.items).toHaveLength(12);
 });

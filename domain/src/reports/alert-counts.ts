@@ -23,16 +23,16 @@ const row = z.object({
 });
 export type AlertCountRow = z.infer<typeof row>;
 
-const countedAlert = alertSchema.pick({
-  id: true,
-  severity: true,
-  raised_at: true,
-  cleared_at: true,
-});
+const countedAlert = alertSchema
+  .pick({ id: true, severity: true, raised_at: true, cleared_at: true })
+  .extend(place);
 export type CountedAlert = z.infer<typeof countedAlert>;
 
-export const standingAlertSchema = countedAlert.extend({ ...place, hours: z.number() });
+export const standingAlertSchema = countedAlert.extend({ hours: z.number() });
 export type StandingAlert = z.infer<typeof standingAlertSchema>;
+
+const floodSchema = z.object({ began_at: instant, ended_at: instant, count: z.int() });
+export type Flood = z.infer<typeof floodSchema>;
 
 export const alertCounts = report({
   name: 'alert-counts',
@@ -49,14 +49,15 @@ export const alertCounts = report({
     }),
     periods: periodsWith(bySeverity),
     worst_points: z.array(row),
-    floods: z.array(z.object({ began_at: instant, ended_at: instant, count: z.int() })),
+    floods: z.array(floodSchema),
     standing: z.array(standingAlertSchema),
   },
 });
 
+/** Those of one point, or of one flood. */
 export const listCountedAlerts = recordsBehind(
   alertCounts,
   'alerts',
-  { point_id: id },
+  { point_id: id.optional(), began_at: instant.optional(), ended_at: instant.optional() },
   countedAlert,
 );

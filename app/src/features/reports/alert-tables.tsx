@@ -4,6 +4,7 @@ import {
   listCountedAlerts,
   type alertCounts,
   type AlertCountRow,
+  type Flood,
 } from '@icm/domain/reports/alert-counts';
 import type { DateRange } from '@icm/domain/reports/range';
 import { counted } from '@icm/domain/text/count';
@@ -82,18 +83,40 @@ function Points({
   );
 }
 
-function Floods({ data }: Props) {
+function AlertsOfFlood({ row: { began_at, ended_at }, range, onClose }: BehindRow<Flood>) {
   const siteTime = useSiteTime();
   return (
-    <ReportTable
-      rows={data.floods}
-      row={({ began_at, ended_at, count }) => ({
-        title: siteTime(began_at, 'dateAndTime'),
-        subtitle: `Lasted ${lasted(began_at, ended_at)}`,
-        trailing: <Headline>{counted(count, 'alert')}</Headline>,
+    <RecordsDialog
+      title={`Flood of ${siteTime(began_at, 'dateAndTime')}`}
+      pages={useServerPages(listCountedAlerts, { ...range, began_at, ended_at })}
+      row={({ asset, point, raised_at, severity }) => ({
+        title: asset,
+        subtitle: [point, siteTime(raised_at, 'time')],
+        trailing: <ConditionBadge condition={severity} />,
       })}
-      whenEmpty="There were never more than 10 alerts in 10 minutes."
+      addressOf={({ id }) => addresses.alert(id)}
+      onClose={onClose}
     />
+  );
+}
+
+function Floods({ data, range }: Props) {
+  const siteTime = useSiteTime();
+  const [open, setOpen] = useState<Flood>();
+  return (
+    <>
+      <ReportTable<Flood>
+        rows={data.floods}
+        row={({ began_at, ended_at, count }) => ({
+          title: siteTime(began_at, 'dateAndTime'),
+          subtitle: `Lasted ${lasted(began_at, ended_at)}`,
+          trailing: <Headline>{counted(count, 'alert')}</Headline>,
+        })}
+        onPress={setOpen}
+        whenEmpty="There were never more than 10 alerts in 10 minutes."
+      />
+      {open && <AlertsOfFlood row={open} range={range} onClose={() => setOpen(undefined)} />}
+    </>
   );
 }
 

@@ -100,10 +100,14 @@ export const alertCountRoutes = [
   }),
 
   onQuery(listCountedAlerts, async (site, query) => {
-    await site.get(points, query.point_id, 'point_id');
+    const span = await spanAt(site, query);
+    const { point_id, began_at = span.start, ended_at = span.end } = query;
+    if (point_id) await site.get(points, point_id, 'point_id');
     const alerts = sql<CountedAlert>`
-      select id, severity, raised_at, cleared_at
-      from ${raisedAlerts(site, await spanAt(site, query))} and point_id = ${query.point_id}`;
+      select raised.id, severity, raised_at, cleared_at, ${placeNames} from (
+        select * from ${raisedAlerts(site, span)} and raised_at between ${began_at} and ${ended_at}
+          and ${point_id ? sql`point_id = ${point_id}` : sql`true`}
+      ) as raised ${joinPlace(site)}`;
     return newestFirst(site, alerts, 'raised_at', query);
   }),
 ];
