@@ -15,6 +15,20 @@ test('an operator cannot set their own role', async ({ plant: { operator } }) =>
   });
 });
 
+test("a user's push token reads as null, though a device has one", async ({ plant }) => {
+  const { admin, operator } = plant;
+  await operator.put('/api/me/push-token', { push_token: 'ExponentPushToken[abc]' });
+  const path = `/api/users/${operator.id}`;
+  for (const user of [
+    ...(await admin.list('/api/users')),
+    await operator.get(path),
+    await admin.patch(path, { display_name: 'Alex' }),
+    await operator.patch('/api/me/settings', { units: 'metric' }),
+  ]) {
+    expect(user.push_token).toBeNull();
+  }
+});
+
 test("a demoted planner's old token is refused and their socket closed", async ({
   server,
   plant,

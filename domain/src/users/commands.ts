@@ -4,7 +4,13 @@ import { changed } from '../api/effects';
 import { endpoint } from '../api/endpoint';
 import { byId, id } from '../api/fields';
 import { updateCommand } from '../api/standard-commands';
-import { defaultUserSettings, users, userSchema, userSettingsSchema } from './user';
+import {
+  defaultUserSettings,
+  shownUserSchema,
+  users,
+  userSchema,
+  userSettingsSchema,
+} from './user';
 
 export const updateUser = updateCommand(
   users,
@@ -19,7 +25,7 @@ export const resetPassword = endpoint({
   path: '/api/users/:id/password',
   access: admins,
   input: byId.extend({ password }),
-  output: userSchema,
+  output: shownUserSchema,
 });
 
 export const updateMySettings = endpoint({
@@ -29,7 +35,7 @@ export const updateMySettings = endpoint({
   path: '/api/me/settings',
   access: everyone,
   input: userSettingsSchema.partial(),
-  output: userSchema,
+  output: shownUserSchema,
   effects(edit, { userId, find }) {
     const settings = { ...defaultUserSettings, ...find(users, userId)?.settings, ...edit };
     return [changed(users, userId, { settings })];

@@ -42,6 +42,10 @@ export const userSchema = siteRecord.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** A user in REST answers. Push tokens belong to devices and never leave the server. */
+export const shownUserSchema = userSchema.extend({ push_token: z.null() });
+export const asShown = (user: User) => ({ ...user, push_token: null });
+
 export const users = collection({
   name: 'users',
   noun: 'user',

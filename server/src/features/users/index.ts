@@ -1,5 +1,5 @@
 import { resetPassword, updateMySettings, updateUser } from '@icm/domain/users/commands';
-import { users } from '@icm/domain/users/user';
+import { asShown, users } from '@icm/domain/users/user';
 import { accessChanged } from '../../auth/callers';
 import type { FeatureFactory } from '../../feature';
 import { onCommand, onMemberCall } from '../../http/handlers';
@@ -9,14 +9,14 @@ import { accountDeletionRoute } from './account-deletion';
 import { accessObserver } from './membership';
 
 export const usersFeature: FeatureFactory = () => ({
-  sources: [source(users)],
+  sources: [source(users, { enrich: (_site, found) => found.map(asShown) })],
   observers: [accessObserver],
   routes: [
-    onCommand(updateUser, (site, edit) => site.edit(users, edit)),
+    onCommand(updateUser, (site, edit) => site.edit(users, edit).then(asShown)),
 
     onCommand(updateMySettings, async (site, edit, { id }) => {
       const { settings } = await site.get(users, id);
-      return site.update(users, { id, settings: { ...settings, ...edit } });
+      return asShown(await site.update(users, { id, settings: { ...settings, ...edit } }));
     }),
 
     onMemberCall(resetPassword, async ({ commit, sessionId }, { id, password }) => {
@@ -26,7 +26,7 @@ export const usersFeature: FeatureFactory = () => ({
         await replacePassword(site.global, id, passwordHash, sessionId);
         site.journal.audit(users, user);
         site.journal.signal(accessChanged, {});
-        return user;
+        return asShown(user);
       });
     }),
 
