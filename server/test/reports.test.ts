@@ -99,6 +99,22 @@ test('a program is overdue once, from before its order is made until it is done'
   expect(await overdue()).toEqual([]);
 });
 
+test('deferred work by run hours is still overdue once its next order is made', async ({
+  plant,
+  server,
+}) => {
+  const generate = async () => (await plant.planner.post('/api/programs/generate', {})).items[0];
+  const { id: asset_id } = await plant.addAsset({ run_hours: 5250 });
+  await addProgram(plant, { asset_id, interval_hours: 250, last_done_hours: 5000 });
+  const deferral = { reason: 'No oil', defer_until: '2027-01-18' };
+  await plant.planner.post(orderPath(await generate(), 'cancel'), deferral);
+  server.skip(10 * day);
+  const second = await generate();
+  expect((await report(plant, 'overdue-maintenance')).rows).toMatchObject([
+    { work_order_id: second.id, days_overdue: 10 },
+  ]);
+});
+
 test('a deleted asset owes no work, but its failures still count', async ({ plant, server }) => {
   const [pump, spare] = [await plant.addAsset(), await plant.addAsset()];
   await fail(plant, pump);

@@ -33,11 +33,20 @@ export function draftFor(program: Program, id: string, due_at: string): WorkOrde
 
 const isOfProgram = sql`site_id = programs.site_id and program_id = programs.id`;
 
+type Candidate = Program & {
+  run_hours: number | null;
+  made: number;
+  put_off_due_at: string | null;
+};
+
 /** The SQL only leaves out programs that are plainly not due. `dueDateToday` decides. */
 async function draftsDue(site: SiteReader, among = sql`true`) {
-  const near = await site.query(sql<Program & { run_hours: number | null; made: number }>`
+  const near = await site.query(sql<Candidate>`
     select programs.*, run_hours,
-      (select count(*) from work_orders where ${isOfProgram}) as made
+      (select count(*) from work_orders where ${isOfProgram}) as made,
+      (select min(due_at) from work_orders
+        where ${isOfProgram} and closed_at is null and cancelled_at >= last_done_at
+          and programs.deferred_until is not null) as put_off_due_at
     from programs
     join assets on assets.site_id = programs.site_id and assets.id = programs.asset_id
     where programs.site_id = ${site.id} and ${among}
@@ -52,7 +61,14 @@ async function draftsDue(site: SiteReader, among = sql`true`) {
   const today = siteDateOf(site.now, timezone);
   return near.flatMap((program) => {
     const date = dueDateToday(program, outlookOf(program, program.run_hours, timezone), today);
-    return date ? draftFor(program, idFrom(program.id, program.made), dueOn(date, timezone)) : [];
+    if (!date) return [];
+    // Run hours do not say when they were reached, so deferred work would start afresh as not overdue.
+    const [due, putOff] = [dueOn(date, timezone), program.put_off_due_at];
+    return draftFor(
+      program,
+      idFrom(program.id, program.made),
+      putOff && putOff < due ? putOff : due,
+    );
   });
 }
 
