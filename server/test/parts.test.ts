@@ -1,6 +1,7 @@
 import { hour } from '@icm/domain/time/durations';
 import { expect, test } from './support/fixtures';
-import { actedAt, addOrder, orderPath } from './support/work';
+import { createPlant } from './support/plant';
+import { actedAt, addOrder, addProgram, orderPath, partLine } from './support/work';
 
 async function addPart({ planner }, fields) {
   const { id, name } = await planner.post('/api/parts', { name: 'Bearing oil', ...fields });
@@ -68,4 +69,23 @@ test('a part number belongs to one live part, and a price needs its currency', a
   await plant.planner.delete(path);
   expect(await plant.planner.status('POST', `${path}/movements`, { qty: 1 })).toBe(404);
   expect(await (await addPart(plant, { part_number: 'OIL-68' })).stock()).toBe(0);
+});
+
+test("another site's part is unknown to orders and programs", async ({ server, plant }) => {
+  const foreign = await (await createPlant(server)).planner.post('/api/parts', { name: 'Seal' });
+  const use = { part: 'Seal', qty: 1, part_id: foreign.id };
+  const [order, program] = [await addOrder(plant), await addProgram(plant, { interval_days: 7 })];
+  const plan = { asset_id: order.asset_id, title: 'Reseal', interval_days: 7, parts: [use] };
+  const lines = [{ ...use, unit_price_minor: 1, currency: 'USD' }];
+  for (const [method, path, input, field] of [
+    ['POST', '/api/work-orders', plan, 'parts.0.part_id'],
+    ['PATCH', orderPath(order), plan, 'parts.0.part_id'],
+    ['POST', orderPath(order, 'parts'), partLine(use), 'line.part_id'],
+    ['POST', '/api/programs', plan, 'parts.0.part_id'],
+    ['PATCH', `/api/programs/${program.id}`, plan, 'parts.0.part_id'],
+    ['POST', '/api/purchase-orders', { supplier: 'Acme', lines }, 'lines.0.part_id'],
+  ]) {
+    const { body } = await plant.planner.request(method, path, input);
+    expect(body).toMatchObject({ status: 404, errors: [{ field }] });
+  }
 });

@@ -4,8 +4,8 @@ import { expect, test } from './support/fixtures';
 import { actedAt, addOrder, orderPath, partLine } from './support/work';
 
 /** An order with two steps, made two hours ago, and a way to act on it as of some minutes ago. */
-async function setUp(server, plant) {
-  const order = await addOrder(plant, { steps: ['Isolate', 'Repack'] });
+async function setUp(server, plant, steps = ['Isolate', 'Repack']) {
+  const order = await addOrder(plant, { steps });
   server.skip(2 * hour);
   const send = (person, action, body, minutesAgo = 0) =>
     person.request(
@@ -33,6 +33,19 @@ test('two people who tick different steps both keep their ticks', async ({ serve
     { done_by: planner.id },
   ]);
   expect(headers.get('icm-overruled')).toBeNull();
+});
+
+test('ticks on two steps with the same words do not compete', async ({ server, plant }) => {
+  const { order, send, history, planner, operator } = await setUp(server, plant, [
+    'Torque',
+    'Torque',
+  ]);
+  await send(planner, 'tick', { step_id: order.steps[1].id });
+  const { body } = await send(operator, 'tick', { step_id: order.steps[0].id }, 60);
+  expect(body.steps).toMatchObject([{ done_by: operator.id }, { done_by: planner.id }]);
+  expect(await history()).toEqual(
+    expect.arrayContaining(['Ticked “Torque”', 'Ticked “Torque” (2)']),
+  );
 });
 
 test('an older tick or edit loses, is told so, and stays in the history', async ({

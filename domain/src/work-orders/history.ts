@@ -2,13 +2,25 @@ import { formatSiteDate } from '../time/site-time';
 import { describeFailureMode, type FailureMode } from './failure-modes';
 import type { WorkEvent } from './queries';
 import { formatMinutes, priorityNames, workKindNames, workStatusNames } from './wording';
-import type { Priority, WorkKind, WorkStatus } from './work-order';
+import type { PartLine, Priority, Step, WorkKind, WorkOrder, WorkStatus } from './work-order';
+
+/** Items with the same words are told apart by a count, or a change to one would overrule the other. */
+function itemName(noun: string, words: string, id: string, namesakes: { id: string }[]) {
+  const earlier = [...namesakes, { id }].findIndex((other) => other.id === id);
+  return `${noun} “${words}”${earlier > 0 ? ` (${earlier + 1})` : ''}`;
+}
 
 /** The names under which the items of an order's lists go into its history. */
 export const historyItems = {
   stepList: 'step list',
-  step: ({ text }: { text: string }) => `step “${text}”`,
-  part: ({ part }: { part: string }) => `part “${part}”`,
+  step({ steps }: WorkOrder, { id, text }: Step) {
+    const namesakes = steps.filter((other) => other.text === text);
+    return itemName('step', text, id, namesakes);
+  },
+  part({ parts }: WorkOrder, { id, part }: PartLine) {
+    const namesakes = parts.filter((other) => other.part === part);
+    return itemName('part', part, id, namesakes);
+  },
 };
 
 export interface Names {

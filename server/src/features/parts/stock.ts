@@ -19,7 +19,7 @@ async function recordMovements(site: SiteWriter, amounts: Amount[], cause: Cause
     select * from jsonb_populate_recordset(null::stock_movements, ${JSON.stringify(rows)}::jsonb)`);
 }
 
-/** Adds amounts to the stock. Those that name no part of the site's catalogue move nothing. */
+/** Adds amounts to the stock. Free text moves nothing. */
 export async function moveStock(site: SiteWriter, amounts: readonly Amount[], cause: Cause) {
   const byPart = groupBy(amounts, ({ part_id }) => part_id);
   const ids = [...byPart.keys()].filter((id) => typeof id === 'string');

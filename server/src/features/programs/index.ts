@@ -8,6 +8,7 @@ import {
   generateOrders,
   planProgramOrder,
   updateProgram,
+  type NewProgram,
 } from '@icm/domain/programs/commands';
 import { intervalError, programs, type Program } from '@icm/domain/programs/program';
 import { counted } from '@icm/domain/text/count';
@@ -17,6 +18,7 @@ import type { SiteReader } from '../../db/site-reader';
 import type { Dependent, Equipment, FeatureFactory } from '../../feature';
 import { onCommand, onMemberCall } from '../../http/handlers';
 import { source } from '../../sync/source';
+import { checkParts } from '../parts/queries';
 import { readMeters } from '../run-hours/read-meters';
 import { checkAssignee } from '../users/membership';
 import { draftFor, generateDueOrders, issue } from './generate';
@@ -42,10 +44,11 @@ const pausedWithAsset: Dependent = {
 
 async function checkPlan(
   site: SiteReader,
-  plan: { assignee_id?: string | null; last_done_at?: string | null },
+  plan: Pick<NewProgram, 'assignee_id' | 'last_done_at' | 'parts'>,
 ) {
   if (plan.last_done_at && plan.last_done_at > site.now) throw lastDoneInFuture();
   await checkAssignee(site, plan.assignee_id);
+  await checkParts(site, plan.parts);
 }
 
 export const programsFeature: FeatureFactory = () => ({

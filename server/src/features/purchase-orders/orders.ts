@@ -1,5 +1,3 @@
-import { parts } from '@icm/domain/parts/part';
-import { notFound } from '@icm/domain/problems/general';
 import {
   onlyDraftsChange,
   supplierNeeded,
@@ -16,6 +14,7 @@ import { workOrders } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
 import { changesBetween } from '../../db/field-changes';
 import type { SiteWriter } from '../../db/site-writer';
+import { checkParts } from '../parts/queries';
 import { moveStock } from '../parts/stock';
 
 type Content = Omit<PurchaseEdit, 'id' | 'status'>;
@@ -34,15 +33,9 @@ export async function nextNumber(site: SiteWriter) {
   return prefix + String(Number(last?.number?.slice(prefix.length) ?? 0) + 1).padStart(4, '0');
 }
 
-export async function checkReferences(site: SiteWriter, { work_order_id, lines = [] }: Content) {
+export async function checkReferences(site: SiteWriter, { work_order_id, lines }: Content) {
   if (work_order_id) await site.get(workOrders, work_order_id, 'work_order_id');
-  const named = await site.findMany(
-    parts,
-    lines.flatMap(({ part_id }) => part_id ?? []),
-  );
-  const known = new Set(named.map(({ id }) => id));
-  const unknown = lines.findIndex(({ part_id }) => part_id && !known.has(part_id));
-  if (unknown >= 0) throw notFound(parts.noun, `lines.${unknown}.part_id`);
+  await checkParts(site, lines, (index) => `lines.${index}`);
 }
 
 async function editContent(site: SiteWriter, order: PurchaseOrder, content: Content) {

@@ -13,6 +13,7 @@ import { sql } from 'kysely';
 import type { Member } from '../../auth/callers';
 import type { SiteWriter } from '../../db/site-writer';
 import { onCommand } from '../../http/handlers';
+import { checkParts } from '../parts/queries';
 import { checkAssignee } from '../users/membership';
 import { insertWorkOrders } from './insert-orders';
 import { notifyAssignees } from './notify-assignees';
@@ -22,6 +23,7 @@ async function raise(site: SiteWriter, draft: WorkOrderDraft, user: Member) {
   const isPlanner = planners.includes(user.role);
   if (draft.assignee_id && !isPlanner) throw onlyPlannersAssign();
   await checkAssignee(site, draft.assignee_id);
+  await checkParts(site, draft.parts);
 
   const is_request = !isPlanner || draft.is_request;
   const orders = await insertWorkOrders(site, [{ ...draft, is_request, created_by: user.id }]);

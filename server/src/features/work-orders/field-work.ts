@@ -13,6 +13,7 @@ import { historyItems } from '@icm/domain/work-orders/history';
 import { formatMinutes } from '@icm/domain/work-orders/wording';
 import { mostParts, workNotes } from '@icm/domain/work-orders/work-order';
 import { onCommand } from '../../http/handlers';
+import { checkParts } from '../parts/queries';
 import { changesItem, isNewest, noteItem, onOrder, type OrderCall } from './on-order';
 import { getOrder } from './queries';
 
@@ -53,7 +54,8 @@ export const fieldWorkRoutes = [
   onOrder(tickStep, async (call, tick) => {
     const step = call.order.steps.find(({ id }) => id === tick.step_id);
     if (!step) throw invalidField('step_id', 'This step is no longer on the work order.');
-    const wins = await changesItem(call, historyItems.step(step), step.done_at !== null, tick.done);
+    const item = historyItems.step(call.order, step);
+    const wins = await changesItem(call, item, step.done_at !== null, tick.done);
     return wins ? tickStep.change(call.order, tick, call.act) : null;
   }),
 
@@ -64,7 +66,8 @@ export const fieldWorkRoutes = [
     if (!earlier && order.parts.length >= mostParts) {
       throw invalidField('line.part', `A work order holds at most ${mostParts} parts.`);
     }
-    const item = historyItems.part(line);
+    await checkParts(call.site, [line], () => 'line');
+    const item = historyItems.part(order, line);
     // A new line competes with nothing: two people may each have used the same part.
     if (!earlier) noteItem(call, item, 0, line.qty);
     else if (!(await changesItem(call, item, earlier.qty, line.qty))) return null;

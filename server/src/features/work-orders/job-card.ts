@@ -59,6 +59,8 @@ async function gather(site: SiteReader, id: string) {
 }
 type Card = Awaited<ReturnType<typeof gather>>;
 
+const listed = (...facts: (string | null | undefined)[]) => facts.filter(Boolean).join(', ');
+
 const summary = ({ order, asset, place, nameOf, when }: Card) =>
   pdfFacts({
     Asset: `${asset.name} (${asset.tag})`,
@@ -69,7 +71,7 @@ const summary = ({ order, asset, place, nameOf, when }: Card) =>
     Priority: priorityNames[order.priority],
     Kind: workKindNames[order.kind],
     Estimate: order.estimated_min ? formatMinutes(order.estimated_min) : null,
-    Raised: [when(order.created_at, 'date'), nameOf(order.created_by)].filter(Boolean).join(', '),
+    Raised: listed(when(order.created_at, 'date'), nameOf(order.created_by)),
   });
 
 const steps = ({ order, nameOf, when }: Card) =>
@@ -78,7 +80,7 @@ const steps = ({ order, nameOf, when }: Card) =>
     order.steps.map(({ text, done_at, done_by }) => [
       pdfCheckBox(done_at !== null),
       text,
-      done_at ? `${nameOf(done_by)}, ${when(done_at, 'dayAndTime')}` : '',
+      listed(nameOf(done_by), when(done_at, 'dayAndTime')),
     ]),
   );
 
@@ -113,7 +115,9 @@ const blanks = (titles: string[], lines: number): PdfContent => ({
 });
 
 function outcome({ order, nameOf, when }: Card): PdfContent {
-  if (order.cancelled_at) return `Cancelled ${when(order.cancelled_at)}: ${order.cancel_reason}`;
+  if (order.cancelled_at) {
+    return pdfFacts({ Cancelled: when(order.cancelled_at), Reason: order.cancel_reason }, 1);
+  }
   if (!order.closed_at) {
     return [blanks(['What was found and done'], 4), blanks(['Downtime', 'Date', 'Signature'], 1)];
   }

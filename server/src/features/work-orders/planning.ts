@@ -19,6 +19,7 @@ import { storedLists } from '@icm/domain/work-orders/lists';
 import { isUnfinished } from '@icm/domain/work-orders/rules';
 import { workNotes, workOrders } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
+import { checkParts } from '../parts/queries';
 import { checkAssignee } from '../users/membership';
 import { changesItem, isNewest, onOrder, type OrderCall } from './on-order';
 
@@ -35,6 +36,7 @@ export const planningRoutes = [
     const { site, order, act } = call;
     await checkAsset(call, edit.asset_id);
     await checkAssignee(site, edit.assignee_id);
+    await checkParts(site, edit.parts);
     if (edit.failed_at && edit.failed_at > (order.closed_at ?? site.now))
       throw failureAfterRepair();
 
