@@ -115,6 +115,15 @@ test('deferred work by run hours is still overdue once its next order is made', 
   ]);
 });
 
+test('days are counted in a time zone that PostgreSQL does not know', async ({ plant, server }) => {
+  // An old name for Sydney, where it is 23:00 on 8 January.
+  await plant.admin.patch(`/api/sites/${plant.site.id}`, { timezone: 'AET' });
+  await addOrder(plant, { kind: 'preventive', due_at: server.now() });
+  server.skip(2 * hour);
+  expect((await report(plant, 'backlog')).rows).toMatchObject([{ age_days: 1 }]);
+  expect((await report(plant, 'overdue-maintenance')).rows).toMatchObject([{ days_overdue: 1 }]);
+});
+
 test('a deleted asset owes no work, but its failures still count', async ({ plant, server }) => {
   const [pump, spare] = [await plant.addAsset(), await plant.addAsset()];
   await fail(plant, pump);

@@ -71,6 +71,7 @@ function Table({ data, range }: TableProps<OutputOf<typeof mtbf>>) {
           figureColumn('Operating time', (row) => row.operating_hours, hours),
           {
             title: 'Based on',
+            alignRight: true,
             value: (row) => row.hours_basis,
             cell: (row) => <Hint>{hoursBasisNames[row.hours_basis]}</Hint>,
           },
@@ -101,8 +102,8 @@ export const MtbfReport = reportScreen({
     { label: 'Downtime', value: hours(totals.downtime_hours), hint: 'From failures' },
   ],
   chart: ({ rows }) => ({
-    title: 'Assets that fail most often',
-    series: [{ name: 'Hours between failures', color: 'edge' }],
+    title: 'Shortest time between failures',
+    series: [{ name: 'MTBF in hours', color: 'edge' }],
     bars: rows
       .slice(0, assetsInChart)
       .flatMap(({ tag, asset, mtbf_hours }) =>

@@ -5,17 +5,17 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { onReport } from './on-report';
 import { periodOf, sumsByPeriod, type InPeriod } from './periods';
-import { daysSince, finishedAt, selectNamed, wasUnfinished } from './waiting-work';
+import { dayCounter, finishedAt, selectNamed, wasUnfinished } from './waiting-work';
 
-function unfinishedOrders(site: SiteReader, span: Span) {
+async function unfinishedOrders(site: SiteReader, span: Span): Promise<BacklogRow[]> {
   const columns = sql`
     job.id as work_order_id, number, kind, status, job.created_at, due_at, estimated_min,
-    coalesce(due_at < ${span.asOf}, false) as overdue,
-    ${daysSince(sql`job.created_at`, span)} as age_days`;
+    coalesce(due_at < ${span.asOf}, false) as overdue`;
   const orders = sql`select * from work_orders where site_id = ${site.id} and ${wasUnfinished(span)}`;
-  return site.query(
-    sql<BacklogRow>`${selectNamed(columns, orders)} order by job.created_at, number`,
-  );
+  const rows = await site.query(sql<Omit<BacklogRow, 'age_days'>>`
+    ${selectNamed(columns, orders)} order by job.created_at, number`);
+  const daysSince = dayCounter(span);
+  return rows.map((row) => ({ ...row, age_days: daysSince(row.created_at) }));
 }
 
 const flows = ['opened', 'finished'] as const;

@@ -6,7 +6,7 @@ import { dueOn } from '@icm/domain/work-orders/rules';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { onReport } from './on-report';
-import { daysSince, selectNamed, wasUnfinished } from './waiting-work';
+import { dayCounter, selectNamed, wasUnfinished } from './waiting-work';
 
 const unfinishedOrders = (site: SiteReader, span: Span) => sql`
   select * from work_orders where site_id = ${site.id} and ${wasUnfinished(span)}`;
@@ -28,7 +28,7 @@ async function unmadeOrders(site: SiteReader, span: Span) {
   const lapsed = await site.where(
     programs,
     sql`deleted_at is null and not paused and created_at <= ${span.through}
-      and ${daysSince(sql`last_done_at`, span)} >= interval_days
+      and last_done_at + make_interval(days => interval_days - 1) < ${span.through}
       and id not in (
         select program_id from (${unfinishedOrders(site, span)}) as made
         where program_id is not null)`,
@@ -52,14 +52,14 @@ export const overdueRoute = onReport(overdueMaintenance, async (site, span) => {
       union all ${await unmadeOrders(site, span)}
     ) as owed
     order by coalesce(program_id, id), number desc nulls last`;
-  const columns = sql`
-    program_id, job.id as work_order_id, number, status, deferred_until, due_at,
-    ${daysSince(sql`due_at`, span)} as days_overdue`;
-  const rows = await site.query(sql<OverdueRow>`
+  const columns = sql`program_id, job.id as work_order_id, number, status, deferred_until, due_at`;
+  const late = await site.query(sql<Omit<OverdueRow, 'days_overdue'>>`
     ${selectNamed(columns, owed)}
     where assets.site_id = ${site.id} and coalesce(assets.deleted_at > ${span.through}, true)
       and due_at < ${span.asOf}
     order by due_at, number`);
+  const daysSince = dayCounter(span);
+  const rows = late.map((row) => ({ ...row, days_overdue: daysSince(row.due_at) }));
   const deferred = rows.filter(({ deferred_until }) => deferred_until).length;
   return { as_of: span.asOf, rows, totals: { overdue: rows.length, deferred } };
 });

@@ -1,4 +1,5 @@
 import type { Span } from '@icm/domain/reports/range';
+import { daysBetween, siteDateOf } from '@icm/domain/time/site-time';
 import { sql, type RawBuilder } from 'kysely';
 
 export const finishedAt = sql`coalesce(closed_at, cancelled_at)`;
@@ -7,9 +8,16 @@ export const finishedAt = sql`coalesce(closed_at, cancelled_at)`;
 export const wasUnfinished = ({ through }: Span) => sql`
   created_at <= ${through} and (${finishedAt} is null or ${finishedAt} > ${through})`;
 
-/** Whole days on the site's calendar from a time to the end of the span. */
-export const daysSince = (time: RawBuilder<unknown>, { through, timezone }: Span) => sql`
-  (${through}::timestamptz at time zone ${timezone})::date - (${time} at time zone ${timezone})::date`;
+/**
+ * Counts whole days on the site's calendar from a time to the end of the span. It is not done in SQL,
+ * because PostgreSQL lacks some names of time zones and reads others differently.
+ */
+export function dayCounter({ through, timezone }: Span) {
+  // Sweden writes "2027-03-14". Over thousands of rows, one formatter is much faster than `siteDateOf`.
+  const calendar = new Intl.DateTimeFormat('sv', { timeZone: timezone });
+  const lastDate = siteDateOf(through, timezone);
+  return (since: string) => daysBetween(calendar.format(new Date(since)), lastDate);
+}
 
 /** Selects from `jobs`, as "job", with the names of each one's asset and assignee. */
 export const selectNamed = (columns: RawBuilder<unknown>, jobs: RawBuilder<unknown>) => sql`
