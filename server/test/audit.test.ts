@@ -1,5 +1,6 @@
 import { day, minute } from '@icm/domain/time/durations';
 import { expect, test } from './support/fixtures';
+import { raiseAlarm } from './support/work';
 
 test('the audit log says who changed what, from what, and when', async ({ server, plant }) => {
   const point = await plant.addPoint({
@@ -31,4 +32,12 @@ test('the audit log pages from the newest entry back', async ({ plant: { admin }
   const all = await admin.list('/api/audit-log');
   const { items, next } = await admin.get('/api/audit-log?limit=3');
   expect([...items, ...(await admin.get(`/api/audit-log?after=${next}`)).items]).toEqual(all);
+});
+
+test('an action is found by the name under which it is shown', async ({ server, plant }) => {
+  const alert = await raiseAlarm(plant, server);
+  await plant.operator.post(`/api/alerts/${alert.id}/ack`, {});
+  expect((await plant.admin.get('/api/audit-log?search=Acknowledge')).items).toMatchObject([
+    { record_id: alert.id, user_id: plant.operator.id },
+  ]);
 });

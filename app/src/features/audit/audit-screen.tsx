@@ -1,5 +1,6 @@
+import { actionInWords, actsIn, type AuditedAct } from '@icm/domain/audit/acts';
 import { searchAuditLog, type AuditEntry } from '@icm/domain/audit/audit-log';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { DateBox } from '../../forms/date-boxes';
 import { Screen } from '../../navigation/screen';
 import { useSiteTime } from '../../session/hooks';
@@ -14,12 +15,13 @@ import { Columns } from '../../ui/layout';
 import { Hint } from '../../ui/text';
 import { TwoLines } from '../../ui/two-lines';
 import { PersonPicker, useUserName } from '../users/people';
-import { actionInWords, useEntryWords } from './describe-entry';
+import { useEntryWords } from './describe-entry';
 
 function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReached?: () => void }) {
   const [siteTime, nameOf, words] = [useSiteTime(), useUserName(), useEntryWords()];
-  const [open, setOpen] = useState<AuditEntry>();
-  const summaryOf = (entry: AuditEntry) =>
+  const acts = useMemo(() => actsIn(entries), [entries]);
+  const [open, setOpen] = useState<AuditedAct>();
+  const summaryOf = (entry: AuditedAct) =>
     words
       .changesOf(entry)
       .map((change) => change.join(': '))
@@ -28,7 +30,7 @@ function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReache
   return (
     <>
       <DataList
-        items={entries}
+        items={acts}
         row={(entry) => ({
           title: actionInWords(entry),
           subtitle: [words.subjectOf(entry), nameOf(entry.user_id), siteTime(entry.acted_at)],

@@ -1,5 +1,5 @@
 import { instant } from '@icm/domain/api/fields';
-import type { AuditEntry } from '@icm/domain/audit/audit-log';
+import type { AuditedAct } from '@icm/domain/audit/acts';
 import { inWords } from '@icm/domain/text/in-words';
 import { useSiteTime } from '../../session/hooks';
 import { recordIn } from '../../store/cache';
@@ -11,12 +11,6 @@ interface Named {
   display_name?: string;
   asset_id?: string | null;
   route_id?: string | null;
-}
-
-/** `work_orders.close` is "Close work order", and `users.reset_password` "Reset password". */
-export function actionInWords({ action }: AuditEntry): string {
-  const [nouns = '', verb = ''] = action.split('.');
-  return inWords(verb.includes('_') ? verb : `${verb}_${nouns.replace(/s$/, '')}`);
 }
 
 /** Puts entries into words, with names for ids and site times for instants. */
@@ -52,19 +46,19 @@ export function useEntryWords() {
   }
 
   return {
-    subjectOf({ record_id, record_name, collection }: AuditEntry) {
+    subjectOf({ record_id, record_name, collection }: AuditedAct) {
       const record = recordWith(record_id);
       const own = record_name ?? nameOf(record_id) ?? inWords(collection?.replace(/s$/, '') ?? '');
       return [nameOf(record?.asset_id ?? record?.route_id), own].filter(Boolean).join(' · ');
     },
-    changesOf: ({ changes, overruled }: AuditEntry): [field: string, change: string][] => [
-      ...Object.entries(changes).map(([field, { from, to }]): [string, string] => [
-        inWords(field),
+    changesOf: ({ changes, overruled }: AuditedAct) => [
+      ...changes.map(({ label, from, to }): [string, string] => [
+        label,
         from === null ? valueInWords(to) : `${valueInWords(from)} → ${valueInWords(to)}`,
       ]),
-      ...Object.entries(overruled ?? {}).map(([field, value]): [string, string] => [
-        inWords(field),
-        `${valueInWords(value)} (not applied: a newer change was kept)`,
+      ...overruled.map(({ label, to }): [string, string] => [
+        label,
+        `${valueInWords(to)} (not applied: a newer change was kept)`,
       ]),
     ],
   };

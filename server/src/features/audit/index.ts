@@ -1,3 +1,4 @@
+import { actionNames } from '@icm/domain/audit/acts';
 import { searchAuditLog, type AuditEntry } from '@icm/domain/audit/audit-log';
 import { toInstant } from '@icm/domain/time/durations';
 import { addDays, startOfSiteDate } from '@icm/domain/time/site-time';
@@ -9,8 +10,12 @@ import { newestFirst } from '../../sync/newest-first';
 /** A word matches the action, the record, a field, a value, the person, or a point's asset. */
 function mentions(siteId: string, word: string) {
   const has = (text: RawBuilder<unknown>) => sql`strpos(lower(${text}), lower(${word})) > 0`;
+  const namedActions = Object.entries(actionNames).flatMap(([action, name]) =>
+    name.toLowerCase().includes(word.toLowerCase()) ? action : [],
+  );
   return sql<boolean>`(
     ${has(sql`concat_ws(' ', action, record_name, changes, overruled)`)}
+    or action = any(${namedActions}::text[])
     or user_id in (select id from users where site_id = ${siteId} and ${has(sql`display_name`)})
     or record_id in (
       select points.id from points
