@@ -1,7 +1,7 @@
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { useBoard } from './drag';
 
-/** Scrolls by itself while an entry is held near its top or bottom. */
+/** Scrolls by itself while an entry is held at or beyond its top or bottom. */
 export function DragScroller<Item>(props: FlatListProps<Item>) {
   const { drag } = useBoard();
   return (

@@ -32,6 +32,12 @@ const contains = (box: Box | undefined, { x, y }: Point) =>
   y >= box.y &&
   y <= box.y + box.height;
 
+/** A hand overshoots, so anywhere beyond an edge counts as being at it. */
+function scrollStepAt({ y, height }: Box, pointer: Point) {
+  if (pointer.y < y + edgeWidth) return -scrollStep;
+  return pointer.y > y + height - edgeWidth ? scrollStep : 0;
+}
+
 /** Follows the entry in hand outside React, so that moving it redraws only the cell beneath. */
 export class Drag {
   readonly board = createRef<View>();
@@ -89,16 +95,11 @@ export class Drag {
     const { pointer } = this;
     const [viewport, over] = [await boxOf(this.viewport.current), await this.targetAt(pointer)];
     if (!this.entry) return;
-    if (viewport && contains(viewport, pointer)) {
-      const depth = pointer.y - viewport.y;
-      const step =
-        depth < edgeWidth ? -scrollStep : depth > viewport.height - edgeWidth ? scrollStep : 0;
-      if (step)
-        this.scroller.current?.scrollToOffset({
-          offset: Math.max(0, this.scrollTop + step),
-          animated: false,
-        });
-    }
+    // The strip of days lies above the cells, and aiming at it must not scroll them.
+    const isOverDay = over && !('assignee_id' in over);
+    const step = viewport && !isOverDay ? scrollStepAt(viewport, pointer) : 0;
+    const offset = Math.max(0, this.scrollTop + step);
+    if (step) this.scroller.current?.scrollToOffset({ offset, animated: false });
     if (over === this.over) return;
     this.over = over;
     await this.changes.tell();
