@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { password } from './support/plant';
+import { password, signUp } from './support/plant';
 import { slowRequest } from './support/slow-request';
 import { openSocket } from './support/socket';
 
@@ -71,6 +71,20 @@ test('a deactivated leaver is signed out and stays out', async ({
   expect([await operator.status('GET', '/api/me'), await signIn(server, operator)]).toEqual([
     401, 200,
   ]);
+});
+
+test('a former administrator cannot come back with a code that they saw', async ({
+  server,
+  plant,
+}) => {
+  const { admin, operator } = plant;
+  const leaver = await plant.addPerson('admin');
+  const { id, code } = await leaver.post('/api/invites', { role: 'admin' });
+  await admin.patch(`/api/users/${operator.id}`, { active: false });
+  expect(await admin.status('GET', `/api/invites/${id}`)).toBe(200);
+
+  await admin.patch(`/api/users/${leaver.id}`, { active: false });
+  expect(await (await signUp(server)).status('POST', '/api/invites/redeem', { code })).toBe(404);
 });
 
 test('an administrator resets a password', async ({ server, plant: { admin, operator } }) => {

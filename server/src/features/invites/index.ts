@@ -3,6 +3,10 @@ import { createInvite, redeemInvite, revokeInvite } from '@icm/domain/invites/co
 import { inviteLifetimeMs, invites, isUsable } from '@icm/domain/invites/invite';
 import { alreadyInSite, inviteUnusable } from '@icm/domain/problems/accounts';
 import { toInstant } from '@icm/domain/time/durations';
+import { users, type User } from '@icm/domain/users/user';
+import { sql } from 'kysely';
+import { observe } from '../../db/observer';
+import type { SiteWriter } from '../../db/site-writer';
 import type { FeatureFactory } from '../../feature';
 import { onAccountCall, onCommand, type AccountCall } from '../../http/handlers';
 import { source } from '../../sync/source';
@@ -40,8 +44,24 @@ async function redeem({ services, account, commitTo }: AccountCall, code: string
   });
 }
 
+async function revoke(site: SiteWriter, id: string) {
+  const invite = await site.remove(invites, id);
+  await site.global.deleteFrom('invite_codes').where('code', '=', invite.code).execute();
+  return invite;
+}
+
+const isAdministrator = (user: User | null) => user?.role === 'admin' && user.active;
+
+/** An administrator has seen every code, and could come back with one under a new account. */
+const revokeWithAdministrator = observe(users, async (site, changes) => {
+  if (!changes.some(({ before, after }) => isAdministrator(before) && !isAdministrator(after)))
+    return;
+  for (const { id } of await site.where(invites, sql`used_by is null`)) await revoke(site, id);
+});
+
 export const invitesFeature: FeatureFactory = (services) => ({
   sources: [source(invites)],
+  observers: [revokeWithAdministrator],
   routes: [
     onCommand(createInvite, async (site, input) => {
       const expires_at = toInstant(Date.parse(site.now) + inviteLifetimeMs);
@@ -53,11 +73,7 @@ export const invitesFeature: FeatureFactory = (services) => ({
       return invite;
     }),
 
-    onCommand(revokeInvite, async (site, { id }) => {
-      const invite = await site.remove(invites, id);
-      await site.global.deleteFrom('invite_codes').where('code', '=', invite.code).execute();
-      return invite;
-    }),
+    onCommand(revokeInvite, (site, { id }) => revoke(site, id)),
 
     onAccountCall(redeemInvite, async (call, { code }) => {
       const subject = `invite:${call.account.id}`;
