@@ -6,6 +6,7 @@ import { Screen } from '../../navigation/screen';
 import { useSiteTime } from '../../session/hooks';
 import { ServerData } from '../../session/server-data';
 import { useServerPages } from '../../session/server-pages';
+import { useSettled } from '../../session/use-settled';
 import { DataList } from '../../ui/data-list';
 import { Dialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
@@ -80,7 +81,10 @@ function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReache
 
 export function AuditScreen() {
   const [filter, setFilter] = useState<{ search?: string; user_id?: string; until?: string }>({});
-  const pages = useServerPages(searchAuditLog, filter);
+  const pages = useServerPages(searchAuditLog, {
+    ...filter,
+    search: useSettled(filter.search ?? ''),
+  });
 
   return (
     <Screen title="Settings" scroll={false}>

@@ -11,6 +11,7 @@ import { useParams } from '../../navigation/go';
 import { useCan, useMe, useNow } from '../../session/hooks';
 import { ServerData } from '../../session/server-data';
 import { useServerPages } from '../../session/server-pages';
+import { useSettled } from '../../session/use-settled';
 import { useLookup } from '../../store/hooks';
 import { Unreachable } from '../../sync/api';
 import { EmptyState } from '../../ui/empty-state';
@@ -78,7 +79,7 @@ function Finished(list: ListProps) {
   const { search, filters, ...table } = list;
   const pages = useServerPages(
     searchFinishedWork,
-    { search, ...filters },
+    { search: useSettled(search), ...filters },
     { follows: [workOrders] },
   );
   if (pages.error instanceof Unreachable) return <FinishedOnDevice {...list} />;
