@@ -17,6 +17,7 @@ import { Columns } from '../../ui/layout';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { Hint } from '../../ui/text';
 import { useServerPages } from '../../session/server-pages';
+import { useSettled } from '../../session/use-settled';
 import { numberOf, orderRow, StatusBadge, supplierOf } from './order-row';
 
 interface ListProps {
@@ -89,7 +90,7 @@ function OpenOrders(props: ListProps) {
 }
 
 function FinishedOrders(props: ListProps) {
-  const { search } = props;
+  const search = useSettled(props.search);
   const pages = useServerPages(searchPurchaseHistory, { search }, { follows: [purchaseOrders] });
   return (
     <ServerData query={pages}>
