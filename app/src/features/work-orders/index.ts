@@ -17,6 +17,10 @@ const { access } = updateWorkOrder;
 
 export const workOrdersFeature: AppFeature = {
   shelves: [reportDrafts],
+  drafts: {
+    noun: 'problem report',
+    count: (state) => Object.keys(reportDrafts.select(state)).length,
+  },
   whileInUse: keepTrendsOf(pointsUnderWork, 30),
   screens: [
     {
