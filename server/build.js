@@ -2,7 +2,12 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts', 'src/reset-password.ts', 'src/files/pdf-worker.js'],
+  entryPoints: [
+    'src/main.ts',
+    'src/reset-password.ts',
+    'src/files/pdf-worker.js',
+    'src/tables/workbook-worker.js',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

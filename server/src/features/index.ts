@@ -67,7 +67,6 @@ const factories: FeatureFactory[] = [
   handoverFeature,
   reportsFeature,
   importsFeature,
-  exportsFeature,
   labelsFeature,
   analyticsFeature,
 ];
@@ -75,5 +74,6 @@ const factories: FeatureFactory[] = [
 export function createFeatures(services: Services): Feature[] {
   const features = factories.map((create) => create(services));
   const dependents = features.flatMap((feature) => feature.dependents ?? []);
-  return [assetsFeature(dependents), pointsFeature(dependents), ...features];
+  const all = [assetsFeature(dependents), pointsFeature(dependents), ...features];
+  return [...all, exportsFeature(all.flatMap((feature) => feature.sources ?? []))];
 }

@@ -1,0 +1,69 @@
+import { assets } from '@icm/domain/assets/asset';
+import { importFile } from '@icm/domain/imports/commands';
+import type { ImportReport } from '@icm/domain/imports/report';
+import { points } from '@icm/domain/points/point';
+import { fileRefused } from '@icm/domain/problems/imports';
+import type { PointSample } from '@icm/domain/readings/reading';
+import { CellReader } from '../../../tables/cell-reader';
+import { importHistory } from '../../readings/import-history';
+import { Directory } from '../directory';
+import { Findings } from '../findings';
+import type { Job, Pass } from '../job';
+import { openJobTable } from '../mapping';
+import { addMissing } from '../references';
+import { scan, Tally } from './scan';
+import { readingHeadings, shapeOf } from './shapes';
+
+/** Enough that a point's day is seldom packed twice, and few enough to sort in a moment. */
+const readingsHeld = 100_000;
+
+/**
+ * Checks the whole file and only then stores it, so that a refused file changes nothing. Neither
+ * pass holds more than a batch of it.
+ */
+export async function importReadings(job: Job, timezone: string): Promise<ImportReport> {
+  const { call, options, showProgress } = job;
+  const table = await openJobTable(job, readingHeadings);
+  const shape = shapeOf(job, table);
+  const pass: Pass = await call.site.read(async (site) => ({
+    options,
+    role: call.user.role,
+    now: site.now,
+    cells: new CellReader(table, options, timezone),
+    directory: await Directory.of(site, [assets, points]),
+    findings: new Findings(),
+  }));
+
+  function reportOf(tally: Tally, created = tally.readings) {
+    const report = pass.findings.report({
+      created,
+      unchanged: tally.readings - created,
+      skipped: tally.skipped,
+    });
+    if (tally.skipped > 0) report.notes.push(tally.describeSkipped());
+    return report;
+  }
+
+  const checked = new Tally();
+  const shareOfChecking = options.dry_run ? 1 : 0.25;
+  for await (const { fraction } of scan(table, shape, pass, checked))
+    showProgress(fraction * shareOfChecking);
+  const preview = reportOf(checked);
+  if (preview.errors.length > 0) throw fileRefused(preview);
+  pass.cells.settle();
+  if (options.dry_run) return preview;
+
+  const author = { userId: call.user.id, action: importFile.readings.name, actedAt: pass.now };
+  await call.site.write((site) => addMissing(site, pass.directory), author);
+
+  const stored = new Tally();
+  let created = 0;
+  const held: PointSample[] = [];
+  for await (const { samples, fraction } of scan(table, shape, pass, stored)) {
+    for (const sample of samples) held.push(sample);
+    if (held.length >= readingsHeld) created += await importHistory(call.site, held.splice(0));
+    showProgress(shareOfChecking + fraction * (1 - shareOfChecking));
+  }
+  created += await importHistory(call.site, held);
+  return call.commit(() => Promise.resolve(reportOf(stored, created)));
+}
