@@ -61,12 +61,12 @@ test('the summary explains each warning, and says that the clock stepped back', 
 });
 
 test.for([
-  [[], 'The first row must name the columns'],
+  [[], 'The file is empty'],
   [rows, 'The first row must name the columns'],
   [['t,a,a', rows[0]], 'Two columns are named "a"'],
-  [['t,a', '', '01/02/2027 10:00,1'], 'Line 3: "01/02/2027 10:00" is not a time'],
-  [['t,a', '2027-02-30 10:00,1'], 'is not a time'],
-  [['t,a', '2027-02-03 10:00,1,5'], 'Line 2 has more cells'],
+  [['t,a', '', '01/02/2027 10:00,1'], 'Row 3, t: "01/02/2027 10:00" can be read in two ways'],
+  [['t,a', '2027-02-30 10:00,1'], 'is not a date'],
+  [['t,a', '2027-02-03 10:00,1,5'], 'Row 2: This row has more cells'],
   [['t,a', '2027-02-03 10:00,Bad'], 'It holds no readings'],
 ])('file %# is refused with the cause', async ([lines, cause]) => {
   await expect(readRecording(fileOf(...lines))).rejects.toThrow(cause);
