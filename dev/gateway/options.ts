@@ -29,7 +29,7 @@ A simulated signal
   --rate N          readings a second (default 1)
 
 A replayed file
-  --csv FILE        the first column is the time, in ISO 8601
+  --csv FILE        the first column is the time, in UTC unless it has an offset
   --column NAME     give several, or --all-columns, to send each on the channel of its name
   --end-now         shifts the times so that the last row is now
   --rate N          rows a second (default 20), or "max"`;
@@ -71,7 +71,7 @@ function parse(args: string[]) {
   }
 }
 
-export const numberIn = (written = '') =>
+const numberIn = (written = '') =>
   written.trim() !== '' && Number.isFinite(Number(written)) ? Number(written) : null;
 
 /** Null when help is wanted. */

@@ -15,7 +15,7 @@ export async function runGateway(
 ) {
   const options = readOptions(args, environment);
   if (!options) return say(usage);
-  const reports = reportsFor(options);
+  const reports = await reportsFor(options);
   const send = uplink(options.address, options.secret);
 
   const due: IngestMessage[] = [];

@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { groupBy } from '@icm/domain/lists/group-by';
 import type { IngestMessage } from '@icm/domain/readings/ingest';
 import { second, toInstant } from '@icm/domain/time/durations';
-import { parse } from 'csv-parse/sync';
+import { readRecording } from '../../server/src/features/early-warning/recording-file';
 import { StartupError } from '../../server/src/startup-errors';
-import { numberIn, type Options } from './options';
+import type { Options } from './options';
 
 /** What the device reports at one time. */
 export type Report = Pick<IngestMessage, 'channel' | 'ts' | 'value'>[];
@@ -17,14 +17,6 @@ function* simulated({ channel, count, level, noise, drift, rate }: Options): Ite
   }
 }
 
-function readTable(file: string): string[][] {
-  try {
-    return parse(readFileSync(file), { bom: true, trim: true, skip_empty_lines: true });
-  } catch (error) {
-    throw new StartupError([`${file} cannot be read as CSV.`, (error as Error).message]);
-  }
-}
-
 function chosenColumns(available: string[], asked: Options['columns']) {
   if (asked === 'all' || (asked.length === 0 && available.length === 1)) return available;
   const missing = asked.find((name) => !available.includes(name));
@@ -35,34 +27,26 @@ function chosenColumns(available: string[], asked: Options['columns']) {
   ]);
 }
 
-function timeOf([written = '']: string[], index: number) {
-  // Anything but a year first could be read two ways.
-  const time = /^\d{4}-/.test(written) ? Date.parse(written) : NaN;
-  if (!Number.isNaN(time)) return time;
-  throw new StartupError([
-    `Row ${index + 2} starts with "${written}".`,
-    'The first column must be a time such as 2027-01-08T08:15:00Z.',
-  ]);
-}
-
-function replayed(file: string, options: Options): Report[] {
-  const [header = [], ...rows] = readTable(file);
-  const names = chosenColumns(header.slice(1), options.columns);
-  const times = rows.map(timeOf);
+async function replayed(file: string, options: Options): Promise<Report[]> {
+  const { times, series } = await readRecording(file);
+  const names = chosenColumns([...series.keys()], options.columns);
   const shift = options.endNow ? Date.now() - times.reduce((a, b) => Math.max(a, b), -Infinity) : 0;
 
-  const reports = times.map((time, index) =>
-    names.flatMap((name) => {
-      const value = numberIn(rows[index]?.[header.indexOf(name)]);
-      const channel = names.length > 1 ? name : options.channel;
-      return value === null ? [] : { channel, ts: toInstant(time + shift), value };
-    }),
-  );
-  if (reports.some((report) => report.length > 0)) return reports;
-  throw new StartupError([`There is no number to send in ${names.join(', ') || file}.`]);
+  const samples = names.flatMap((name) => {
+    const channel = names.length > 1 ? name : options.channel;
+    return (series.get(name) ?? []).map(({ at, value }) => ({
+      channel,
+      ts: toInstant(at + shift),
+      value,
+    }));
+  });
+  if (samples.length === 0)
+    throw new StartupError([`There is no number to send in ${names.join(', ')}.`]);
+  const byTime = groupBy(samples, ({ ts }) => ts);
+  return [...new Set(times)].map((time) => byTime.get(toInstant(time + shift)) ?? []);
 }
 
-export function reportsFor(options: Options): Iterable<Report> {
+export async function reportsFor(options: Options): Promise<Iterable<Report>> {
   const { file, value, channel, ts = toInstant(Date.now()) } = options;
   if (file) return replayed(file, options);
   return value === undefined ? simulated(options) : [[{ channel, ts, value }]];

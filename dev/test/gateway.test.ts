@@ -74,7 +74,7 @@ test('says what to do when it fails', async ({ gateway }) => {
     '--value 1 --ts yesterday': 'ts: Give a real date',
     '--value 1 --simulate': 'Give one of',
     '--valve 1': '--help',
-    '--csv missing.csv': 'cannot be read',
+    '--csv missing.csv': 'There is no such file',
     '--csv run.csv --column pump': 'its columns are: drive, fan',
   };
   for (const [line, words] of Object.entries(advice)) {
