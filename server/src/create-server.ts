@@ -67,7 +67,7 @@ export function createServer({ settings, clock, logger, webApp, ...outside }: Se
   const routes = withServiceRoutes([
     ...features.flatMap((feature) => feature.routes ?? []),
     ...sources.flatMap(collectionRoutes),
-    pullRoute(sources),
+    pullRoute(sources, services),
   ]);
   const constraints = features.flatMap((feature) => Object.entries(feature.constraints ?? {}));
   const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
@@ -88,6 +88,8 @@ export function createServer({ settings, clock, logger, webApp, ...outside }: Se
     http.setNotFoundHandler((_request, reply) => sendProblem(reply, notFound('address')));
     await http.register(compress, {
       encodings: ['gzip'],
+      // Setting up gzip costs more than the rest of a small answer, such as a pull's.
+      threshold: 8 * 1024,
       zlibOptions: { level: 1 },
       globalDecompression: false,
     });

@@ -4,6 +4,8 @@ import { nothing } from '@icm/domain/api/fields';
 import { signal } from '@icm/domain/sync/signals';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { SharedReads } from '../db/shared-reads';
+import { perServer } from '../per-server';
 
 /** A signed-in account on one device. */
 export interface Caller {
@@ -33,3 +35,12 @@ export async function findCallers(
   `.execute(database.global);
   return rows.map(({ session_id, ...account }) => ({ sessionId: session_id, account }));
 }
+
+/** `findCallers` for one session. Requests that arrive together share a query. */
+export const callerFinder = perServer(({ database }) => {
+  const reads = new SharedReads(async (_first: string, sessionIds) => {
+    const callers = await findCallers(database, sessionIds);
+    return new Map(callers.map((caller) => [caller.sessionId, caller]));
+  });
+  return async (sessionId: string) => (await reads.ask(sessionId)).get(sessionId);
+});

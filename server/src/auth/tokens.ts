@@ -2,9 +2,17 @@ import { createSecretKey, type KeyObject } from 'node:crypto';
 import type { Clock } from '@icm/domain/time/clock';
 import { day, second } from '@icm/domain/time/durations';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LruMap } from 'toad-cache';
 
 const lifetimeMs = 30 * day;
 const renewAfterMs = day;
+const mostRemembered = 10_000;
+
+interface Claims {
+  sub: string;
+  iat: number;
+  exp: number;
+}
 
 export interface VerifiedToken {
   sessionId: string;
@@ -14,6 +22,8 @@ export interface VerifiedToken {
 /** A token names a session and nothing else. Site and role are read afresh on every request. */
 export class Tokens {
   private readonly key: KeyObject;
+  /** Checking a signature costs as much as the rest of a small request. */
+  private readonly genuine = new LruMap<Claims>(mostRemembered);
 
   constructor(
     secret: string,
@@ -34,13 +44,20 @@ export class Tokens {
 
   async verify(token: string): Promise<VerifiedToken | null> {
     const now = this.clock.now();
+    const claims = this.genuine.get(token) ?? (await this.check(token, now));
+    if (!claims || claims.exp * second <= now) return null;
+    return { sessionId: claims.sub, isDueForRenewal: now - claims.iat * second > renewAfterMs };
+  }
+
+  private async check(token: string, now: number): Promise<Claims | null> {
     try {
-      const { payload } = await jwtVerify<{ sub: string; iat: number }>(token, this.key, {
+      const { payload } = await jwtVerify<Claims>(token, this.key, {
         algorithms: ['HS256'],
         requiredClaims: ['sub', 'iat', 'exp'],
         currentDate: new Date(now),
       });
-      return { sessionId: payload.sub, isDueForRenewal: now - payload.iat * second > renewAfterMs };
+      this.genuine.set(token, payload);
+      return payload;
     } catch (error) {
       if (error instanceof errors.JOSEError) return null;
       throw error;

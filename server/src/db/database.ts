@@ -1,6 +1,7 @@
 import type { Clock } from '@icm/domain/time/clock';
 import { toInstant } from '@icm/domain/time/durations';
 import { Kysely, PostgresDialect, sql } from 'kysely';
+import type pg from 'pg';
 import { Journal, type Author } from './journal';
 import { KeyedQueue } from './keyed-queue';
 import { migrate } from './migrate';
@@ -9,8 +10,9 @@ import { createPool, longestSilenceMs } from './pool';
 import { SiteReader } from './site-reader';
 import { SiteWriter } from './site-writer';
 import type { GlobalTables, SiteTables } from './tables';
+import { Transaction } from './transaction';
 
-const poolSize = 12;
+const poolSizes = { general: 10, writers: 8 };
 
 /** The way into one site's data. */
 export interface SiteAccess {
@@ -26,6 +28,9 @@ export interface SiteAccess {
 
 export class Database {
   private readonly db: Kysely<SiteTables>;
+  private readonly pool: pg.Pool;
+  /** Apart from the rest, so that no number of slow reads can keep an alarm from its commit. */
+  private readonly writersPool: pg.Pool;
   private readonly observers: Observer[] = [];
   private readonly preludes: ((site: SiteWriter) => Promise<void>)[] = [];
   /** Writers wait here, not on a connection, so that one busy site cannot fill the pool. */
@@ -37,7 +42,9 @@ export class Database {
     readonly url: string,
     private readonly clock: Clock,
   ) {
-    this.db = new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, poolSize) }) });
+    this.pool = createPool(url, poolSizes.general);
+    this.writersPool = createPool(url, poolSizes.writers);
+    this.db = new Kysely({ dialect: new PostgresDialect({ pool: this.pool }) });
   }
 
   get global() {
@@ -49,11 +56,9 @@ export class Database {
     return {
       id,
       read: (work) =>
-        this.db
-          .transaction()
-          .setIsolationLevel('repeatable read')
-          .setAccessMode('read only')
-          .execute((transaction) => work(new SiteReader(transaction, id, now()))),
+        Transaction.run(this.pool, 'isolation level repeatable read, read only', ({ db }) =>
+          work(new SiteReader(db, id, now())),
+        ),
       write: (work, author) => {
         const write = () => this.writers.run(id, () => this.underLock(id, work, author));
         return author ? this.commands.run(id, write) : write();
@@ -66,15 +71,19 @@ export class Database {
     work: (site: SiteWriter) => Promise<Result>,
     author?: Author,
   ) {
-    return this.db.transaction().execute(async (transaction) => {
-      await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction);
-      const journal = new Journal(transaction, id, toInstant(this.clock.now()), author);
-      const site = new SiteWriter(transaction, journal, this.observers);
-      for (const prelude of this.preludes) await prelude(site);
-      const result = await work(site);
-      await journal.flush();
-      return result;
-    });
+    return Transaction.run(
+      this.writersPool,
+      'isolation level read committed',
+      async (transaction) => {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction.db);
+        const journal = new Journal(transaction, id, toInstant(this.clock.now()), author);
+        const site = new SiteWriter(transaction, journal, this.observers);
+        for (const prelude of this.preludes) await prelude(site);
+        const result = await work(site);
+        await journal.flush();
+        return result;
+      },
+    );
   }
 
   async allSites(): Promise<SiteAccess[]> {
@@ -116,7 +125,8 @@ export class Database {
     return migrate(this.db);
   }
 
-  close() {
-    return this.db.destroy();
+  async close() {
+    const open = [this.pool, this.writersPool].filter(({ ending }) => !ending);
+    await Promise.all(open.map((pool) => pool.end()));
   }
 }

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Collection, SiteRecord } from '@icm/domain/api/collection';
 import { versionMoved, type Signal } from '@icm/domain/sync/signals';
-import { sql, type Kysely } from 'kysely';
+import { sql } from 'kysely';
 import { busChannel, busMessage } from './bus';
 import { changesBetween, valueOf } from './field-changes';
 import type { RecordChange } from './observer';
-import type { FieldChanges, SiteTables } from './tables';
+import type { FieldChanges } from './tables';
+import type { Transaction } from './transaction';
 
 export interface Author {
   userId: string;
@@ -51,7 +52,7 @@ export class Journal {
   private version?: number;
 
   constructor(
-    private readonly db: Kysely<SiteTables>,
+    private readonly transaction: Transaction,
     readonly siteId: string,
     readonly now: string,
     readonly author?: Author,
@@ -111,7 +112,8 @@ export class Journal {
     const { rows: newer } = await sql<{ field: string }>`
       select distinct jsonb_object_keys(changes) as field from audit_log
       where site_id = ${this.siteId} and collection = ${collection.name}
-        and record_id = ${current.id} and acted_at > ${this.author.actedAt}`.execute(this.db);
+        and record_id = ${current.id} and acted_at > ${this.author.actedAt}
+    `.execute(this.transaction.db);
 
     const winners = new Map(Object.entries(edit));
     const overruled: Record<string, unknown> = {};
@@ -132,14 +134,14 @@ export class Journal {
   async flush() {
     for (const [collection, ids] of this.touched) await this.writeChanges(collection, [...ids]);
     this.touched.clear();
-    await this.writeAudit(this.entries.splice(0));
+    this.writeAudit(this.entries.splice(0));
     if (this.messages.length === 0) return;
     const messages = this.messages.splice(0);
-    await sql`select pg_notify(${busChannel}, unnest(${messages}::text[]))`.execute(this.db);
+    this.transaction.send(sql`select pg_notify(${busChannel}, unnest(${messages}::text[]))`);
   }
 
   private async nextVersion() {
-    const { version } = await this.db
+    const { version } = await this.transaction.db
       .updateTable('site_versions')
       .set({ version: sql`version + 1` })
       .where('site_id', '=', this.siteId)
@@ -151,7 +153,7 @@ export class Journal {
 
   private async writeChanges(collection: string, ids: string[]) {
     const version = (this.version ??= await this.nextVersion());
-    await sql`
+    this.transaction.send(sql`
       with moved as (
         insert into collection_versions (site_id, collection, version)
         values (${this.siteId}, ${collection}, ${version})
@@ -159,11 +161,10 @@ export class Journal {
       )
       insert into changes (site_id, collection, record_id, version)
       select ${this.siteId}, ${collection}, unnest(${ids}::uuid[]), ${version}
-      on conflict (site_id, collection, record_id) do update set version = excluded.version
-    `.execute(this.db);
+      on conflict (site_id, collection, record_id) do update set version = excluded.version`);
   }
 
-  private async writeAudit(entries: AuditEntry[]) {
+  private writeAudit(entries: AuditEntry[]) {
     if (!this.author || entries.length === 0) return;
     const { userId, action, actedAt } = this.author;
     const common = {
@@ -174,9 +175,8 @@ export class Journal {
       action,
     };
     const rows = entries.map((entry) => ({ ...entry, ...common, id: randomUUID() }));
-    await sql`
+    this.transaction.send(sql`
       insert into audit_log
-      select * from jsonb_populate_recordset(null::audit_log, ${JSON.stringify(rows)}::jsonb)
-    `.execute(this.db);
+      select * from jsonb_populate_recordset(null::audit_log, ${JSON.stringify(rows)}::jsonb)`);
   }
 }

@@ -27,7 +27,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
 }
 
 export function createPool(url: string, size: number): pg.Pool {
-  const pool = new pg.Pool({ ...connectionSettings(url), max: size });
+  const pool = new pg.Pool({ ...connectionSettings(url), max: size, pipeline: true });
   // A broken connection fails its query and is replaced. Unheard, it would also end the process.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Collection, SiteRecord } from '@icm/domain/api/collection';
 import { notFound } from '@icm/domain/problems/general';
-import { sql, type Kysely } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import { changesBetween, definedFields } from './field-changes';
 import type { Journal } from './journal';
 import type { Observer, RecordChange } from './observer';
 import { columnsOf, SiteReader, type Delete, type SiteTable, type Update } from './site-reader';
-import type { GlobalTables, SiteTables } from './tables';
+import type { GlobalTables } from './tables';
+import type { Transaction } from './transaction';
 
 type NullableField<Row> = {
   [Field in keyof Row]: null extends Row[Field] ? Field : never;
@@ -27,11 +28,11 @@ const asRows = ({ name }: Collection, rows: object[]) =>
  */
 export class SiteWriter extends SiteReader {
   constructor(
-    db: Kysely<SiteTables>,
+    private readonly transaction: Transaction,
     readonly journal: Journal,
     private readonly observers: Observer[],
   ) {
-    super(db, journal.siteId, journal.now);
+    super(transaction.db, journal.siteId, journal.now);
   }
 
   /** When the person acted, which for offline work is earlier than `now`. */
@@ -42,6 +43,11 @@ export class SiteWriter extends SiteReader {
   /** The look-up tables, inside this transaction. */
   get global() {
     return this.db as unknown as Kysely<GlobalTables>;
+  }
+
+  /** Runs a statement in its turn, without waiting for it. If it fails, so does the write. */
+  send(statement: RawBuilder<unknown>) {
+    this.transaction.send(statement);
   }
 
   insertInto<Table extends SiteTable>(table: Table) {

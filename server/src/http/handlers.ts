@@ -3,7 +3,7 @@ import type { Endpoint } from '@icm/domain/api/endpoint';
 import { headers } from '@icm/domain/api/protocol';
 import { noSite, notSignedIn, wrongRole } from '@icm/domain/problems/general';
 import type { z } from 'zod';
-import { findCallers, isMember, type Caller, type Member } from '../auth/callers';
+import { callerFinder, findCallers, isMember, type Caller, type Member } from '../auth/callers';
 import type { SiteAccess } from '../db/database';
 import type { SiteReader } from '../db/site-reader';
 import type { SiteWriter } from '../db/site-writer';
@@ -28,7 +28,7 @@ export interface MemberCall extends Exchange {
 async function admitAccount(endpoint: Endpoint, exchange: Exchange): Promise<AccountCall> {
   const { tokens, database } = exchange.services;
   const token = await tokens.verify(bearerToken(exchange.request) ?? '');
-  const [caller] = token ? await findCallers(database, [token.sessionId]) : [];
+  const caller = token && (await callerFinder(exchange.services)(token.sessionId));
   if (!token || !caller) throw notSignedIn();
   if (token.isDueForRenewal) {
     exchange.reply.header(headers.renewedToken, await tokens.issue(caller.sessionId));
@@ -54,7 +54,7 @@ async function admitMember(
 ): Promise<MemberCall> {
   const call = await admitAccount(endpoint, exchange);
   const { sessionId, commitTo } = call;
-  const user = memberAmong(endpoint.access, call);
+  const user = { ...memberAmong(endpoint.access, call) };
   return {
     ...exchange,
     sessionId,

@@ -52,10 +52,9 @@ export function beginEpochsAfterOutages(database: Database, bus: Bus) {
 }
 
 export async function epochReached(site: SiteReader, id: string, version: number) {
-  const epoch = await site
-    .selectFrom('epochs')
-    .select('last_version')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return epoch !== undefined && version <= (epoch.last_version ?? (await site.version()));
+  const [epoch, present] = await Promise.all([
+    site.selectFrom('epochs').select('last_version').where('id', '=', id).executeTakeFirst(),
+    site.version(),
+  ]);
+  return epoch !== undefined && version <= (epoch.last_version ?? present);
 }

@@ -1,19 +1,17 @@
-import { roleSchema, type Role } from '@icm/domain/api/access';
-import { id, text } from '@icm/domain/api/fields';
-import { groupBy } from '@icm/domain/lists/group-by';
+import { roleSchema } from '@icm/domain/api/access';
+import { id } from '@icm/domain/api/fields';
 import { invalidField } from '@icm/domain/problems/general';
 import { pull, type PullPage } from '@icm/domain/sync/pull';
-import { day, toInstant } from '@icm/domain/time/durations';
-import { sql } from 'kysely';
+import { day } from '@icm/domain/time/durations';
 import { z } from 'zod';
+import { SharedReads } from '../db/shared-reads';
 import type { SiteReader } from '../db/site-reader';
-import { onQuery } from '../http/handlers';
-import { currentEpoch, epochReached } from './epochs';
+import { onMemberCall } from '../http/handlers';
+import type { Services } from '../services';
+import { changeSchema, readPage, type PageWanted } from './change-page';
+import { epochReached } from './epochs';
 import { opaqueText } from './opaque-text';
 import type { Source } from './source';
-
-const changeSchema = z.object({ version: z.int(), collection: text(100), record_id: id });
-type Change = z.infer<typeof changeSchema>;
 
 const cursorSchema = z.object({
   epoch: id,
@@ -38,92 +36,50 @@ const cursorText = opaqueText(cursorSchema, () =>
   invalidField('cursor', 'Pass the cursor of the previous pull.'),
 );
 
-async function reasonToReset(
-  site: SiteReader,
-  cursor: Cursor,
-  role: Role,
-): Promise<PullPage['reset']> {
-  if (!(await epochReached(site, cursor.epoch, cursor.seen))) return 'restored';
-  return cursor.role === role ? null : 'role_changed';
+interface Question extends PageWanted {
+  siteId: string;
+  held: Pick<Cursor, 'epoch' | 'seen' | 'role'> | null;
 }
 
-function changesAfter(site: SiteReader, cursor: Cursor | null, sources: Source[], limit: number) {
-  const last = cursor?.within;
-  const isLater = last
-    ? sql<boolean>`(version, collection, record_id) > (${last.version}, ${last.collection}, ${last.record_id})`
-    : sql<boolean>`version > ${cursor?.seen ?? 0}`;
-  const readable = sources.map(({ collection }) => collection.name);
-  return site
-    .selectFrom('changes')
-    .select(['version', 'collection', 'record_id'])
-    .where(isLater)
-    .where('collection', 'in', readable)
-    .orderBy('version')
-    .orderBy('collection')
-    .orderBy('record_id')
-    .limit(limit)
-    .execute();
+const fromTheStart = { after: 0, joinedAt: Infinity, pruneSince: null, held: null };
+
+/** Leaves out what cannot change the page, so that devices which are up to date ask alike. */
+const resumingAt = ({ epoch, role, seen, within, joinedAt, prunedAt }: Cursor, now: number) => ({
+  after: within ?? seen,
+  joinedAt: within ? joinedAt : 0,
+  pruneSince: now - prunedAt > day ? prunedAt : null,
+  held: { epoch, seen, role },
+});
+
+async function reasonToReset(site: SiteReader, { held, role }: Question) {
+  if (!held) return null;
+  if (!(await epochReached(site, held.epoch, held.seen))) return 'restored';
+  return held.role === role ? null : 'role_changed';
 }
 
-async function recordsFor(site: SiteReader, offered: Source, changes: Change[], joinedAt: number) {
-  const ids = changes.map(({ record_id }) => record_id);
-  const recentIds = changes
-    .filter(({ version }) => version > joinedAt)
-    .map(({ record_id }) => record_id);
-  const isCurrent = offered.isCurrent?.(Date.parse(site.now)) ?? sql`true`;
-  const records = await site.where(
-    offered.collection,
-    sql`id = any(${ids}::uuid[]) and ((${isCurrent}) or id = any(${recentIds}::uuid[]))`,
+async function answer(site: SiteReader, sources: Source[], question: Question) {
+  const reset: PullPage['reset'] = await reasonToReset(site, question);
+  const wanted = reset ? { ...question, ...fromTheStart } : question;
+  return { reset, ...(await readPage(site, sources, wanted)) };
+}
+
+export function pullRoute(sources: Source[], { database, clock }: Services) {
+  // Every device pulls as soon as the version moves, and nearly all of them for the same page.
+  const pages = new SharedReads((question: Question) =>
+    database.site(question.siteId).read((site) => answer(site, sources, question)),
   );
-  const found = new Set(records.map((record) => record.id));
-  const removed = recentIds.filter((recentId) => !found.has(recentId));
-  return { collection: offered.collection.name, records, removed };
-}
 
-/** What the device may hold that is no longer current. Without this a cache would only grow. */
-async function outgrown(site: SiteReader, sources: Source[], since: number) {
-  const changes: PullPage['changes'] = [];
-  for (const offered of sources) {
-    if (!offered.isCurrent) continue;
-    const { name } = offered.collection;
-    const old = await site.query(sql<{ id: string }>`
-      select id from ${sql.table(name)} where site_id = ${site.id}
-        and (updated_at >= ${toInstant(since)} or (${offered.isCurrent(since)}))
-        and (${offered.isCurrent(Date.parse(site.now))}) is not true`);
-    if (old.length > 0)
-      changes.push({ collection: name, records: [], removed: old.map(({ id }) => id) });
-  }
-  return changes;
-}
-
-export function pullRoute(allSources: Source[]) {
-  return onQuery(pull, async (site, input, { role }) => {
+  return onMemberCall(pull, async ({ site, user: { role } }, input) => {
     const sent = input.cursor ? cursorText.decode(input.cursor) : null;
-    const reset = sent && (await reasonToReset(site, sent, role));
+    const place = sent ? resumingAt(sent, clock.now()) : fromTheStart;
+    const question = { siteId: site.id, role, limit: input.limit, ...place };
+    const page = await pages.ask(question, JSON.stringify(question));
+
+    const { reset, epoch, seen, within, changes } = page;
     const cursor = reset ? null : sent;
-
-    const seen = await site.version();
-    const joinedAt = cursor?.joinedAt ?? seen;
-    const sources = allSources.filter(({ collection }) => collection.readers.includes(role));
-    const page = await changesAfter(site, cursor, sources, input.limit);
-    const within = page[input.limit - 1] ?? null;
     const complete = within ? (cursor?.complete ?? 0) : seen;
-    const epoch = await currentEpoch(site);
-
-    const byCollection = groupBy(page, (change) => change.collection);
-    const changes: PullPage['changes'] = [];
-    for (const offered of sources) {
-      const group = byCollection.get(offered.collection.name);
-      if (group) changes.push(await recordsFor(site, offered, group, joinedAt));
-    }
-
-    const now = Date.parse(site.now);
-    let prunedAt = cursor?.prunedAt ?? now;
-    if (!within && now - prunedAt > day) {
-      changes.push(...(await outgrown(site, sources, prunedAt)));
-      prunedAt = now;
-    }
-
+    const joinedAt = cursor?.joinedAt ?? seen;
+    const prunedAt = cursor && !page.isPruned ? cursor.prunedAt : page.at;
     return {
       reset,
       epoch,

@@ -5,16 +5,15 @@ import {
   heartbeatEveryMs,
   hello,
   SignalListeners,
-  versionMoved,
   welcome,
 } from '@icm/domain/sync/signals';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import { accessChanged, findCallers, isMember } from '../auth/callers';
 import type { Services } from '../services';
+import { announceVersions } from './announce-versions';
 import { Connection } from './sockets';
 
-const announceAfterMs = 30;
 const closeCodes = { tryAgain: 1013, notAllowed: 4401 };
 
 async function join(socket: WebSocket, token: string, services: Services) {
@@ -66,20 +65,6 @@ function serve(socket: WebSocket, services: Services) {
     .once('message', (message: Buffer) => greeting.receive(message.toString()))
     .on('pong', () => (answeredPing = true))
     .once('close', () => clearInterval(timer));
-}
-
-/** Every device pulls on hearing this, so a short wait merges bursts and lets a notice go first. */
-function announceVersions({ bus, sockets }: Services) {
-  const unannounced = new Map<string, { version: number }>();
-  bus.on(versionMoved, (data, siteId) => {
-    const isWaiting = unannounced.has(siteId);
-    unannounced.set(siteId, data);
-    if (isWaiting) return;
-    setTimeout(() => {
-      sockets.broadcast(siteId, versionMoved, unannounced.get(siteId) ?? data);
-      unannounced.delete(siteId);
-    }, announceAfterMs).unref();
-  });
 }
 
 export function registerSocketRoute(http: FastifyInstance, services: Services) {

@@ -1,0 +1,95 @@
+import type { Role } from '@icm/domain/api/access';
+import { id, text } from '@icm/domain/api/fields';
+import { groupBy } from '@icm/domain/lists/group-by';
+import type { PullPage } from '@icm/domain/sync/pull';
+import { toInstant } from '@icm/domain/time/durations';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { SiteReader } from '../db/site-reader';
+import { currentEpoch } from './epochs';
+import type { Source } from './source';
+
+export const changeSchema = z.object({ version: z.int(), collection: text(100), record_id: id });
+type Change = z.infer<typeof changeSchema>;
+
+/** All that a page depends on, besides the database. */
+export interface PageWanted {
+  role: Role;
+  limit: number;
+  /** The last change that the device has, or the last version that it has whole. */
+  after: Change | number;
+  /** A record that last changed at or before this version is sent only if it is current. */
+  joinedAt: number;
+  /** Set when the device is due to hear which of its records have grown old since then. */
+  pruneSince: number | null;
+}
+
+function changesAfter(site: SiteReader, sources: Source[], { after, limit }: PageWanted) {
+  const isLater =
+    typeof after === 'number'
+      ? sql<boolean>`version > ${after}`
+      : sql<boolean>`(version, collection, record_id) > (${after.version}, ${after.collection}, ${after.record_id})`;
+  const readable = sources.map(({ collection }) => collection.name);
+  return site
+    .selectFrom('changes')
+    .select(['version', 'collection', 'record_id'])
+    .where(isLater)
+    .where('collection', 'in', readable)
+    .orderBy('version')
+    .orderBy('collection')
+    .orderBy('record_id')
+    .limit(limit)
+    .execute();
+}
+
+async function recordsFor(site: SiteReader, offered: Source, changes: Change[], joinedAt: number) {
+  const ids = changes.map(({ record_id }) => record_id);
+  const recentIds = changes
+    .filter(({ version }) => version > joinedAt)
+    .map(({ record_id }) => record_id);
+  const isCurrent = offered.isCurrent?.(Date.parse(site.now)) ?? sql`true`;
+  const records = await site.where(
+    offered.collection,
+    sql`id = any(${ids}::uuid[]) and ((${isCurrent}) or id = any(${recentIds}::uuid[]))`,
+  );
+  const found = new Set(records.map((record) => record.id));
+  const removed = recentIds.filter((recentId) => !found.has(recentId));
+  return { collection: offered.collection.name, records, removed };
+}
+
+/** What the device may hold that is no longer current. Without this a cache would only grow. */
+async function outgrown(site: SiteReader, sources: Source[], since: number) {
+  const changes: PullPage['changes'] = [];
+  for (const offered of sources) {
+    if (!offered.isCurrent) continue;
+    const { name } = offered.collection;
+    const old = await site.query(sql<{ id: string }>`
+      select id from ${sql.table(name)} where site_id = ${site.id}
+        and (updated_at >= ${toInstant(since)} or (${offered.isCurrent(since)}))
+        and (${offered.isCurrent(Date.parse(site.now))}) is not true`);
+    if (old.length > 0)
+      changes.push({ collection: name, records: [], removed: old.map(({ id }) => id) });
+  }
+  return changes;
+}
+
+export async function readPage(site: SiteReader, allSources: Source[], wanted: PageWanted) {
+  const sources = allSources.filter(({ collection }) => collection.readers.includes(wanted.role));
+  const [seen, epoch, page] = await Promise.all([
+    site.version(),
+    currentEpoch(site),
+    changesAfter(site, sources, wanted),
+  ]);
+  const within = page[wanted.limit - 1] ?? null;
+
+  const byCollection = groupBy(page, (change) => change.collection);
+  const changes = await Promise.all(
+    sources.flatMap((offered) => {
+      const group = byCollection.get(offered.collection.name);
+      return group ? [recordsFor(site, offered, group, wanted.joinedAt)] : [];
+    }),
+  );
+  const pruneSince = within ? null : wanted.pruneSince;
+  if (pruneSince !== null) changes.push(...(await outgrown(site, sources, pruneSince)));
+  return { seen, epoch, within, changes, isPruned: pruneSince !== null, at: Date.parse(site.now) };
+}
