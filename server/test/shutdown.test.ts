@@ -1,4 +1,5 @@
 import { second } from '@icm/domain/time/durations';
+import { Sweeper } from '../src/jobs/sweeps';
 import { expect, test } from './support/fixtures';
 import { slowRequest } from './support/slow-request';
 
@@ -26,4 +27,16 @@ test('a request that has stalled is cut off', async ({ server, plant }) => {
   await server.clock.advance(5 * second);
   expect(await request.status).toBe('cut off');
   await restarted;
+});
+
+test('a sweep with an endless backlog is stopped', async ({ server, plant }) => {
+  const sweptSites = new Set();
+  const run = async (access) => {
+    for (;;) await access.read((site) => Promise.resolve(sweptSites.add(site.id)));
+  };
+  const sweeper = new Sweeper([{ name: 'backlog', lane: 'upkeep', run }], server.running.services);
+  const sweeping = sweeper.run('upkeep');
+  await expect.poll(() => [...sweptSites]).toEqual([plant.site.id]);
+  await Promise.all([sweeper.stop(), sweeping]);
+  expect(await server.sql("select from sweep_runs where lane = 'upkeep'")).toEqual([]);
 });

@@ -61,9 +61,19 @@ export class Sweeper {
     await Promise.all([...this.turns.values()].map((turn) => turn.waitForUnlock()));
   }
 
+  /** A sweep with a backlog can take minutes, so stopping ends it at its next transaction. */
+  private untilStopped(site: SiteAccess): SiteAccess {
+    const refuse = () => Promise.reject(new Error('The server is stopping.'));
+    return {
+      id: site.id,
+      read: (work) => (this.stopped ? refuse() : site.read(work)),
+      write: (work, author) => (this.stopped ? refuse() : site.write(work, author)),
+    };
+  }
+
   private async sweepLane(lane: Lane) {
     const { database, clock } = this.services;
-    const sites = await database.allSites();
+    const sites = (await database.allSites()).map((site) => this.untilStopped(site));
     const failures: Error[] = [];
     for (const sweep of this.sweeps.filter((candidate) => candidate.lane === lane)) {
       for (const site of sites) {
@@ -73,6 +83,7 @@ export class Sweeper {
         });
       }
     }
+    if (this.stopped) return;
     if (failures.length > 0) throw new AggregateError(failures, 'Some sweeps failed');
 
     const finished_at = toInstant(clock.now());
