@@ -39,6 +39,15 @@ describe('a message', () => {
     expect(await pump.readings()).toEqual([]);
   });
 
+  test('may write its offset without a colon, and its time without seconds', async ({ pump }) => {
+    await pump.post(50, '2024-05-01T08:15:30+0200');
+    await pump.post(51, '2024-05-01T08:16-05:30');
+    expect(await pump.readings()).toMatchObject([
+      { taken_at: '2024-05-01T06:15:30.000Z' },
+      { taken_at: '2024-05-01T13:46:00.000Z' },
+    ]);
+  });
+
   test('keeps its value when its battery or signal is senseless', async ({ server, pump }) => {
     await pump.post(85, server.now(), { battery_pct: 255, rssi: 'strong' });
     expect(await pump.alerts()).toMatchObject([{ severity: 'alarm' }]);
@@ -198,4 +207,13 @@ describe('a batch', () => {
     await drained;
     expect(await pump.post(50)).toMatchObject({ accepted: 1 });
   });
+});
+
+test("OpenAPI describes all of a sensor's fields, its health too", async ({ server, pump }) => {
+  const { paths } = await server.nobody.get('/api/openapi.json');
+  const fields = Object.keys(await pump.health()).sort();
+  for (const operation of [paths['/api/sensors/{id}'].get, paths['/api/sensors'].post]) {
+    const { content } = operation.responses[200] ?? operation.responses[201];
+    expect(Object.keys(content['application/json'].schema.properties).sort()).toEqual(fields);
+  }
 });

@@ -4,13 +4,19 @@ import { minute } from '../time/durations';
 
 export const largestBatch = 10_000;
 
+/** ISO 8601 lets a time leave out its seconds, and `strftime` writes an offset as +0100. */
+const inFull = (time: string) =>
+  time.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+const fullTime = z.iso.datetime({
+  offset: true,
+  error: 'Give a real date and time with an offset, such as 2027-01-08T08:15:00Z.',
+});
+
 export const ingestMessageSchema = z.object({
   device_id: z.string().trim().min(1).max(200),
   channel: z.string().trim().max(300).nullish(),
-  ts: z.iso.datetime({
-    offset: true,
-    error: 'Give a real date and time with an offset, such as 2027-01-08T08:15:00Z.',
-  }),
+  ts: z.string().overwrite(inFull).check(fullTime),
   value: z.number(),
   battery_pct: z.unknown().optional().describe('0 to 100. Anything else is ignored.'),
   rssi: z.unknown().optional().describe('In dBm, −200 to 0. Anything else is ignored.'),

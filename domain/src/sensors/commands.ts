@@ -1,14 +1,15 @@
 import { admins } from '../api/access';
 import { id } from '../api/fields';
 import { createCommand, deleteCommand, updateCommand } from '../api/standard-commands';
-import { sensorFields, sensors } from './sensor';
+import { sensorFields, sensors, sensorWithHealthSchema as output } from './sensor';
 
-export const createSensor = createCommand(
-  sensors,
-  admins,
-  sensorFields.partial({ channel: true, scale: true, offset: true }).extend({ id: id.optional() }),
-);
+const newSensor = sensorFields
+  .partial({ channel: true, scale: true, offset: true })
+  .extend({ id: id.optional() });
+const sensorEdit = sensorFields.partial().extend({ id });
 
-export const updateSensor = updateCommand(sensors, admins, sensorFields.partial().extend({ id }));
+export const createSensor = { ...createCommand(sensors, admins, newSensor), output };
 
-export const retireSensor = deleteCommand(sensors, admins);
+export const updateSensor = { ...updateCommand(sensors, admins, sensorEdit), output };
+
+export const retireSensor = { ...deleteCommand(sensors, admins), output };

@@ -26,6 +26,17 @@ export const sensorSchema = siteRecord.extend({
 });
 export type Sensor = z.infer<typeof sensorSchema>;
 
+/** As REST calls answer. Health changes with every message, so the change feed leaves it out. */
+export const sensorWithHealthSchema = sensorSchema.extend({
+  last_seen: instant.nullable().describe('When its last usable value was received.'),
+  battery_pct: z.int().nullable(),
+  rssi: z.int().nullable().describe('In dBm.'),
+  stale: z.boolean(),
+  clock_wrong: z.boolean(),
+  last_error: z.string().nullable().describe('Why its last message gave no reading.'),
+});
+export type SensorWithHealth = z.infer<typeof sensorWithHealthSchema>;
+
 export const sensors = collection({
   name: 'sensors',
   noun: 'sensor',

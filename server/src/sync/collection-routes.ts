@@ -27,9 +27,10 @@ function conditionFor(collection: Collection, query: ListQuery) {
 }
 
 export function collectionRoutes(offered: Source): Route[] {
-  const { collection } = offered;
+  const { collection, enrichedSchema = collection.schema } = offered;
+  const described = { ...collection, schema: enrichedSchema };
   return [
-    onQuery(listOf(collection), async (site, query) => {
+    onQuery(listOf(described), async (site, query) => {
       const order = sql`order by ${sql.id(collection.sortedBy)}, id limit ${query.limit + 1}`;
       const found = await site.where(collection, conditionFor(collection, query), order);
       const items = found.slice(0, query.limit);
@@ -42,7 +43,7 @@ export function collectionRoutes(offered: Source): Route[] {
       };
     }),
 
-    onQuery(oneOf(collection), async (site, input) => {
+    onQuery(oneOf(described), async (site, input) => {
       const record = await site.get(collection, input.id);
       return (await offered.enrich?.(site, [record]))?.[0] ?? record;
     }),

@@ -9,6 +9,8 @@ export interface Source<Row extends SiteRecord = SiteRecord> {
   isCurrent?(now: number): RawBuilder<unknown>;
   /** Adds to REST answers what changes too often for the feed, or depends on the time. */
   enrich?(site: SiteReader, records: Row[]): Promise<Row[]> | Row[];
+  /** Describes REST answers, where `enrich` gives them further fields. */
+  enrichedSchema?: Collection<Row>['schema'];
 }
 
 export function source<Row extends SiteRecord>(

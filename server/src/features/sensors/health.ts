@@ -1,5 +1,5 @@
 import { isStale, neverHeard, type SensorHealth } from '@icm/domain/sensors/health';
-import type { Sensor } from '@icm/domain/sensors/sensor';
+import type { Sensor, SensorWithHealth } from '@icm/domain/sensors/sensor';
 import { toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
@@ -15,7 +15,7 @@ export async function withHealth(site: SiteReader, records: Sensor[]) {
     join feeds using (point_id, source_id) where site_id = ${site.id}`);
   const healthById = new Map<string, SensorHealth>(rows.map((row) => [row.id, row]));
 
-  return records.map((sensor) => {
+  return records.map((sensor): SensorWithHealth => {
     const health = healthById.get(sensor.id) ?? neverHeard;
     return {
       ...sensor,
@@ -26,6 +26,6 @@ export async function withHealth(site: SiteReader, records: Sensor[]) {
   });
 }
 
-export async function oneWithHealth(site: SiteReader, sensor: Sensor): Promise<Sensor> {
-  return (await withHealth(site, [sensor]))[0] ?? sensor;
+export async function oneWithHealth(site: SiteReader, sensor: Sensor) {
+  return (await withHealth(site, [sensor]))[0] as SensorWithHealth;
 }

@@ -1,7 +1,7 @@
 import { points } from '@icm/domain/points/point';
 import { sensorTaken } from '@icm/domain/problems/equipment';
 import { createSensor, retireSensor, updateSensor } from '@icm/domain/sensors/commands';
-import { sensors } from '@icm/domain/sensors/sensor';
+import { sensors, sensorWithHealthSchema } from '@icm/domain/sensors/sensor';
 import { counted } from '@icm/domain/text/count';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
@@ -28,7 +28,7 @@ const retiredWithEquipment: Dependent = {
 };
 
 export const sensorsFeature: FeatureFactory = () => ({
-  sources: [source(sensors, { enrich: withHealth })],
+  sources: [source(sensors, { enrich: withHealth, enrichedSchema: sensorWithHealthSchema })],
   constraints: { sensors_live_channel: sensorTaken },
   dependents: [retiredWithEquipment],
   routes: [
