@@ -44,6 +44,8 @@ export function createServer({ settings, clock, logger, webApp, ...outside }: Se
     // Long enough for the largest import on a slow link.
     requestTimeout: hour,
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so a logger with an id for each would be made for nothing.
+    childLoggerFactory: (parent) => parent,
     frameworkErrors: (error, _request, reply) =>
       void sendProblem(reply, unreadableRequest(error.message)),
   });

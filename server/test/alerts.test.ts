@@ -283,6 +283,20 @@ describe('on-delay', () => {
     expect(await pump.alerts()).toMatchObject([{ value: 85, delayed: false }]);
   });
 
+  test('runs out while a sensor with a stopped clock repeats itself', async ({
+    server,
+    plant,
+    pump,
+  }) => {
+    await setDelay(plant, pump);
+    for (let repeats = 0; repeats < 4; repeats++) {
+      await pump.post(85, '1970-01-01T00:00:00Z');
+      server.skip(minute / 4);
+    }
+    await server.sweep('watch');
+    expect(await pump.alerts()).toMatchObject([{ severity: 'alarm' }]);
+  });
+
   test("never holds back a person's reading", async ({ plant, pump }) => {
     await setDelay(plant, pump);
     await pump.enter(85);

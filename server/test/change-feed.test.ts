@@ -2,7 +2,7 @@ import { day } from '@icm/domain/time/durations';
 import { disconnectAll } from '../../dev/databases';
 import { client } from './support/client';
 import { expect, test } from './support/fixtures';
-import { password, unique } from './support/plant';
+import { createPlant, password, unique } from './support/plant';
 import { startServer } from './support/server';
 import { openSocket } from './support/socket';
 
@@ -195,4 +195,31 @@ test('a device is told to drop finished records once they are old', async ({ ser
   ).get;
   await device.pull();
   expect(device.idsOf('work_orders')).toEqual([open.id]);
+});
+
+test('devices that pull together each get the page of their own site, role and place', async ({
+  server,
+  plant,
+}) => {
+  const other = await createPlant(server);
+  const ahead = follower(plant.admin);
+  const first = await plant.addAsset();
+  await ahead.pull();
+  const [second, foreign] = [await plant.addAsset(), await other.addAsset()];
+  await plant.addGateway();
+
+  const own = [first.id, second.id].sort();
+  const expected = [
+    [ahead, own, 1],
+    ...Array.from({ length: 5 }).flatMap(() => [
+      [follower(plant.admin), own, 1],
+      [follower(plant.operator), own, 0],
+      [follower(other.admin), [foreign.id], 0],
+    ]),
+  ] as [ReturnType<typeof follower>, string[], number][];
+  await Promise.all(expected.map(([device]) => device.pull()));
+  for (const [device, assetIds, secretCount] of expected) {
+    expect(device.idsOf('assets')).toEqual(assetIds);
+    expect(device.idsOf('gateway_secrets')).toHaveLength(secretCount);
+  }
 });

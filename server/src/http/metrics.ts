@@ -1,7 +1,9 @@
 import { hash, timingSafeEqual } from 'node:crypto';
+import type { Endpoint } from '@icm/domain/api/endpoint';
 import { getMetrics } from '@icm/domain/api/service';
 import { wrongMetricsToken } from '@icm/domain/problems/general';
 import { second } from '@icm/domain/time/durations';
+import type { onResponseHookHandler } from 'fastify';
 import {
   collectDefaultMetrics,
   Gauge,
@@ -11,12 +13,13 @@ import {
 } from 'prom-client';
 import { sweepAges } from '../jobs/sweep-ages';
 import { perServer } from '../per-server';
+import type { Services } from '../services';
 import { guardedBy } from './handlers';
 import { bearerToken, FileAnswer, type Exchange } from './route';
 
 collectDefaultMetrics();
 
-export const metricsOf = perServer((services) => {
+const metricsOf = perServer((services) => {
   const registry = new Registry();
   const registers = [registry];
   const { sockets } = services;
@@ -46,6 +49,14 @@ export const metricsOf = perServer((services) => {
   });
   return { registry, requestSeconds };
 });
+
+export function timingHook({ name }: Endpoint, services: Services): onResponseHookHandler {
+  const { requestSeconds } = metricsOf(services);
+  return (_request, { statusCode, elapsedTime }, done) => {
+    requestSeconds.observe({ operation: name, status: statusCode }, elapsedTime / second);
+    done();
+  };
+}
 
 const digest = (token = '') => hash('sha256', token, 'buffer');
 

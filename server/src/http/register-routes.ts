@@ -1,11 +1,10 @@
 import { headers, protocolVersion } from '@icm/domain/api/protocol';
 import { protocolMismatch, tooLarge } from '@icm/domain/problems/general';
-import { second } from '@icm/domain/time/durations';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import { inputOf } from './input';
-import { metricsOf } from './metrics';
+import { timingHook } from './metrics';
 import { FileAnswer, type Respond, type Route } from './route';
 
 declare module 'fastify' {
@@ -16,7 +15,6 @@ declare module 'fastify' {
 
 function addRoute(http: FastifyInstance, route: Route, services: Services) {
   const { endpoint } = route;
-  const metrics = services.settings.METRICS_TOKEN ? metricsOf(services) : undefined;
   http.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -48,13 +46,7 @@ function addRoute(http: FastifyInstance, route: Route, services: Services) {
       return answer.content;
     },
 
-    onResponse(_request, { statusCode, elapsedTime }, done) {
-      metrics?.requestSeconds.observe(
-        { operation: endpoint.name, status: statusCode },
-        elapsedTime / second,
-      );
-      done();
-    },
+    onResponse: services.settings.METRICS_TOKEN ? timingHook(endpoint, services) : [],
   });
 }
 

@@ -66,6 +66,7 @@ create table feeds (
   unpacked_from bigint,
   last_seen bigint,
   breach_since bigint,
+  breach_heard_at bigint,
   wrong_at bigint,
   wrong_value double precision,
   restamped_at bigint,

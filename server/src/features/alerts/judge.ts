@@ -15,6 +15,8 @@ import { clearAlerts } from './store';
 
 const alertColumns = sql`${columnsOf(alerts)}, watch, covers_from`;
 
+const pointIdOf = ({ point }: Arrival) => point.id;
+
 const alertsOn = (site: SiteWriter, pointIds: string[], condition: RawBuilder<unknown>) =>
   site.query(sql<LimitAlert>`
     select ${alertColumns} from alerts
@@ -28,7 +30,7 @@ async function clearedAround(site: SiteWriter, arrivals: Arrival[]) {
   const times = late.map(({ at }) => at);
   return alertsOn(
     site,
-    late.map(({ point }) => point.id),
+    late.map(pointIdOf),
     sql`ended_at >= ${toInstant(Math.min(...times))}
       and covers_from <= ${toInstant(Math.max(...times))}`,
   );
@@ -50,27 +52,26 @@ function verdictOn(arrival: Arrival, ledger: LimitLedger) {
   }
   if (feed) {
     feed.breach_since = watch ? null : heldBackSince(feed.breach_since, arrival, point);
+    feed.breach_heard_at = feed.breach_since === null ? null : feed.last_seen;
     if (feed.breach_since !== null) return null;
   }
   return judgeNewest(watch, value, point);
 }
 
+export const unclearedOn = (site: SiteWriter, pointIds: string[]) =>
+  alertsOn(site, pointIds, sql`cleared_at is null`);
+
 /**
- * Raises, escalates and clears limit alerts for readings in the order that they came, and clears
- * the stale alerts of the sensors `heard`. Feeds can change, so save them afterwards.
+ * Raises, escalates and clears limit alerts for readings in the order that they came. Feeds can
+ * change, so save them afterwards. Pass the points' `uncleared` alerts if they are at hand.
  */
-export async function judgeReadings(site: SiteWriter, arrivals: Arrival[], heard: Feed[] = []) {
-  const pointIds = [...arrivals.map(({ point }) => point.id), ...heard.map((one) => one.point_id)];
-  if (pointIds.length === 0) return;
-  const active = await alertsOn(site, pointIds, sql`cleared_at is null`);
-
-  const stale = active.filter(({ kind }) => kind === 'stale');
-  const heardIds = new Set<string | null>(
-    stale.length > 0 ? heard.map((one) => one.source_id) : [],
-  );
-  const resumed = stale.filter(({ sensor_id }) => heardIds.has(sensor_id));
-  await clearAlerts(site, resumed);
-
+export async function judgeReadings(
+  site: SiteWriter,
+  arrivals: Arrival[],
+  uncleared?: LimitAlert[],
+) {
+  if (arrivals.length === 0) return;
+  const active = uncleared ?? (await unclearedOn(site, arrivals.map(pointIdOf)));
   const known = [...active, ...(await clearedAround(site, arrivals))];
   const limitAlerts = known.filter(({ kind }) => kind === 'limit');
   const ledger = new LimitLedger(

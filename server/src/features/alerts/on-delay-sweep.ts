@@ -14,7 +14,7 @@ interface Overdue {
 }
 
 function overdueBreaches(site: SiteReader) {
-  const stoodFor = sql`${Date.parse(site.now)} - last_seen`;
+  const stoodFor = sql`${Date.parse(site.now)} - breach_heard_at`;
   return site.query(sql<Overdue>`
     select feeds.point_id, source_id, at, value, ${stoodFor} as "stoodForMs" from feeds
     join sensors on sensors.site_id = feeds.site_id and sensors.id = source_id

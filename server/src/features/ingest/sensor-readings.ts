@@ -1,10 +1,12 @@
+import type { Alert } from '@icm/domain/alerts/alert';
 import { isClockWrong, type SensorMessage } from '@icm/domain/readings/ingest';
 import type { PointSample } from '@icm/domain/readings/reading';
 import { sensibleBattery, sensibleSignal } from '@icm/domain/sensors/health';
 import { scaled } from '@icm/domain/sensors/sensor';
 import type { SiteWriter } from '../../db/site-writer';
-import { judgeReadings } from '../alerts/judge';
+import { judgeReadings, unclearedOn } from '../alerts/judge';
 import type { Arrival } from '../alerts/limit-ledger';
+import { clearAlerts } from '../alerts/store';
 import { Feeds } from '../readings/feeds';
 import { withoutRetries } from '../readings/retries';
 import type { Feed } from '../readings/tables';
@@ -54,11 +56,22 @@ function noteHealth(feed: Feed, { message, receivedAt, sensor }: Heard): number 
   return value;
 }
 
+async function clearStaleAlerts(site: SiteWriter, uncleared: Alert[], alive: Feed[]) {
+  const stale = uncleared.filter(({ kind }) => kind === 'stale');
+  if (stale.length === 0) return;
+  const sensorIds = new Set<string | null>(alive.map(({ source_id }) => source_id));
+  const resumed = stale.filter(({ sensor_id }) => sensorIds.has(sensor_id));
+  await clearAlerts(site, resumed);
+}
+
 /** Stores a group of messages, and raises and clears their alerts, in the caller's write. */
 export async function recordSensorReadings(site: SiteWriter, group: Heard[]) {
   if (group.length === 0) return;
   const pointIds = group.map(({ point }) => point.id);
-  const feeds = await Feeds.of(site, pointIds);
+  const [feeds, uncleared] = await Promise.all([
+    Feeds.of(site, pointIds),
+    unclearedOn(site, pointIds),
+  ]);
 
   const alive: Feed[] = [];
   const readings: SensorArrival[] = [];
@@ -74,6 +87,7 @@ export async function recordSensorReadings(site: SiteWriter, group: Heard[]) {
 
   const fresh = await withoutRetries(site, feeds, readings);
   for (const reading of fresh) reading.newestBefore = feeds.store(reading.feed, reading);
-  await judgeReadings(site, fresh, alive);
+  await clearStaleAlerts(site, uncleared, alive);
+  await judgeReadings(site, fresh, uncleared);
   await feeds.save();
 }

@@ -3,6 +3,7 @@ import { wrongGatewaySecret } from '@icm/domain/problems/equipment';
 import { ingestBusy } from '@icm/domain/problems/readings';
 import type { SensorMessage } from '@icm/domain/readings/ingest';
 import type { SiteAccess } from '../../db/database';
+import { SharedReads } from '../../db/shared-reads';
 import type { SiteWriter } from '../../db/site-writer';
 import { recordSensorReadings, type Heard } from './sensor-readings';
 import { SiteSetup } from './site-setup';
@@ -28,6 +29,11 @@ export class SiteIntake {
   private readonly queue: Parcel[] = [];
   private waiting = 0;
   private isCommitting = false;
+  private readonly refreshes = new SharedReads<void, SiteSetup>(async () => {
+    const { setup } = this;
+    await this.access.read((site) => setup.refresh(site));
+    return setup;
+  });
 
   constructor(private readonly access: SiteAccess) {}
 
@@ -35,10 +41,8 @@ export class SiteIntake {
     this.setup = new SiteSetup();
   }
 
-  async currentSetup() {
-    const { setup } = this;
-    await this.access.read((site) => setup.refresh(site));
-    return setup;
+  currentSetup() {
+    return this.refreshes.ask();
   }
 
   /** Resolves once the messages are on disk, to the places of those with no registered sensor. */

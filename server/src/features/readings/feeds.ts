@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { SiteWriter } from '../../db/site-writer';
 import { doubles, uuids } from './binary-arrays';
+import { queryInBinary } from './binary-rows';
 import { insertionOf } from './recent-store';
 import type { Feed } from './tables';
 
@@ -23,6 +24,7 @@ const emptyFeed = (point_id: string, source_id: string): Feed => ({
   unpacked_from: null,
   last_seen: null,
   breach_since: null,
+  breach_heard_at: null,
   wrong_at: null,
   wrong_value: null,
   restamped_at: null,
@@ -35,6 +37,7 @@ const fields = Object.keys(emptyFeed('', ''));
 const stateFields = fields.filter((field) => !field.endsWith('_id'));
 const numberFields = stateFields.filter((field) => field !== 'last_error') as NumberField[];
 const columns = sql.raw(fields.join());
+const stateColumns = sql.raw(stateFields.join());
 const assignments = sql.raw(stateFields.map((field) => `${field} = excluded.${field}`).join());
 
 /** One field of the feeds, for a select list. Several are nearly always null. */
@@ -59,10 +62,12 @@ export class Feeds {
   ) {}
 
   static async of(site: SiteWriter, pointIds: Iterable<string>) {
-    const rows = await site.query(sql<Feed>`
-      select ${columns} from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
-        select ${columns} from feeds where site_id = ${site.id} and point_id = id offset 0
-      ) as feed`);
+    const query = sql`
+      select feed.* from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
+        select point_id::text, source_id::text, ${stateColumns} from feeds
+        where site_id = ${site.id} and point_id = id offset 0
+      ) as feed`;
+    const rows = await queryInBinary(site, query, () => emptyFeed('', ''));
     return new Feeds(
       site,
       groupBy(rows, (feed) => feed.point_id),

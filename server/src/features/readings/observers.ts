@@ -26,6 +26,7 @@ const nothingKnownOfDevice = {
   wrong_at: null,
   wrong_value: null,
   breach_since: null,
+  breach_heard_at: null,
 };
 
 /** A sensor that moves to another point takes its health along. A new device starts afresh. */

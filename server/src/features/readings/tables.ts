@@ -12,6 +12,8 @@ export interface Feed {
   last_seen: number | null;
   /** When the breach began that the point's on-delay is holding back. */
   breach_since: number | null;
+  /** When that breach's newest reading was received. Unlike `last_seen`, a repeat leaves it. */
+  breach_heard_at: number | null;
   /** While the sensor's clock is wrong: what it last sent, and the time given to that instead. */
   wrong_at: number | null;
   wrong_value: number | null;

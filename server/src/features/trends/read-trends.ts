@@ -32,22 +32,23 @@ async function summarise(site: SiteReader, pointIds: string[], range: TrendRange
   const isWhole = sql`day >= ${Math.ceil(range.from / day)} and day < ${dayOf(range.to + 1)}`;
   const rollup = kind ? sql`case when ${isWhole} then ${sql.id(kind)} end` : sql`null`;
 
-  const days = await site.query(sql<{ point_id: string; is_rollup: boolean; packed: Buffer }>`
+  const packedDays = site.query(sql<{ point_id: string; is_rollup: boolean; packed: Buffer }>`
     select point_id, ${rollup} is not null as is_rollup, coalesce(${rollup}, readings) as packed
     from reading_days
     where site_id = ${site.id} and point_id = any(${pointIds}::uuid[])
       and day between ${dayOf(range.from)} and ${dayOf(range.to)}`);
+  const [days, ...unpacked] = await Promise.all([
+    packedDays,
+    readRecent(site, pointIds, range),
+    readManualRuns(site, pointIds, range),
+  ]);
+
   for (const { point_id, is_rollup, packed } of days) {
     const own = summaries.get(point_id);
     if (kind && is_rollup) unpackRollups[kind](packed).forEach((part) => own?.add(part));
     else own?.addSamples(within(range, point_id, unpackSamples(packed)));
   }
-
-  for (const read of [readRecent, readManualRuns]) {
-    for (const { pointId, samples } of await read(site, pointIds, range)) {
-      summaries.get(pointId)?.addSamples(samples);
-    }
-  }
+  for (const { pointId, samples } of unpacked.flat()) summaries.get(pointId)?.addSamples(samples);
   return summaries;
 }
 
