@@ -32,7 +32,8 @@ test('a request that has stalled is cut off', async ({ server, plant }) => {
 test('a sweep with an endless backlog is stopped', async ({ server, plant }) => {
   const sweptSites = new Set();
   const run = async (access) => {
-    for (;;) await access.read((site) => Promise.resolve(sweptSites.add(site.id)));
+    while (access.id === plant.site.id)
+      await access.read((site) => Promise.resolve(sweptSites.add(site.id)));
   };
   const sweeper = new Sweeper([{ name: 'backlog', lane: 'upkeep', run }], server.running.services);
   const sweeping = sweeper.run('upkeep');

@@ -26,8 +26,16 @@ export function connectionSettings(url: string): pg.ClientConfig {
   };
 }
 
+/** An alarm after a quiet hour should not wait for a new connection. */
+const keptOpen = 2;
+
 export function createPool(url: string, size: number): pg.Pool {
-  const pool = new pg.Pool({ ...connectionSettings(url), max: size, pipeline: true });
+  const pool = new pg.Pool({
+    ...connectionSettings(url),
+    min: keptOpen,
+    max: size,
+    pipeline: true,
+  });
   // A broken connection fails its query and is replaced. Unheard, it would also end the process.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

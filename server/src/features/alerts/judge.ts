@@ -9,7 +9,6 @@ import { sql, type RawBuilder } from 'kysely';
 import { columnsOf } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 import { uuids } from '../readings/binary-arrays';
-import type { Feed } from '../readings/tables';
 import { isLate, LimitLedger, type Arrival, type LimitAlert } from './limit-ledger';
 import { clearAlerts } from './store';
 
