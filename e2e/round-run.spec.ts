@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 import {
   button,
   choose,
@@ -24,6 +25,7 @@ import {
   openCamera,
   read,
   typeTag,
+  untilSaved,
 } from './support/round-run';
 
 const fields = [
@@ -62,8 +64,10 @@ function hugePicture() {
     28: 24,
   }))
     header.writeUInt16LE(value, Number(offset));
-  const buffer = Buffer.concat([header, randomBytes(width * height * 3)]);
-  return { name: 'gland.bmp', mimeType: 'image/bmp', buffer };
+  // As a file, because Playwright takes many seconds to hand the page a buffer of this size.
+  const path = test.info().outputPath('gland.bmp');
+  writeFileSync(path, Buffer.concat([header, randomBytes(width * height * 3)]));
+  return path;
 }
 
 test('a round is walked offline, killed, resumed and submitted, and raises its alarm', async ({
@@ -112,6 +116,7 @@ test('a round is walked offline, killed, resumed and submitted, and raises its a
   });
 
   await test.step('killed with the camera open, it resumes with the photo', async () => {
+    await untilSaved(page, 'Guard is loose');
     await openCamera(page);
     await page.reload();
     await expect(textBox(page, 'Notes')).toHaveValue('Guard is loose');

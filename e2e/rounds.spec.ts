@@ -1,6 +1,6 @@
 import { day, hour, minute } from '@icm/domain/time/durations';
 import { jpeg } from '../server/test/support/photos';
-import { doneAt } from '../server/test/support/rounds';
+import { addRound, doneAt } from '../server/test/support/rounds';
 import {
   button,
   choose,
@@ -35,6 +35,10 @@ test('a new site has no rounds, and one left undone is missed but can still be s
 }) => {
   const page = await open(plant.operator, '/', { viewport: desk });
   await see(page, /^No rounds scheduled\.$/);
+
+  const weekly = await addRound(plant, { rrule: 'FREQ=WEEKLY;BYDAY=MO;BYHOUR=8' });
+  await see(page, 'Your next is Pump house, Mon 11 Jan 08:00.');
+  await plant.planner.delete(`/api/assets/${weekly.assets[0].id}`);
 
   const fields = [numberField('pressure'), { key: 'photo', label: 'Gauge', kind: 'photo' }];
   const { round, route, schedule } = await addPumpRound(plant, 2, fields);
@@ -181,7 +185,7 @@ test("one reading or any route is taken on demand, offline, in the operator's un
     await press(dialog(page), 'Cancel');
     await untilSaved(page, 'Noisy');
     await page.goto('/');
-    await see(page, 'Readings not saved yet');
+    await see(page, 'Bearing temperature · Alarm, not sent yet.');
     await inspect(page, 'unsaved-reading');
     await press(page, /^Pump P-101/);
   });

@@ -18,7 +18,7 @@ export interface WalkedStop {
 
 /** When a value was typed, which cannot be after the work was finished. */
 export const timeOfEntry = ({ entered_at }: Pick<Answer, 'entered_at'>, finishedAt: string) =>
-  entered_at && entered_at < finishedAt ? entered_at : finishedAt;
+  entered_at && Date.parse(entered_at) < Date.parse(finishedAt) ? entered_at : finishedAt;
 
 function recordAnswer(field: StopField, answer: Answer | undefined, finishedAt: string) {
   const value = answer && !isBlank(answer.value) ? answer.value : null;

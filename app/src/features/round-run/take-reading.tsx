@@ -7,6 +7,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useMemo, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useGo, useParams } from '../../navigation/go';
+import { discardQuestion } from '../../navigation/leave-guard';
 import { Screen } from '../../navigation/screen';
 import { useSession } from '../../session/context';
 import { useUnits } from '../../session/hooks';
@@ -14,6 +15,7 @@ import { useStoreValue } from '../../store/hooks';
 import { idsMentionedBy, selectQueued } from '../../store/outbox-items';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useConfirm } from '../../ui/confirm';
 import { useAction } from '../../ui/use-action';
 import { FieldInputs } from '../forms/field-input/field-input';
 import { findingLooks } from '../forms/field-input/finding-note';
@@ -50,7 +52,7 @@ function SavedNote({ id, label, isAlarm }: SavedReading) {
 /** One reading outside any round, by the same rules as on one. */
 export function TakeReadingScreen() {
   const { commands, platform } = useSession();
-  const unitOf = useUnits();
+  const [unitOf, confirm] = [useUnits(), useConfirm()];
   const [pointId, setPointId] = useState(useParams<'point'>().point ?? null);
   const { point, asset } = usePointLookup()(pointId);
   const fields = useMemo(() => (point ? [fieldFor(point)] : []), [point]);
@@ -68,6 +70,7 @@ export function TakeReadingScreen() {
     setSaved({ id, label, isAlarm: breachOf(value, point)?.severity === 'alarm' });
   }
 
+  const discard = async () => (await confirm(discardQuestion)) && remove();
   const onDone = useAction(save).run;
   const filling = useFilling({ id: pointId ?? '', fields, entry, onChange, onDone });
   return (
@@ -76,9 +79,7 @@ export function TakeReadingScreen() {
         <PointPicker label="Point" value={pointId} onChange={setPointId} />
         {saved && <SavedNote {...saved} />}
         <FieldInputs filling={filling} />
-        {hasOwnAnswers(entry) && (
-          <Button kind="quiet" label="Discard reading" onPress={() => remove()} />
-        )}
+        {hasOwnAnswers(entry) && <Button kind="quiet" label="Discard reading" onPress={discard} />}
       </RevealingScroll>
     </Screen>
   );

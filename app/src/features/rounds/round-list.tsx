@@ -25,7 +25,7 @@ export interface RoundFilter {
 
 const whenEmpty = {
   today: <NoRounds />,
-  later: <NoRounds />,
+  later: <EmptyState title="No round is planned after today." />,
   overdue: <EmptyState title="Nothing is overdue." />,
   done: <EmptyState title="No round has been finished lately." />,
 };
