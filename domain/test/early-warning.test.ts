@@ -70,6 +70,27 @@ describe('what raises a warning', () => {
   });
 });
 
+describe('while a warning is on', () => {
+  const shifted = () => signal(1000, raised(400, Infinity, 0.6));
+
+  test('a second point that goes far out makes it worse, and then leads it', () => {
+    const [warning] = warningsIn({
+      a: shifted(),
+      b: signal(1000, raised(800, Infinity, 2), { seed: 2 }),
+    });
+    expect(named(warning)).toEqual(['b', 'a']);
+    expect(warning.worsenedAt).toEqual([timeOf(810)]);
+  });
+
+  test('a glitch neither makes it worse nor becomes its peak', () => {
+    const samples = shifted();
+    samples[700].value = 9999;
+    const [{ worsenedAt, deviations }] = warningsIn({ samples });
+    expect(worsenedAt).toEqual([]);
+    expect(deviations[0].peak).toBeLessThan(3);
+  });
+});
+
 describe('what does not', () => {
   test('months of healthy running with a daily cycle and a gap of days', () => {
     const healthy = (seed) =>

@@ -39,7 +39,9 @@ export interface Deviation {
 export interface Warning {
   raisedAt: number;
   clearedAt: number | null;
-  /** In the order in which they joined, and the furthest from normal first. */
+  /** The times at which it had grown so much worse that people must be told again. */
+  worsenedAt: number[];
+  /** The most unusual first, as of when people were last told, and then those that joined since. */
   deviations: Deviation[];
 }
 

@@ -13,6 +13,7 @@ import type { Moment } from './moments';
 import { parameters } from './parameters';
 import { extend, isCalm, isRaised } from './streak';
 import { adapt, beginWatch, judge, scoreOf, surpriseOf } from './watch';
+import { followWorsening } from './worsening';
 
 /** Instruments send numbers such as 3.4e38 to mean a fault, and their squares would overflow. */
 export const isMeasurement = (value: number) => Math.abs(value) < 1e15;
@@ -116,8 +117,14 @@ export function advance(state: DetectorState, moment: Moment, plan: Plan): Warni
     return null;
   }
 
-  const warning = (state.warning ??= { raisedAt: at, clearedAt: null, deviations: [] });
+  const warning = (state.warning ??= {
+    raisedAt: at,
+    clearedAt: null,
+    worsenedAt: [],
+    deviations: [],
+  });
   explain(warning, state, watched, at);
+  followWorsening(warning, watched, at);
   // A named point that falls silent keeps the warning on: silence is not recovery.
   if (!streaks.every(isCalm) || !warning.deviations.every(({ settled }) => settled)) return null;
   state.warning = null;

@@ -36,3 +36,15 @@ export function explainDeviation(
     ? `${name} was up to ${comparison}, from ${from}.`
     : `${name} is ${comparison}, and has been unusual since ${from}.`;
 }
+
+/** An early warning in words: its leading point, and when it last got worse. */
+export function explainFinding(
+  leader: Finding['points'][number],
+  { worsened_at }: Finding,
+  wording: Wording,
+): string {
+  const [deviation, worsenedAt] = [explainDeviation(leader, wording), worsened_at.at(-1)];
+  if (!worsenedAt) return deviation;
+  const by = formatSiteTime(worsenedAt, wording.timezone, 'dayAndTime');
+  return `${deviation} The machine had got much worse by ${by}.`;
+}

@@ -17,6 +17,8 @@ const findingSchema = z.object({
       settled: z.boolean(),
     }),
   ),
+  /** Each time that it had grown far worse. */
+  worsened_at: z.array(instant),
   /** Why it ended, if not because the readings went back to normal. */
   outcome: z.enum(['accepted', 'relearned', 'withdrawn']).nullable(),
 });
@@ -32,13 +34,24 @@ export const outcomeNotes: Record<Outcome, string> = {
 export const findingOf = ({ details }: Pick<Alert, 'details'>): Finding | undefined =>
   findingSchema.safeParse(details).data;
 
-export function findingFrom({ deviations }: Warning): Finding {
+export function findingFrom({ deviations, worsenedAt }: Warning): Finding {
   const points = deviations.map(({ pointId, since, namedAt, ...position }) => ({
     point_id: pointId,
     since: toInstant(since),
     ...position,
   }));
-  return { points: points.sort((a, b) => Number(a.settled) - Number(b.settled)), outcome: null };
+  points.sort((a, b) => Number(a.settled) - Number(b.settled));
+  return { points, worsened_at: worsenedAt.map(toInstant), outcome: null };
+}
+
+type Standing = Pick<Alert, 'cleared_at' | 'details'>;
+
+const timesWorsened = (alert: Standing) => findingOf(alert)?.worsened_at.length ?? 0;
+
+/** Why people must hear again of an early warning that they know of, if they must. */
+export function newsIn(before: Standing, after: Standing) {
+  if (before.cleared_at && !after.cleared_at) return 'raised';
+  return !before.cleared_at && timesWorsened(after) > timesWorsened(before) ? 'escalated' : null;
 }
 
 type Told = Pick<Alert, 'began_at' | 'ended_at'>;

@@ -35,4 +35,6 @@ export const parameters = {
   readingsToClear: 3,
   /** The share of a threshold below which a point is calm again. */
   calm: 0.8,
+  /** People are told again when a point is this many times as far from normal as they last heard. */
+  worsening: 3,
 };

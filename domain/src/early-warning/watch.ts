@@ -17,9 +17,12 @@ export interface Watch {
   bandVariance: number;
   /** `bandVariance` when the point was last near its mean. */
   provenVariance: number;
-  /** The smoothed value, for telling people. */
+  /** The smoothed value without lone spikes, for telling people. */
   level: number;
   streak: Streak;
+  /** During a warning, how far `level` was from normal when people were last told. */
+  toldDistance: number;
+  readingsFarWorse: number;
 }
 
 /** Of a value that has never moved, a change of up to this share may be one step of the gauge. */
@@ -45,6 +48,8 @@ export function beginWatch(lesson: Lesson, learnedUntil: number): Watch {
     provenVariance: normal.deviation ** 2,
     level: normal.mean,
     streak: calmStreak(learnedUntil),
+    toldDistance: 0,
+    readingsFarWorse: 0,
   };
 }
 
@@ -54,17 +59,19 @@ export const surpriseOf = (watch: Watch) =>
 
 const spreadOf = (watch: Watch) => Math.max(Math.sqrt(watch.bandVariance), watch.normal.deviation);
 
+/** How far the normal band reaches on each side of the mean. */
+export const reachOf = (watch: Watch) => parameters.bandWidth * spreadOf(watch);
+
 export function bandOf(watch: Watch) {
   const { mean } = watch.normal;
-  const reach = parameters.bandWidth * spreadOf(watch);
-  return { mean, low: mean - reach, high: mean + reach };
+  return { mean, low: mean - reachOf(watch), high: mean + reachOf(watch) };
 }
 
 /** The worse of the two tests, as a share of its threshold. */
 export function scoreOf(watch: Watch, usesBand: boolean): number {
   const bySurprise = surpriseOf(watch) / parameters.surpriseThreshold;
   if (!usesBand || watch.offset === 0) return bySurprise;
-  return Math.max(bySurprise, Math.abs(watch.offset) / (parameters.bandWidth * spreadOf(watch)));
+  return Math.max(bySurprise, Math.abs(watch.offset) / reachOf(watch));
 }
 
 export function judge(watch: Watch, value: number, at: number, usesBand: boolean) {
@@ -82,11 +89,12 @@ export function judge(watch: Watch, value: number, at: number, usesBand: boolean
   const error = (distance - expected) / normal.error - watch.bias;
   const largestError = clip * Math.sqrt(watch.surpriseVariance / leastSurpriseVariance(normal));
   const furthest = clip * spreadOf(watch);
+  const medianOfThree = clamp(value, Math.min(...recent), Math.max(...recent));
 
   watch.surprise +=
     surpriseSmoothing * (clamp(error, -largestError, largestError) - watch.surprise);
   watch.offset += levelSmoothing * (clamp(distance, -furthest, furthest) - watch.offset);
-  watch.level += surpriseSmoothing * (value - watch.level);
+  watch.level += surpriseSmoothing * (medianOfThree - watch.level);
   watch.recent = [value, recent[0]];
   extend(watch.streak, scoreOf(watch, usesBand), at);
 }

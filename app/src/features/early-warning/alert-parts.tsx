@@ -1,7 +1,7 @@
 import type { Alert } from '@icm/domain/alerts/alert';
 import { isActive } from '@icm/domain/alerts/status';
 import { acceptAsNormal } from '@icm/domain/early-warning/commands';
-import { describeDistance, explainDeviation } from '@icm/domain/early-warning/explanation';
+import { describeDistance, explainFinding } from '@icm/domain/early-warning/explanation';
 import { findingOf, outcomeNotes } from '@icm/domain/early-warning/finding';
 import { points } from '@icm/domain/points/point';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -25,11 +25,10 @@ export function Explanation({ alert }: { alert: Alert }) {
   const leader = finding?.points[0];
   if (!point || !leader) return null;
   const wording = { name: point.name, unit: unitOf(point.unit), timezone };
+  const settled = leader.settled || !isActive(alert);
   return (
     <Stack gap="xs">
-      <Text>
-        {explainDeviation({ ...leader, settled: leader.settled || !isActive(alert) }, wording)}
-      </Text>
+      <Text>{explainFinding({ ...leader, settled }, finding, wording)}</Text>
       {isActive(alert) && <TimeToLimit point={point} />}
       {finding.outcome && <Hint>{outcomeNotes[finding.outcome]}</Hint>}
     </Stack>

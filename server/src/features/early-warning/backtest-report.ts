@@ -49,7 +49,7 @@ const when = (at: number) => formatSiteTime(at, wording.timezone, wording.timeSt
 const pointsExplained = 3;
 
 function describeWarning(warning: Warning, end: number): string[] {
-  const { raisedAt, clearedAt } = warning;
+  const { raisedAt, clearedAt, worsenedAt } = warning;
   const { points } = findingFrom(warning);
   const length = formatDuration((clearedAt ?? end) - raisedAt);
   const lasting = clearedAt === null ? `still on at the end, ${length} later` : `for ${length}`;
@@ -60,6 +60,7 @@ function describeWarning(warning: Warning, end: number): string[] {
       .slice(0, pointsExplained)
       .map((one) => `  ${explainDeviation(one, { ...wording, name: one.point_id })}`),
     ...(others.length > 0 ? [`  Also: ${others.join(', ')}.`] : []),
+    ...worsenedAt.map((at) => `  Much worse by ${when(at)}, when people would be told again.`),
   ];
 }
 

@@ -1,11 +1,12 @@
 import { alerts, type Alert } from '@icm/domain/alerts/alert';
-import { isActive } from '@icm/domain/alerts/status';
+import { isActive, reopened } from '@icm/domain/alerts/status';
 import type { Plan, Warning } from '@icm/domain/early-warning/detector-state';
-import { explainDeviation } from '@icm/domain/early-warning/explanation';
+import { explainFinding } from '@icm/domain/early-warning/explanation';
 import {
   endOf,
   findingFrom,
   findingOf,
+  newsIn,
   outcomeNotes,
   pairWithAlerts,
   type Outcome,
@@ -75,7 +76,7 @@ function alertFields(warning: Warning, { assetId, points }: Machine, timezone: s
     asset_id: assetId,
     point_id: point.id,
     value: leader.settled ? leader.peak : leader.level,
-    message: explainDeviation(leader, { name: point.name, unit, timezone }),
+    message: explainFinding(leader, details, { name: point.name, unit, timezone }),
     details,
     taken_at: began,
     raised_at: began,
@@ -128,22 +129,36 @@ export async function closeFindings(site: SiteWriter, closing: Alert[], outcome:
   );
 }
 
+async function revise(site: SiteWriter, revised: AlertChanges['revised']) {
+  for (const { alert, fields } of revised) {
+    if (isActive(alert) && fields.cleared_at)
+      await clearAlerts(site, [alert], { at: fields.cleared_at });
+  }
+  await site.updateMany(
+    alerts,
+    revised.map(({ alert, fields }) => ({
+      ...fields,
+      ...(newsIn(alert, fields) && reopened(alert, site.now)),
+      id: alert.id,
+    })),
+  );
+  const events = revised.flatMap(({ alert, fields }) => {
+    const news = newsIn(alert, fields);
+    return news ? eventShowing(news, { ...alert, ...fields }) : [];
+  });
+  await addToTimelines(site, events);
+}
+
 export async function saveAlertChanges(site: SiteWriter, changes: AlertChanges[]) {
-  const revised = changes.flatMap((change) => change.revised);
   // An asset may have only one uncleared early warning, so all that end go first.
   await closeFindings(
     site,
     changes.flatMap(({ withdrawn }) => withdrawn),
     'withdrawn',
   );
-  for (const { alert, fields } of revised) {
-    if (isActive(alert) === (fields.cleared_at === null)) continue;
-    if (fields.cleared_at) await clearAlerts(site, [alert], { at: fields.cleared_at });
-    else await addToTimelines(site, [eventShowing('raised', alert)]);
-  }
-  await site.updateMany(
-    alerts,
-    revised.map(({ alert, fields }) => ({ ...fields, id: alert.id })),
+  await revise(
+    site,
+    changes.flatMap(({ revised }) => revised),
   );
 
   const raised = changes.flatMap((change) => change.raised);
