@@ -63,3 +63,10 @@ export const tooBusy = () =>
 
 export const wrongMetricsToken = () =>
   problem(401, 'wrong-metrics-token', "Send the host's METRICS_TOKEN as the bearer token.");
+
+export const tooComplex = ({ levels, values }: { levels: number; values: number }) =>
+  problem(
+    413,
+    'too-complex',
+    `This has more than ${values} values, or over ${levels} levels of nesting.`,
+  );
