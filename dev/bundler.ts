@@ -45,41 +45,57 @@ function relay(browser: WebSocket, bundlerUrl: string) {
   }
 }
 
-/** Runs Expo's bundler for as long as the server runs, and serves its app at the server's address. */
-export const bundledWebApp: FastifyPluginAsync = async (http) => {
-  const port = await freePort(8081);
-  const upstream = `http://localhost:${port}`;
-  const expo = runExpo(['start', '--port', String(port)]);
-  const onEarlyExit = () => exitWith(new StartupError(["Expo's bundler stopped."]));
-  // Expo's own greeting names its port, at which the app would find no server.
-  expo.stdout.on(
-    'data',
-    (text: Buffer) => /Bundl|error/i.test(text.toString()) && process.stdout.write(text),
-  );
-  expo.once('exit', (code) => code && onEarlyExit());
-  process.once('exit', () => expo.kill());
-
+async function untilAnswering(upstream: string) {
   const answers = () =>
     fetch(`${upstream}/status`).then(
       ({ ok }) => ok,
       () => false,
     );
-  const ready = (async () => {
-    while (!(await answers())) await wait(200);
-  })();
+  while (!(await answers())) await wait(200);
+}
 
-  for (const path of ['/hot', '/message']) {
-    http.get(path, { websocket: true }, (socket) => relay(socket, upstream + path));
-  }
-  http.addHook('onRequest', async (request) => {
-    if (isApiAddress(request)) throw notFound('address');
-    await ready;
-  });
-  await http.register(proxy, {
-    upstream,
-    httpMethods: ['GET', 'POST'],
-    // The bundler would take a screen under /assets for one of its own files.
-    handler: (request, reply, path, options) =>
-      reply.from(wantsPage(request) ? '/' : path, options),
-  });
-};
+/** The bundler does nothing until it is asked for the page's script. */
+async function bundleAhead(upstream: string) {
+  const page = await fetch(upstream, { headers: { accept: 'text/html' } });
+  const [, script] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
+  if (script) await (await fetch(new URL(script, upstream))).arrayBuffer();
+}
+
+const proxyTo =
+  (upstream: string, ready: Promise<void>): FastifyPluginAsync =>
+  async (http) => {
+    for (const path of ['/hot', '/message']) {
+      http.get(path, { websocket: true }, (socket) => relay(socket, upstream + path));
+    }
+    http.addHook('onRequest', async (request) => {
+      if (isApiAddress(request)) throw notFound('address');
+      await ready;
+    });
+    await http.register(proxy, {
+      upstream,
+      httpMethods: ['GET', 'POST'],
+      // The bundler would take a screen under /assets for one of its own files.
+      handler: (request, reply, path, options) =>
+        reply.from(wantsPage(request) ? '/' : path, options),
+    });
+  };
+
+/** Runs Expo's bundler for as long as this process runs. A server given the result serves its app. */
+export async function startBundler(): Promise<FastifyPluginAsync> {
+  const port = await freePort(8081);
+  const upstream = `http://localhost:${port}`;
+  const expo = runExpo(['start', '--port', String(port)]);
+  // Expo's own greeting names its port, at which the app would find no server.
+  expo.stdout.on(
+    'data',
+    (text: Buffer) => /Bundled|error|failed/i.test(text.toString()) && process.stdout.write(text),
+  );
+  expo.once('exit', (code) => code && exitWith(new StartupError(["Expo's bundler stopped."])));
+  // Asked politely, it would say goodbye into a closed pipe, and die with a stack trace.
+  process.once('exit', () => expo.kill('SIGKILL'));
+
+  const ready = untilAnswering(upstream);
+  // If this fails, so will the first page, which shows why.
+  ready.then(() => bundleAhead(upstream)).catch(() => null);
+  return proxyTo(upstream, ready);
+}

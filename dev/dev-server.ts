@@ -4,8 +4,6 @@ import { serve } from '../server/src/serve';
 import { outsideServices } from '../server/src/services/outside-services';
 import { environment, readSettings } from '../server/src/settings';
 import { systemClock } from '../server/src/system-clock';
-import { bundledWebApp } from './bundler';
-import { createDatabaseIfMissing } from './databases';
 import { logPushSender } from './log-push-sender';
 
 const defaults = { JWT_SECRET: 'for development only, never for a real plant', LOG_LEVEL: 'warn' };
@@ -16,15 +14,15 @@ export function developmentParts(databaseUrl: string, clock: Clock): ServerParts
   return { settings, clock, logger: { level: settings.LOG_LEVEL }, pushSenders: [] };
 }
 
-/** The real server with stand-ins handed in, and the app straight from its source. */
-export async function startDevServer(databaseUrl: string): Promise<string> {
+/** The real server with stand-ins handed in. */
+export async function startDevServer(
+  databaseUrl: string,
+  webApp: ServerParts['webApp'],
+): Promise<string> {
   const parts = developmentParts(databaseUrl, systemClock);
-  await createDatabaseIfMissing(databaseUrl);
   const outside = outsideServices(parts.settings);
   const pushSenders = [...outside.pushSenders, logPushSender()];
-  const address = await serve(
-    createServer({ ...parts, ...outside, pushSenders, webApp: bundledWebApp }),
-  );
+  const address = await serve(createServer({ ...parts, ...outside, pushSenders, webApp }));
   console.log(
     `\nOpen ${address}\nThe first page takes a moment to bundle. Ctrl-C stops everything.\n`,
   );

@@ -1,5 +1,12 @@
 import { exitWith } from '../server/src/startup-errors';
-import { developmentDatabaseUrl } from './databases';
+import { startBundler } from './bundler';
+import { createDatabaseIfMissing, developmentDatabaseUrl } from './databases';
 import { startDevServer } from './dev-server';
 
-startDevServer(developmentDatabaseUrl()).catch(exitWith);
+async function main() {
+  const databaseUrl = developmentDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  await startDevServer(databaseUrl, await startBundler());
+}
+
+main().catch(exitWith);

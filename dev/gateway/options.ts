@@ -8,7 +8,7 @@ export const usage = `A stand-in for a sensor gateway. It posts readings to /ing
   npm run gateway -- --secret SECRET --device ID --simulate --drift 0.5
   npm run gateway -- --secret SECRET --device ID --csv FILE --column NAME --end-now
 
-An administrator registers the device under Sensors, and makes the secret under Gateway secrets.
+An administrator registers the device under Sensors, and makes the secret under Sensors → Gateways.
 
   --secret SECRET   or set GATEWAY_SECRET
   --device ID       the sensor's device id
@@ -87,7 +87,7 @@ export function readOptions(args: string[], environment: Environment) {
   }
 
   const { device, channel, ts, csv, simulate, secret = environment.GATEWAY_SECRET } = given;
-  if (!secret) throw misuse('Give --secret. An administrator makes one under Gateway secrets.');
+  if (!secret) throw misuse('Give --secret. An administrator makes one under Sensors → Gateways.');
   if (!device) throw misuse('Give --device, the device id that is registered under Sensors.');
   if ([given.value, simulate, csv].filter((mode) => mode !== undefined).length !== 1) {
     throw misuse('Give one of --value, --simulate and --csv.');

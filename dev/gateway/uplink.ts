@@ -14,7 +14,7 @@ function adviceOnFailure(error: unknown, address: string) {
   if (error instanceof Problem && error.status === 401) {
     return [
       'The server does not know this secret.',
-      'An administrator makes one in the app, under Gateway secrets. It is shown only once.',
+      'An administrator makes one in the app, under Sensors → Gateways. It is shown only once.',
     ];
   }
   if (error instanceof Problem && error.message) return [`The server says: ${error.message}`];
