@@ -12,15 +12,22 @@ export function apiClient(address: string, token = '') {
   return {
     address,
     token: () => token,
-    async call<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<OutputOf<E>> {
+    async call<E extends Endpoint>(
+      endpoint: E,
+      input: InputOf<E>,
+      file?: Blob,
+    ): Promise<OutputOf<E>> {
       const { method, path, body } = requestFor(endpoint, input);
       const response = await fetch(address + path, {
         method,
-        headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-        body: JSON.stringify(body),
+        headers: {
+          authorization: `Bearer ${token}`,
+          'content-type': file?.type ?? 'application/json',
+        },
+        body: file ?? JSON.stringify(body),
       });
       token = response.headers.get(headers.renewedToken) ?? token;
-      const answer = await response.json();
+      const answer: unknown = await response.json();
       if (!response.ok) throw new Problem(answer as ProblemDocument);
       return answer as OutputOf<E>;
     },

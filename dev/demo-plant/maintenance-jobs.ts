@@ -1,4 +1,5 @@
 import type { FailureMode } from '@icm/domain/work-orders/failure-modes';
+import type { Picture } from './photos';
 
 // Invented jobs for an invented water works.
 
@@ -64,11 +65,13 @@ export interface Repair extends Job {
   failure_mode: FailureMode;
   /** What the operator who reports it writes, and what is found. */
   symptom: string;
+  picture?: Picture;
   finding: string;
 }
 
 export const repairs = {
   seal: {
+    picture: 'leak',
     title: 'Mechanical seal is leaking',
     symptom: 'A steady stream from the drive end. The floor drain is keeping up.',
     finding: 'Seal faces were scored by grit. Fitted a new seal and flushed the line.',
@@ -87,6 +90,7 @@ export const repairs = {
     uses: { 'BRG-6309': 2, 'CPL-ELEM': 1 },
   },
   belt: {
+    picture: 'belt',
     title: 'Belts squeal on starting',
     symptom: 'Black dust under the guard, and a smell of hot rubber.',
     finding: 'Belts were glazed. Fitted a matched pair and tensioned them.',

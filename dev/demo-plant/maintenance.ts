@@ -16,6 +16,7 @@ import { dueOn } from '@icm/domain/work-orders/rules';
 import { workOrders, type WorkOrder } from '@icm/domain/work-orders/work-order';
 import type { Person } from '../api-client';
 import { failures, repairs, routines, type Job, type Repair } from './maintenance-jobs';
+import { photograph } from './photos';
 import { chance, type DemoPlant, type Storyline } from './plant';
 import { hoursOf, keepRunHours } from './run-hours';
 
@@ -79,13 +80,16 @@ function doPreventiveWork(plant: Plant) {
   for (let time = start; time < end; time += day) at(time, () => takeUp(time));
 }
 
-const report = (plant: Plant, tag: string, { title, symptom }: Repair) =>
-  operatorFor(plant, tag, title).call(createWorkOrder, {
+async function report(plant: Plant, tag: string, { title, symptom, picture }: Repair) {
+  const operator = operatorFor(plant, tag, title);
+  return operator.call(createWorkOrder, {
     asset_id: plant.machine(tag).id,
     title,
     description: symptom,
     priority: (plant.machine(tag).criticality ?? 0) >= 4 ? 'high' : 'medium',
+    photo_ids: picture && [await photograph(operator, picture)],
   });
+}
 
 const plan = (
   plant: Plant,

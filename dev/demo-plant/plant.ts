@@ -19,6 +19,25 @@ export interface DemoPlant extends Awaited<ReturnType<typeof foundSite>> {
 
 export type Storyline = (plant: DemoPlant) => Promise<void> | void;
 
+type Keys = (string | number)[];
+
+const digestOf = (keys: Keys) => hash('sha1', keys.join(), 'buffer');
+const fraction = (digest: Buffer, index: number) => digest.readUInt32BE(4 * index) / 2 ** 32;
+
 /** A number from 0 up to 1 that is the same for the same keys, so that every demo is alike. */
-export const chance = (...keys: (string | number)[]) =>
-  hash('sha1', keys.join(), 'buffer').readUInt32BE() / 2 ** 32;
+export const chance = (...keys: Keys) => fraction(digestOf(keys), 0);
+
+/** As `chance`, but bell-shaped around 0, with a standard deviation of 1. */
+export function scatter(...keys: Keys) {
+  const digest = digestOf(keys);
+  return 2 * (fraction(digest, 0) + fraction(digest, 1) + fraction(digest, 2) - 1.5);
+}
+
+const traits = new Map<string, number>();
+
+/** A `chance` that is asked for with every reading, and so is worked out only once. */
+export function trait(key: string) {
+  const value = traits.get(key) ?? chance(key);
+  traits.set(key, value);
+  return value;
+}

@@ -23,6 +23,8 @@ const choice = (key: string, label: string, options: string[], guidance?: string
   guidance,
 });
 
+const gearbox = choice('gearbox', 'Gearbox', ['Quiet', 'Noisy', 'Hot']);
+
 const checksByType: Record<string, NewField[]> = {
   Pump: [
     ...leakChecks('Gland leaking?'),
@@ -33,6 +35,9 @@ const checksByType: Record<string, NewField[]> = {
       'Read the sight glass at the drive end.',
     ),
   ],
+  Blower: [choice('belts', 'Drive belts', ['Good', 'Slack', 'Frayed'])],
+  Mixer: [gearbox],
+  Scraper: [gearbox],
   Screen: [choice('rake', 'Rake', ['Clear', 'Fouled', 'Jammed'])],
   Filter: [choice('bed', 'Bed surface', ['Even', 'Cracked', 'Mudballs'])],
   'Dosing pump': leakChecks('Leak at the pump head?'),
@@ -92,10 +97,26 @@ export const routePlans: RoutePlan[] = [
   {
     name: 'Standby power',
     tags: /^[GT]5/,
-    rrule: 'FREQ=WEEKLY;BYDAY=TU;BYHOUR=10',
+    rrule: 'FREQ=WEEKLY;BYDAY=TU,SA;BYHOUR=10',
     due_window_min: 480,
     walker: 2,
     isLeftToClaim: true,
+  },
+  {
+    name: 'Clarifiers and backwash',
+    tags: /^((M|SC)2|[PBT]3)/,
+    rrule: 'FREQ=WEEKLY;BYDAY=MO,TH;BYHOUR=11',
+    due_window_min: 180,
+    walker: 1,
+    addedDaysAgo: 35,
+  },
+  {
+    name: 'Sludge plant',
+    tags: /^(SC|T|P|M)6/,
+    rrule: 'FREQ=WEEKLY;BYDAY=WE,SU;BYHOUR=15',
+    due_window_min: 180,
+    walker: 2,
+    addedDaysAgo: 35,
   },
   // Its windows join up, so that one of its rounds is open at any hour.
   {

@@ -1,6 +1,7 @@
 import { listOf } from '@icm/domain/api/collection';
 import { createFormTemplate } from '@icm/domain/forms/commands';
 import type { FormTemplate } from '@icm/domain/forms/form-template';
+import { correctReading, listRecentReadings } from '@icm/domain/readings/commands';
 import { getReviewQueue, signOff } from '@icm/domain/review/commands';
 import { createRoundSchedule } from '@icm/domain/round-schedules/commands';
 import { rounds as roundRecords, type Round } from '@icm/domain/rounds/round';
@@ -10,13 +11,17 @@ import { submitRound } from '@icm/domain/submissions/commands';
 import { day, minute, toInstant } from '@icm/domain/time/durations';
 import { randomUUID } from 'node:crypto';
 import type { Person } from '../api-client';
+import { photograph } from './photos';
 import { chance, type DemoPlant, type Storyline } from './plant';
-import { entryAt } from './round-answers';
+import { entryAt, type Visit } from './round-answers';
 import { formPlans, routePlans, type RoutePlan } from './round-plans';
 
 /** Less than the time for which rounds are made ahead. */
 const planningInterval = 12 * day;
 const timePerStop = 3 * minute;
+const misreading = { tag: 'P102', misreadBy: 1 };
+
+type Incident = { tag: string } & Pick<Visit, 'findsFault' | 'misreadBy'>;
 
 function atIntervals(
   plant: DemoPlant,
@@ -45,16 +50,35 @@ async function addRoute(
       form_template_id: form.id,
     })),
   });
+  const leakPhotoId = await photograph(plant.operators[plan.walker], 'leak');
 
-  function walk(round: Round, operator: Person, finish: number, faultyTag?: string) {
+  function walk(round: Round, operator: Person, finish: number, incident?: Incident) {
     const entries = stops.map(({ id, machine, form }, index) => {
       const time = finish - (stops.length - index) * timePerStop;
-      const visit = { machine, time, present: plant.end, findsFault: machine.tag === faultyTag };
+      const visit = {
+        machine,
+        time,
+        present: plant.end,
+        leakPhotoId,
+        ...(machine.tag === incident?.tag && incident),
+      };
       return { stop_id: id, ...entryAt(form.fields, visit) };
     });
     plant.at(finish, () => operator.call(submitRound, { round_id: round.id, stops: entries }));
   }
   return { id: route.id, walk };
+}
+
+async function correctMisreading({ planner, machine }: DemoPlant) {
+  const { id, points } = machine(misreading.tag);
+  const { items } = await planner.call(listRecentReadings, { id });
+  const reading = items.find(({ point_id }) => point_id === points[0]?.id);
+  if (!reading?.id) throw new Error(`No round has read ${misreading.tag}.`);
+  await planner.call(correctReading, {
+    id: reading.id,
+    value: Number((reading.value - misreading.misreadBy).toFixed(1)),
+    reason: 'Misread in poor light. Alex went back and checked the gauge.',
+  });
 }
 
 function keepToSchedule(
@@ -72,8 +96,9 @@ function keepToSchedule(
     const luck = chance(plan.name, due);
     if (closesAt(round) >= end) return;
     if (plan === routePlans[0] && closesAt(round) >= end - day) {
-      route.walk(round, walker, due + 35 * minute);
-      return route.walk(round, operators[1], due + 70 * minute, 'P102');
+      route.walk(round, walker, due + 35 * minute, misreading);
+      plant.at(due + 55 * minute, () => correctMisreading(plant));
+      return route.walk(round, operators[1], due + 70 * minute, { tag: 'P102', findsFault: true });
     }
     if (luck < 0.03) return;
     const setOut = luck < 0.08 ? closesAt(round) : due;

@@ -1,6 +1,6 @@
 import type { IngestMessage } from '@icm/domain/readings/ingest';
 import { day, hour, toInstant } from '@icm/domain/time/durations';
-import { chance, type DemoPlant } from './plant';
+import { trait, type DemoPlant } from './plant';
 import { valueAt } from './signals';
 
 /** Passing troubles that raised an alert and cleared. All but the last night's were seen. */
@@ -18,7 +18,7 @@ const flatBattery = { device_id: 'WS-P504-2', lastHeardAgo: 6 * hour };
 
 /** What each of the plant's sensors sends at a time. */
 export function messagesAt({ machines, end }: DemoPlant, time: number): IngestMessage[] {
-  const age = end - time;
+  const [age, ts] = [end - time, toInstant(time)];
   const underway = upsets.filter(({ ago, lasts }) => age <= ago && age > ago - lasts);
 
   return machines
@@ -30,13 +30,12 @@ export function messagesAt({ machines, end }: DemoPlant, time: number): IngestMe
       if (isFailing && age < flatBattery.lastHeardAgo) return [];
 
       const upset = underway.find((one) => one.tag === point.tag && one.point === point.name);
-      const value = valueAt(point, time, end) + (upset?.rise ?? 0);
       return {
         device_id,
-        ts: toInstant(time),
-        value: Number(value.toFixed(point.plan.decimals)),
-        battery_pct: (isFailing ? 2 : 11 + 79 * chance(device_id, 'battery')) + age / (10 * day),
-        rssi: -58 - 40 * chance(device_id, 'signal') - 4 * chance(device_id, time),
+        ts,
+        value: valueAt(point, time, end, upset?.rise),
+        battery_pct: (isFailing ? 2 : 11 + 79 * trait(device_id)) + age / (10 * day),
+        rssi: -58 - 40 * trait(point.tag) + 2 * Math.sin(time),
       };
     });
 }

@@ -1,4 +1,4 @@
-import { alerts } from '@icm/domain/alerts/alert';
+import { alerts, type Alert } from '@icm/domain/alerts/alert';
 import { acknowledgeAlerts } from '@icm/domain/alerts/commands';
 import { isNotSeen, isOpen } from '@icm/domain/alerts/status';
 import { listOf } from '@icm/domain/api/collection';
@@ -12,7 +12,7 @@ import { messagesAt, upsets } from './sensor-messages';
 
 const interval = sensorIntervalSeconds * second;
 
-async function acknowledge(person: Person, isWanted: typeof isOpen, asset_id?: string) {
+async function acknowledge(person: Person, isWanted: (alert: Alert) => boolean, asset_id?: string) {
   const { items } = await person.call(listOf(alerts), { limit: 1000, asset_id });
   const wanted = items.filter(isWanted);
   if (wanted.length > 0) await person.call(acknowledgeAlerts, { alerts: wanted });
@@ -55,5 +55,13 @@ export const sensorReadings: Storyline = async (plant) => {
     await acknowledge(beforeThem, isNotSeen);
   });
   plant.at(end - 4 * hour, () => plant.sweep('watch'));
-  plant.at(end - 50 * minute, () => acknowledge(onShift, isOpen, plant.machine('S102').id));
+
+  // The hot blower and the failing bearing are left for the visitor to acknowledge.
+  const [blower, pump] = [plant.machine('B202'), plant.machine('P101')];
+  const isLeft = ({ asset_id, kind }: Alert) =>
+    asset_id === pump.id || (asset_id === blower.id && kind === 'limit');
+  plant.at(end - 25 * minute, async () => {
+    await plant.sweep('analysis');
+    await acknowledge(onShift, (alert) => isOpen(alert) && !isLeft(alert));
+  });
 };

@@ -1,4 +1,5 @@
 import type { Storyline } from './plant';
+import { escalation } from './escalation';
 import { handovers } from './handovers';
 import { maintenance } from './maintenance';
 import { newDevices } from './new-devices';
@@ -10,6 +11,7 @@ import { stores } from './stores';
 export const storylines: Storyline[] = [
   sensorReadings,
   newDevices,
+  escalation,
   rounds,
   stores,
   maintenance,

@@ -51,6 +51,7 @@ const current = {
   decimals: 1,
   high_warn: 22,
   high_alarm: 26,
+  wireless: true,
 };
 const turbidity = {
   name: 'Turbidity',
@@ -167,7 +168,8 @@ export const layout: Record<string, Record<string, Machines[]>> = {
       ['Valve', 'V', 201, 6, 2],
     ],
     Clarifiers: [
-      ['Mixer', 'M', 201, 4, 3],
+      ['Mixer', 'M', 201, 2, 4],
+      ['Mixer', 'M', 203, 2, 3],
       ['Scraper', 'SC', 201, 4, 3],
     ],
   },
