@@ -5,6 +5,7 @@ import WebSocket from 'ws';
 import { expect, test } from '../../server/test/support/fixtures';
 import { reporterFor } from '../../server/test/support/notices';
 import { analyticsFeature } from '../src/features/analytics/index';
+import { inboxOf } from '../src/features/notifications/inbox';
 import { receivingNotices } from '../src/features/notifications/receiving';
 import { networks, startPhone } from './support/phone';
 
@@ -48,6 +49,16 @@ test('a notice is shown once, though its confirmation is lost and both ends rest
   await phone.restart();
   await report(85);
   await titlesOn(phone).toEqual(['Warning: Pump P-101', 'Alarm: Pump P-101']);
+});
+
+test("an alarm's card takes the place of its warning's", async ({ server, plant }) => {
+  const phone = await phoneWith(server, plant.operator);
+  const report = await reporterFor(server, plant);
+  await report(65);
+  await titlesOn(phone).toHaveLength(1);
+  await report(85);
+  await titlesOn(phone).toHaveLength(2);
+  expect(inboxOf(phone.session).onScreen.get()).toMatchObject([{ title: 'Alarm: Pump P-101' }]);
 });
 
 test('a backlog is shown as its worst notice', async ({ server, plant }) => {

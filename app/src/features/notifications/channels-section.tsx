@@ -33,6 +33,7 @@ function TestButton({ channel }: { channel?: Channel }) {
 function describePush(reach: Reach | undefined) {
   if (!reach) return undefined;
   if (!reach.has_push) return 'Only while it is open. The host has not turned on push.';
+  if (reach.phones === 0) return 'Only while it is open. No phone has registered for push.';
   return `While it is open, and by push to ${counted(reach.phones, 'phone')}`;
 }
 

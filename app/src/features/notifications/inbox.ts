@@ -16,6 +16,15 @@ export const soundShelf = shelf<boolean>('notice-sound');
 
 export const selectHasSound = (state: State) => soundShelf.select(state).isOn ?? true;
 
+const subjectOf = ({ id, data }: Notice) => (data.alert_count ? id : (data.alert_id ?? id));
+
+/** An alert that keeps escalating has one card, so that it pushes no other off the screen. */
+const newestOfEach = (notices: Notice[]) =>
+  notices.filter(
+    (notice, index) =>
+      !notices.slice(index + 1).some((later) => subjectOf(later) === subjectOf(notice)),
+  );
+
 /** Shows each notice once, though it can come by the socket, by push, and again after a restart. */
 class Inbox {
   readonly onScreen = new Watched<Notice[]>([]);
@@ -53,7 +62,7 @@ class Inbox {
       if (fresh.length === 0) return;
 
       const showing = toShow(fresh.filter(({ id }) => !bySystem.includes(id)));
-      this.onScreen.set([...this.onScreen.get(), ...showing].slice(-mostShownAtOnce));
+      this.onScreen.set(newestOfEach([...this.onScreen.get(), ...showing]).slice(-mostShownAtOnce));
       for (const notice of showing)
         await announce(notice, selectHasSound(store.getState())).catch(carryOn);
 
