@@ -1,7 +1,7 @@
 import { acknowledgeAlert, acknowledgeAlerts } from '@icm/domain/alerts/commands';
 import { expect, test } from '../../server/test/support/fixtures';
 import { sensedPoint } from '../../server/test/support/sensing';
-import { selectAlertViews } from '../src/features/alerts/views';
+import { overtakenAmong, selectAlertViews } from '../src/features/alerts/views';
 import { networks, startPhone } from './support/phone';
 
 test.for([
@@ -27,3 +27,14 @@ test.for([
     expect(open()).toMatchObject([{ id, severity: 'alarm' }]);
   },
 );
+
+test('only an early warning gives way, and only to a limit alert on its own point', () => {
+  const alerts = [
+    { kind: 'early_warning', point_id: 'hot' },
+    { kind: 'limit', point_id: 'hot' },
+    { kind: 'stale', point_id: 'hot' },
+    { kind: 'early_warning', point_id: 'rough' },
+    { kind: 'stale', point_id: 'rough' },
+  ];
+  expect(alerts.filter(overtakenAmong(alerts))).toEqual([alerts[0]]);
+});

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useMe, useSite } from '../session/hooks';
 import { Avatar } from '../ui/avatar';
 import { IconButton } from '../ui/button';
@@ -13,6 +13,7 @@ import { useProvided } from '../ui/use-provided';
 import { addresses } from './addresses';
 import { useGo } from './go';
 import { addressOf, ScreenContext, usePagesOf } from './pages';
+import { useIsCramped } from './room';
 import { SyncBadge, useSyncBadges } from './sync-badge';
 
 export interface HeaderProps {
@@ -50,9 +51,17 @@ function PageTabs() {
   const go = useGo();
   const screen = useProvided(ScreenContext);
   const pages = usePagesOf()(screen.section);
+  const strip = useRef<ScrollView>(null);
+  const room = useWindowDimensions().width;
   if (pages.length < 2) return null;
+
+  function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const overhang = layout.x + layout.width + 2 * touch.normal - room;
+    if (overhang > 0) strip.current?.scrollTo({ x: Math.min(overhang, layout.x), animated: false });
+  }
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="navigation"
       aria-label="Pages"
@@ -64,6 +73,7 @@ function PageTabs() {
           key={page.path}
           role="link"
           aria-current={page === screen}
+          onLayout={page === screen ? bringIntoView : undefined}
           onPress={() => go.toPage(addressOf(page))}
           style={[styles.tab, page === screen && styles.openTab]}
         >
@@ -94,7 +104,7 @@ export function ScreenHeader({
   const [siteName, isWide] = [useSite()?.name, useIsWide()];
   const badges = useSyncBadges();
   // Trouble takes more words than fit beside a title on a phone.
-  const isSyncBelow = !isWide && badges.some(({ tone }) => tone);
+  const isSyncBelow = useIsCramped() || (!isWide && badges.some(({ tone }) => tone));
   const above = eyebrow ?? (isPage && !isWide ? siteName : undefined);
   return (
     <View>
@@ -110,7 +120,12 @@ export function ScreenHeader({
         )}
         <View style={styles.titles}>
           {Boolean(above) && <Hint numberOfLines={1}>{above}</Hint>}
-          <Heading level={1} variant="title" style={!isPage && !isWide && styles.detailTitle}>
+          <Heading
+            level={1}
+            variant="title"
+            maxFontSizeMultiplier={1.5}
+            style={!isPage && !isWide && styles.detailTitle}
+          >
             {title ?? screen.title}
           </Heading>
         </View>

@@ -1,5 +1,5 @@
 import { Fragment, isValidElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreValue } from '../store/hooks';
 import { Banner } from '../ui/banner';
@@ -20,6 +20,9 @@ export interface ScreenProps extends HeaderProps {
   narrow?: boolean;
   children: ReactNode;
 }
+
+/** From this size of text, buttons held under the thumb would leave little of the screen. */
+const hugeText = 1.75;
 
 const unwrapped = (node: ReactNode) =>
   isValidElement<{ children: ReactNode }>(node) && node.type === Fragment
@@ -53,7 +56,9 @@ export function Screen({
     maxWidth: narrow ? widths.form + 2 * margin : undefined,
   };
   const body = [column, { paddingTop: space.xs, paddingBottom: isWide ? margin : space.md }];
-  const thumbActions = !isWide && actions;
+  const phoneActions = !isWide && actions && <Columns gap="sm">{unwrapped(actions)}</Columns>;
+  const actionsScroll = useWindowDimensions().fontScale >= hugeText && scroll;
+  const thumbActions = !actionsScroll && phoneActions;
 
   return (
     <KeyboardAvoidingView
@@ -76,6 +81,7 @@ export function Screen({
       {scroll ? (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={body}>
           {children}
+          {actionsScroll && phoneActions}
         </ScrollView>
       ) : (
         <View style={[body, { flex: 1 }]}>{children}</View>
@@ -91,7 +97,7 @@ export function Screen({
             },
           ]}
         >
-          {thumbActions && <Columns gap="sm">{unwrapped(thumbActions)}</Columns>}
+          {thumbActions}
           {footer}
         </View>
       )}

@@ -80,7 +80,7 @@ function TabBar({ current }: { current?: SectionName }) {
             <Text
               variant="tiny"
               color={color}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
               style={name === open && styles.openTab}
             >
               {label}

@@ -4,6 +4,7 @@ import { breachOf } from '@icm/domain/points/limits';
 import { points } from '@icm/domain/points/point';
 import { formatDuration } from '@icm/domain/time/durations';
 import { View } from 'react-native';
+import { useIsCramped } from '../../navigation/room';
 import { useNow, useUnits } from '../../session/hooks';
 import { useRecord } from '../../store/hooks';
 import { ConditionMark, conditions } from '../../ui/badge';
@@ -54,7 +55,7 @@ export function AlertSparkline({ alert, width }: { alert: Alert; width: number }
 
 /** Gives a function from an alert to its row in a list. */
 export function useAlertRow(titledBy: 'asset' | 'point' = 'asset') {
-  const [lookUp, now] = [usePointLookup(), useNow()];
+  const [lookUp, now, isCramped] = [usePointLookup(), useNow(), useIsCramped()];
   return (alert: Alert): RowContent => {
     const found = lookUp(alert.point_id);
     const state = stateOf(alert, now);
@@ -67,9 +68,14 @@ export function useAlertRow(titledBy: 'asset' | 'point' = 'asset') {
       ],
       leading: <ConditionMark condition={alert.severity} />,
       trailing: (
-        <Inline wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%', marginLeft: -space.sm }}>
-          <AlertSparkline alert={alert} width={48} />
-          <View style={{ minWidth: 62, alignItems: 'flex-end' }}>
+        <Inline
+          wrap
+          gap="xs"
+          justify="flex-end"
+          style={{ maxWidth: isCramped ? '36%' : '45%', marginLeft: -space.sm }}
+        >
+          {!isCramped && <AlertSparkline alert={alert} width={48} />}
+          <View style={{ minWidth: 62, flexShrink: 1, alignItems: 'flex-end' }}>
             <AlertValue alert={alert} />
             <Hint tabular>{ageOf(alert, now)}</Hint>
           </View>

@@ -15,7 +15,7 @@ import { Text } from '../../ui/text';
 import { useColors, useIsWide } from '../../ui/theme';
 import { fonts, radius } from '../../ui/tokens';
 import { useAlertRow } from './alert-row';
-import { alertsAddress, useAlertViews } from './views';
+import { alertsAddress, overtakenAmong, useAlertViews } from './views';
 
 const mostOnHome = 3;
 const mostOnBadge = 99;
@@ -33,11 +33,13 @@ export function NeedsAcknowledging() {
   const { open, unseen } = useAlertViews();
   const count = open.length + unseen.length;
   if (useIsWide() || count === 0) return null;
+  const isOvertaken = overtakenAmong(open);
+  const shown = open.filter((alert) => !isOvertaken(alert)).slice(0, mostOnHome);
   return (
     <Section title={`Needs acknowledging · ${count}`}>
       <RowCard>
-        {open.slice(0, mostOnHome).map(linkedRow)}
-        {open.length > mostOnHome && (
+        {shown.map(linkedRow)}
+        {open.length > shown.length && (
           <Button
             kind="quiet"
             label={`All ${open.length} open alerts`}

@@ -29,3 +29,11 @@ export const selectAlertViews = createSelector(
 );
 
 export const useAlertViews = () => useStoreValue(selectAlertViews);
+
+/** An early warning is old news beside an alert that says its point has reached a limit. */
+export function overtakenAmong(alerts: Alert[]): (alert: Alert) => boolean {
+  const atLimit = new Set(
+    alerts.flatMap(({ kind, point_id }) => (kind === 'limit' ? point_id : [])),
+  );
+  return ({ kind, point_id }) => kind === 'early_warning' && atLimit.has(point_id);
+}

@@ -1,4 +1,5 @@
 import type { Alert } from '@icm/domain/alerts/alert';
+import { isOpen } from '@icm/domain/alerts/status';
 import type { AssetTree } from '@icm/domain/assets/tree';
 import { groupBy } from '@icm/domain/lists/group-by';
 import { hasRecentData, plantCondition } from '@icm/domain/overview/condition';
@@ -11,7 +12,7 @@ import { useSession } from '../../session/context';
 import type { Session } from '../../session/session';
 import { useRecords } from '../../store/hooks';
 import { useLiveLookup } from '../../store/live-hooks';
-import { useAlertViews } from '../alerts/views';
+import { overtakenAmong, useAlertViews } from '../alerts/views';
 import { useAssetTree } from '../assets/asset-tree';
 import { latestRowsOf, readLatest } from '../readings/latest-rows';
 import { useCheckedAt } from '../sensors/health';
@@ -47,7 +48,9 @@ const conditionOf = lruMemoize(
       const feed = !own ? 'none' : own.some(isHeard) ? 'reporting' : 'silent';
       return hasRecentData(readLatest(session, id), feed, checkedAt);
     }
-    return plantCondition({ ...plant, isRecent });
+    const isOvertaken = overtakenAmong(plant.activeAlerts);
+    const activeAlerts = plant.activeAlerts.filter((alert) => isOpen(alert) || !isOvertaken(alert));
+    return plantCondition({ ...plant, activeAlerts, isRecent });
   },
   shallowEqual,
 );

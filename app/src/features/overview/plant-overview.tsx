@@ -1,8 +1,8 @@
 import { assets } from '@icm/domain/assets/asset';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/go';
+import { useRoom } from '../../navigation/room';
 import { Screen } from '../../navigation/screen';
 import { useSiteTime } from '../../session/hooks';
 import { useRecord, useStoreValue } from '../../store/hooks';
@@ -33,8 +33,7 @@ function OutOfDate() {
 
 export function PlantOverview({ today }: { today?: ReactNode }) {
   const [go, tree, plant] = [useGo(), useAssetTree(), usePlantCondition()];
-  const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
+  const room = useRoom();
   const [placeId, setPlaceId] = useState<string>();
   const [selectedId, setSelectedId] = useState<string>();
   const place = useRecord(assets, placeId);

@@ -49,7 +49,7 @@ function SensorForm({ record }: { record?: Sensor }) {
           form={form}
           name="channel"
           label="Channel"
-          hint="Only for a device that sends several values."
+          hint="Only for a device that sends several values. For LoRaWAN and JSON, it is the path to the value, such as velocity.x."
           {...verbatim}
         />
       </Card>
