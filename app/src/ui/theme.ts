@@ -6,7 +6,11 @@ function onSchemeChange(listener: () => void) {
   const subscription = Appearance.addChangeListener(listener);
   return () => subscription.remove();
 }
-const isDark = () => Appearance.getColorScheme() === 'dark';
+
+// A browser can drop the change event if the scheme is read just before it, so it is read once.
+let scheme = Appearance.getColorScheme();
+Appearance.addChangeListener(({ colorScheme }) => (scheme = colorScheme));
+const isDark = () => scheme === 'dark';
 
 // In a browser `useColorScheme` misses a change between a first render and its effects.
 export const useIsDark = () => useSyncExternalStore(onSchemeChange, isDark);
