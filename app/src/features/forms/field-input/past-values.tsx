@@ -49,18 +49,6 @@ export const CarriedFrom = ({ at }: { at: string }) => (
   <Hint>Prefilled from {formatAge(at, useNow())}</Hint>
 );
 
-const trendSize = { width: 64, height: 28 };
-
-/** Drawn a moment after its field, so that the next stop does not wait for it. */
-const SmallTrend = memo(function SmallTrend({ point }: { point: Point }) {
-  const drawn = useDeferredValue<Point | null>(point, null);
-  return (
-    <View style={[trendSize, drawn !== point && { opacity: 0 }]}>
-      {drawn && <Sparkline prefersKept point={drawn} {...trendSize} />}
-    </View>
-  );
-});
-
 type ScaleProps = Props & { value: number | null };
 
 const Scale = memo(function Scale({ value, ...props }: ScaleProps) {
@@ -70,13 +58,17 @@ const Scale = memo(function Scale({ value, ...props }: ScaleProps) {
       <View style={{ flex: 1, marginBottom: -4 }}>
         <LimitBar limits={props.point} unit={props.unit} value={value} last={last?.value} />
       </View>
-      {(last ?? sensed) && <SmallTrend point={props.point} />}
+      {(last ?? sensed) && <Sparkline prefersKept point={props.point} />}
     </Inline>
   );
 });
 
-/** The needle follows a moment after a key press, so that the digit does not wait for it. */
-export function PointScale({ value, ...props }: ScaleProps) {
-  const settled = useDeferredValue(value);
-  return <Scale {...props} value={value === null ? null : settled} />;
-}
+/** Drawn a moment after its field, so that neither a digit nor the next stop waits for it. */
+export const PointScale = memo(function PointScale(props: ScaleProps) {
+  const drawn = useDeferredValue(props);
+  return (
+    <View style={drawn.point.id !== props.point.id && { opacity: 0 }}>
+      <Scale {...drawn} />
+    </View>
+  );
+});
