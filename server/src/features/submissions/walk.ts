@@ -10,7 +10,6 @@ import type { Round } from '@icm/domain/rounds/round';
 import type { Route } from '@icm/domain/routes/route';
 import type { SubmissionInput } from '@icm/domain/submissions/commands';
 import type { WalkedStop } from '@icm/domain/submissions/recording';
-import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { loadPlan, planFor } from '../rounds/plans';
 import { stopsEverOn } from '../routes/former-stops';
