@@ -5,7 +5,6 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { SiteWriter } from '../../db/site-writer';
 import { doubles, uuids } from './binary-arrays';
-import { queryInBinary } from './binary-rows';
 import { insertionOf } from './recent-store';
 import type { Feed } from './tables';
 
@@ -37,7 +36,6 @@ const fields = Object.keys(emptyFeed('', ''));
 const stateFields = fields.filter((field) => !field.endsWith('_id'));
 const numberFields = stateFields.filter((field) => field !== 'last_error') as NumberField[];
 const columns = sql.raw(fields.join());
-const stateColumns = sql.raw(stateFields.join());
 const assignments = sql.raw(stateFields.map((field) => `${field} = excluded.${field}`).join());
 
 /** One field of the feeds, for a select list. Several are nearly always null. */
@@ -62,12 +60,10 @@ export class Feeds {
   ) {}
 
   static async of(site: SiteWriter, pointIds: Iterable<string>) {
-    const query = sql`
-      select feed.* from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
-        select point_id::text, source_id::text, ${stateColumns} from feeds
-        where site_id = ${site.id} and point_id = id offset 0
-      ) as feed`;
-    const rows = await queryInBinary(site, query, () => emptyFeed('', ''));
+    const rows = await site.query(sql<Feed>`
+      select ${columns} from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
+        select ${columns} from feeds where site_id = ${site.id} and point_id = id offset 0
+      ) as feed`);
     return new Feeds(
       site,
       groupBy(rows, (feed) => feed.point_id),
@@ -117,6 +113,8 @@ export class Feeds {
     const { site, historyChangedFrom } = this;
     const feeds = [...this.changed];
     if (feeds.length === 0) return;
+    // PostgreSQL stores the readings while the feeds are being encoded.
+    if (this.unstored.length > 0) site.send(insertionOf(site, this.unstored));
     const values = [
       columnOf(feeds, 'point_id', uuids),
       columnOf(feeds, 'source_id', uuids),
@@ -124,7 +122,7 @@ export class Feeds {
       ...numberFields.map((field) => columnOf(feeds, field, doubles)),
     ];
     const moves = await site.query(sql<{ serial: number }>`
-      with stored as (${insertionOf(site, this.unstored)}), moved as (
+      with moved as (
         insert into reading_serials values (${site.id}, 1)
         on conflict (site_id) do update set serial = reading_serials.serial + 1 returning serial
       ), saved as (
