@@ -3,6 +3,7 @@ import { invalidInput, notFound } from '@icm/domain/problems/general';
 import { fieldErrors } from '@icm/domain/problems/problem';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { checkBodyShape } from './body-shape';
 
 export function validated<Value>(
   schema: z.ZodType<Value>,
@@ -17,6 +18,8 @@ export function validated<Value>(
 }
 
 export function inputOf(endpoint: Endpoint, request: FastifyRequest): unknown {
+  // Gateways' messages are judged one by one, against limits of their own.
+  if (endpoint.access !== 'gateway') checkBodyShape(request.body);
   const parameters = request.params as object;
   const sent = hasJsonBody(endpoint) ? (request.body ?? {}) : request.query;
   const hasFields = typeof sent === 'object' && !Array.isArray(sent);
