@@ -143,6 +143,33 @@ describe('formats', () => {
 });
 
 describe('the connection', () => {
+  test('a message of 17 MB is acknowledged and shown', async ({
+    server,
+    plant,
+    relay,
+    connect,
+  }) => {
+    const [link, pump] = [await connect(), await sensedPoint(server, plant)];
+    await link.publish('a', 'x'.repeat(17 * 2 ** 20));
+    await link.publish('a', pump.message(85));
+    await stored(pump).toEqual([85]);
+    expect(relay.connections).toBe(1);
+    expect((await plant.admin.get('/api/gateway-activity')).items).toMatchObject([
+      { unusable_reason: 'It is larger than 1 MB.' },
+    ]);
+  });
+
+  test('a wrong state, such as an earlier holder leaves, is put right', async ({
+    server,
+    plant,
+    connect,
+  }) => {
+    const link = await connect();
+    await server.sql(`update brokers set state = 'failed' where site_id = '${plant.site.id}'`);
+    server.clock.advance(takeOverEveryMs);
+    await link.is('connected');
+  });
+
   test("TLS needs the plant's own authority", async ({ server, plant, broker, connect }) => {
     const link = await connect({ url: broker.tlsUrl, ca_certificate: broker.ca });
     const pump = await sensedPoint(server, plant);
@@ -262,17 +289,24 @@ describe('the connection', () => {
     await other.stop();
   });
 
-  test('a process that loses its lock lets go, and connects again with a new one', async ({
+  test('a process that loses its lock takes it again, and stays connected', async ({
     server,
     relay,
     connect,
   }) => {
     const link = await connect();
-    await server.sql(`
-      select pg_terminate_backend(pid) from pg_locks join pg_stat_activity using (pid)
-      where locktype = 'advisory' and state = 'idle' and datname = current_database()`);
-    await expect.poll(() => (server.clock.advance(second), relay.connections)).toBe(2);
+    const holders = `from pg_locks join pg_stat_activity using (pid)
+      where locktype = 'advisory' and state = 'idle' and datname = current_database()`;
+    const ended = await runSql(
+      server.databaseUrl,
+      `select pid, pg_terminate_backend(pid) ${holders}`,
+    );
+    const heirs = `select pid ${holders} and pid not in (${ended.map(({ pid }) => pid).join()})`;
+    await expect
+      .poll(() => (server.clock.advance(second), runSql(server.databaseUrl, heirs)))
+      .not.toEqual([]);
     await link.is('connected');
+    expect(relay.connections).toBe(1);
   });
 });
 
@@ -286,6 +320,51 @@ describe('nothing is lost or stored twice', () => {
     await server.sql('alter table sensor_readings drop constraint fault');
     await reconnected(server, plant.admin, link);
     await stored(pump).toEqual([85]);
+  });
+
+  test('messages at QoS 0 wait until they can be stored', async ({ server, plant, connect }) => {
+    const [link, pump] = [await connect(), await sensedPoint(server, plant)];
+    await server.sql('alter table sensor_readings add constraint fault check (false) not valid');
+    await link.publish('a', pump.message(85, server.now(-1000)), { qos: 0 });
+    await link.is('failed', /could not store/);
+    await link.publish('a', pump.message(86), { qos: 0 });
+
+    await server.sql('alter table sensor_readings drop constraint fault');
+    await reconnected(server, plant.admin, link);
+    await stored(pump).toEqual([85, 86]);
+  });
+
+  test('a message at QoS 2 waits for a server, and is stored once', async ({
+    server,
+    plant,
+    connect,
+  }) => {
+    const link = await connect({ format: 'json' });
+    const pump = await sensedPoint(server, plant, {}, { device_id: `${link.root}/temp` });
+    await server.restart(() => link.publish('temp', 50, { qos: 2 }));
+    await stored(pump).toEqual([50]);
+    await server.restart(() => link.publish('temp', 51, { qos: 2 }));
+    await stored(pump).toEqual([50, 51]);
+  });
+
+  test('a retained message that was missed is stored, but keeps no sensor alive', async ({
+    server,
+    plant,
+    connect,
+  }) => {
+    const link = await connect();
+    const [dead, alive] = [await sensedPoint(server, plant), await sensedPoint(server, plant)];
+    const last = dead.message(85);
+    await server.restart(() => link.publish('dead', last, { retain: true, qos: 0 }));
+    await stored(dead).toEqual([85]);
+    const { last_seen } = await dead.health();
+
+    server.skip(hour);
+    await server.restart();
+    await link.is('connected');
+    await link.publish('alive', alive.message(50));
+    await stored(alive).toEqual([50]);
+    expect(await dead.health()).toMatchObject({ last_seen });
   });
 
   test('with no time in them, equal messages are all stored and repeats are not', async ({
@@ -345,7 +424,7 @@ describe('nothing is lost or stored twice', () => {
       n % 2 ? { id: 'timed', n, at: start + n } : { id: 'untimed', n },
     );
     async function publish(some) {
-      for (const burst of chunksOf(some, 20))
+      for (const burst of chunksOf(some, 250))
         await Promise.all(burst.map((message) => link.publish('a', message)));
     }
     const counting =

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { ingestMessageSchema } from '../readings/ingest';
 import { second } from '../time/durations';
 
 const number = /[+-]?(?:\d+(?:\.\d+)?|\.\d+)(?:[eE][+-]?\d+)?/.source;
@@ -14,13 +14,12 @@ export function numberIn(sent: unknown): number | null {
   return typeof value === 'number' && Number.isFinite(value) ? value : null;
 }
 
-const timeWithOffset = z.iso.datetime({ offset: true });
 /** As seconds this is the year 5138, and as milliseconds 1973. */
 const mostEpochSeconds = 1e11;
 
 /** Reads a time with an offset, or seconds or milliseconds since 1970, as milliseconds. */
 export function timeIn(sent: unknown): number | null {
-  const written = timeWithOffset.safeParse(sent);
+  const written = ingestMessageSchema.shape.ts.safeParse(sent);
   if (written.success) return Date.parse(written.data);
   const count = numberIn(sent);
   if (count === null) return null;

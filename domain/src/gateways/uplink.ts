@@ -18,6 +18,8 @@ export interface Uplink {
   battery_pct?: unknown;
   rssi?: unknown;
   error?: string;
+  /** From a broker's store of last messages, which it sends with every subscription. */
+  isRetained?: boolean;
 }
 
 /** A message that cannot be put down to any device. */

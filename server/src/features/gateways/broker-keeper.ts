@@ -20,7 +20,6 @@ export class BrokerKeeper {
   private readonly links = new Map<string, BrokerLink>();
   private readonly locks: BrokerLocks;
   private readonly turns: Reruns;
-  private hasLostLocks = false;
   private isRunning = false;
   private stopLooking?: () => void;
 
@@ -28,7 +27,7 @@ export class BrokerKeeper {
     this.turns = new Reruns((error) =>
       services.log.warn({ reason: String(error) }, 'The brokers could not be looked up'),
     );
-    this.locks = new BrokerLocks(services.database.url, () => (this.hasLostLocks = true));
+    this.locks = new BrokerLocks(services.database.url);
   }
 
   start() {
@@ -47,20 +46,12 @@ export class BrokerKeeper {
     this.isRunning = false;
     this.stopLooking?.();
     await this.turns.idle();
-    await this.stopLinks();
+    await Promise.all([...this.links.values()].map((link) => link.stop()));
+    this.links.clear();
     await this.locks.close();
   }
 
-  private async stopLinks() {
-    await Promise.all([...this.links.values()].map((link) => link.stop()));
-    this.links.clear();
-  }
-
   private async catchUp() {
-    if (this.hasLostLocks) {
-      this.hasLostLocks = false;
-      await this.stopLinks();
-    }
     const { rows } = await sql<BrokerSetup>`
       select * from brokers join broker_sessions using (site_id, id)
     `.execute(this.services.database.global);
@@ -68,14 +59,18 @@ export class BrokerKeeper {
 
     for (const [key, link] of this.links) {
       const broker = current.get(key);
-      if (broker?.revision === link.broker.revision) continue;
+      // A lock that was lost is taken again if it can be. Reconnecting would miss QoS 0 messages.
+      if (broker?.revision === link.broker.revision && (await this.locks.hold(key))) {
+        await link.state.correct(broker);
+        continue;
+      }
       await link.stop();
       this.links.delete(key);
       if (!broker) this.turns.request(key, () => link.endSession());
       await this.locks.release(key);
     }
     for (const [key, broker] of current) {
-      if (broker.enabled && !this.links.has(key) && (await this.locks.take(key)))
+      if (broker.enabled && !this.links.has(key) && (await this.locks.hold(key)))
         this.links.set(key, new BrokerLink(this.services, broker));
     }
   }

@@ -1,37 +1,45 @@
-import { brokers, type Broker } from '@icm/domain/gateways/broker';
 import { isUplink } from '@icm/domain/gateways/uplink';
-import { second } from '@icm/domain/time/durations';
+import { minute, second } from '@icm/domain/time/durations';
 import type { IPublishPacket, Packet } from 'mqtt-packet';
 import type { Services } from '../../services';
 import { ArrivalTimes } from './arrival-times';
 import { explain } from './connection-errors';
 import { MqttConnection } from './mqtt-connection';
 import { readBytes, receive } from './receive';
+import { StateReporter } from './state-reporter';
 import type { BrokerSetup } from './tables';
 
 const longestWaitMs = 30 * second;
 const farewellMs = 5 * second;
+const storeAgainMs = 2 * second;
+const longestHoldMs = 5 * minute;
 const subscriptionRefused = 0x80;
+
+// We ask for QoS 1, but some brokers pass a message on at the level at which it was published.
+const acknowledgementOf = ({ qos, messageId }: IPublishPacket): Packet[] =>
+  qos === 0 ? [] : [{ cmd: qos === 1 ? 'puback' : 'pubrec', messageId }];
 
 /** Keeps one broker connected and stores what it sends, until stopped. */
 export class BrokerLink {
+  readonly state: StateReporter;
   private readonly stopping = new AbortController();
-  private attempt: Promise<void>;
-  private cancelRetry?: () => void;
+  private readonly running: Promise<void>;
+  private endPause?: () => void;
   private failures = 0;
 
   constructor(
     private readonly services: Services,
     readonly broker: BrokerSetup,
   ) {
-    this.attempt = this.connect();
+    this.state = new StateReporter(services, broker);
+    this.running = this.keepConnected();
   }
 
   async stop() {
     this.stopping.abort();
-    this.cancelRetry?.();
-    await this.attempt;
-    await this.report('connecting');
+    this.endPause?.();
+    await this.running;
+    await this.state.report('connecting');
   }
 
   /** Tells the broker, if it can be reached, to queue no more messages for us. */
@@ -46,14 +54,13 @@ export class BrokerLink {
     }
   }
 
-  private async connect() {
-    const error = await this.listen().catch(explain);
-    if (!this.stopping.signal.aborted) await this.report('failed', error ?? null);
-    if (this.stopping.signal.aborted) return;
-    const waitMs = Math.min(second * 2 ** this.failures++, longestWaitMs);
-    this.cancelRetry = this.services.clock.after(waitMs, () => {
-      this.attempt = this.connect();
-    });
+  private async keepConnected() {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      const error = await this.listen().catch(explain);
+      if (!this.stopping.signal.aborted) await this.state.report('failed', error);
+      await this.pause(Math.min(second * 2 ** this.failures++, longestWaitMs));
+    }
   }
 
   private async listen(): Promise<undefined> {
@@ -66,20 +73,20 @@ export class BrokerLink {
       for (const packet of packets) {
         if (packet.cmd === 'publish') messages.push(packet);
         if (packet.cmd === 'connack') connection.send(this.subscription());
+        if (packet.cmd === 'pubrel')
+          connection.send([{ cmd: 'pubcomp', messageId: packet.messageId }]);
         // Only a connection that has lasted until a ping counts as a good one.
         if (packet.cmd === 'pingresp') this.failures = 0;
         if (packet.cmd !== 'suback') continue;
         if (packet.granted[0] === subscriptionRefused)
           throw new Error('The broker does not let this user subscribe to the topic.');
-        await this.report('connected');
+        await this.state.report('connected');
       }
       if (messages.length === 0) continue;
 
       // A failure drops the connection, which is the only way to have the messages sent again.
       await this.store(messages, times).catch(this.failToStore);
-      connection.send(
-        messages.flatMap(({ qos, messageId }) => (qos === 1 ? { cmd: 'puback', messageId } : [])),
-      );
+      connection.send(messages.flatMap(acknowledgementOf));
     }
   }
 
@@ -93,39 +100,54 @@ export class BrokerLink {
   private async store(packets: IPublishPacket[], times: ArrivalTimes) {
     const { services, broker } = this;
     const messages = packets.flatMap((packet) =>
-      readBytes(packet.payload as Buffer, broker, { topic: packet.topic }).flatMap((message) => {
-        if (!isUplink(message) || message.at !== null) return message;
-        // A retained message can be of any age, and comes again with every connection.
-        return packet.retain ? [] : { ...message, at: times.timeOf(packet, message.device_id) };
+      readBytes(packet.payload as Buffer, broker, { topic: packet.topic }).map((message) => {
+        if (!isUplink(message)) return message;
+        if (packet.retain) return { ...message, isRetained: true };
+        return { ...message, at: message.at ?? times.timeOf(packet, message.device_id) };
       }),
     );
-    await times.save();
-    await receive(services, { id: broker.id, siteId: broker.site_id }, messages);
+    const commit = async () => {
+      await times.save();
+      await receive(services, { id: broker.id, siteId: broker.site_id }, messages);
+    };
+    await (packets.some(({ qos }) => qos === 0) ? this.keepTrying(commit) : commit());
+  }
+
+  /** Nothing at QoS 0 is sent again, so the connection stays open and later messages wait in it. */
+  private async keepTrying(commit: () => Promise<void>) {
+    const giveUpAt = this.services.clock.now() + longestHoldMs;
+    for (let tries = 1; ; tries++) {
+      try {
+        await commit();
+        if (tries > 1) await this.state.report('connected');
+        return;
+      } catch (error) {
+        if (this.stopping.signal.aborted || this.services.clock.now() >= giveUpAt) throw error;
+        if (tries === 1) await this.state.report('failed', this.noteFailure(error as Error));
+        await this.pause(storeAgainMs);
+      }
+    }
+  }
+
+  /** Stopping cuts it short. */
+  private pause(ms: number) {
+    return new Promise<void>((resolve) => {
+      if (this.stopping.signal.aborted) return resolve();
+      const cancel = this.services.clock.after(ms, resolve);
+      this.endPause = () => {
+        cancel();
+        resolve();
+      };
+    });
   }
 
   /** The cause is the host's business. The site's administrator is told only that there is one. */
-  private readonly failToStore = ({ stack }: Error): never => {
+  private noteFailure({ stack }: Error) {
     this.services.log.warn({ broker: this.broker.id, stack }, 'MQTT messages were not stored');
-    throw new Error('The server could not store readings. The broker keeps those sent at QoS 1.');
-  };
-
-  private async report(state: Broker['state'], error: string | null = null) {
-    const { database, log } = this.services;
-    const { id, site_id, revision, topic } = this.broker;
-    const writing = database.site(site_id).write(async (site) => {
-      const session = await site
-        .updateTable('broker_sessions')
-        .set((row) => ({
-          subscribed_topic: state === 'connected' ? topic : row.ref('subscribed_topic'),
-        }))
-        .where('id', '=', id)
-        .returning('revision')
-        .executeTakeFirst();
-      // After an edit, the state is the next link's to tell.
-      if (session?.revision !== revision) return;
-      const isNew = (await site.get(brokers, id)).state !== state;
-      await site.update(brokers, { id, state, error, state_since: isNew ? site.now : undefined });
-    });
-    await writing.catch(() => log.warn({ broker: id, state }, 'A broker’s state was not saved'));
+    return 'The server could not store readings. The broker keeps those sent at QoS 1.';
   }
+
+  private readonly failToStore = (error: Error): never => {
+    throw new Error(this.noteFailure(error));
+  };
 }

@@ -7,22 +7,24 @@ import { connectionSettings, longestSilenceMs } from '../../db/pool';
  */
 export class BrokerLocks {
   private session?: Promise<pg.Client>;
+  private readonly held = new Set<string>();
 
-  constructor(
-    private readonly databaseUrl: string,
-    private readonly onLoss: () => void,
-  ) {}
+  constructor(private readonly databaseUrl: string) {}
 
-  async take(key: string) {
+  /** Whether this process has the lock, which it takes if it is free. */
+  async hold(key: string) {
+    if (this.held.has(key)) return true;
     const client = await (this.session ??= this.connect());
     const { rows } = await client.query<{ taken: boolean }>(
       'select pg_try_advisory_lock(hashtextextended($1, 2)) as taken',
       [key],
     );
-    return rows[0]?.taken === true;
+    if (rows[0]?.taken) this.held.add(key);
+    return this.held.has(key);
   }
 
   async release(key: string) {
+    if (!this.held.delete(key)) return;
     await (await this.session)?.query('select pg_advisory_unlock(hashtextextended($1, 2))', [key]);
   }
 
@@ -40,7 +42,7 @@ export class BrokerLocks {
     client.on('error', giveUp).once('end', () => {
       clearInterval(timer);
       this.session = undefined;
-      this.onLoss();
+      this.held.clear();
     });
     try {
       await client.connect();

@@ -1,14 +1,17 @@
 import net from 'node:net';
 import { addAbortSignal } from 'node:stream';
 import tls from 'node:tls';
+import { largestMessageBytes } from '@icm/domain/gateways/formats';
 import { second } from '@icm/domain/time/durations';
 import mqtt, { type Packet } from 'mqtt-packet';
 import type { NetworkGuard } from '../../services/network-guard';
+import { PacketTrimmer } from './packet-trimmer';
 import type { BrokerSetup } from './tables';
 
 const pingEveryMs = 20 * second;
 const keepAliveSeconds = 60;
-const largestPacketBytes = 16 * 2 ** 20;
+/** With room for the longest topic, so that a message cut to this is still seen to be too large. */
+const largestPacketBytes = largestMessageBytes + 2 ** 17;
 
 const refusals: Record<number, string> = {
   1: 'The broker does not speak MQTT 3.1.1.',
@@ -68,15 +71,14 @@ export class MqttConnection {
   /** Yields all that has arrived since it was last asked. Leaving the loop closes the socket. */
   async *packets(): AsyncGenerator<Packet[]> {
     const arrived: Packet[] = [];
-    const parser = mqtt.parser();
+    const [parser, trimmer] = [mqtt.parser(), new PacketTrimmer(largestPacketBytes)];
     parser.on('packet', (packet) => arrived.push(packet));
     parser.on('error', () => this.socket.destroy(new Error('The answer is not MQTT.')));
     const pinging = setInterval(() => this.ping(), pingEveryMs);
 
     try {
       for await (const chunk of this.socket) {
-        if (parser.parse(chunk as Buffer) > largestPacketBytes)
-          throw new Error(`The broker sent a message of over ${largestPacketBytes / 2 ** 20} MB.`);
+        parser.parse(trimmer.trim(chunk as Buffer));
         const refusal = arrived.find((packet) => packet.cmd === 'connack')?.returnCode;
         if (refusal) throw new Error(refusals[refusal] ?? 'The broker is unavailable.');
         this.isReading = false;

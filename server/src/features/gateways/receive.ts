@@ -16,6 +16,7 @@ import { largestBatch, type SensorMessage } from '@icm/domain/readings/ingest';
 import type { Services } from '../../services';
 import { intakeOf } from '../ingest/intake';
 import { heardLogOf, type Source } from './heard-log';
+import { withoutOldNews } from './retained';
 
 const utf8 = new TextDecoder();
 
@@ -32,8 +33,10 @@ export async function receive(services: Services, source: Source, sent: (Uplink 
   heard.noteActivity(source, sent.findLast((one) => 'reason' in one)?.reason);
 
   const sensorsOf = await intake.sensorsOf(source.siteId);
-  const messages = sent.filter(isUplink).flatMap((uplink) => {
-    const sensors = spellingsOf(uplink.device_id).flatMap(sensorsOf);
+  const sensorsFor = ({ device_id }: Uplink) => spellingsOf(device_id).flatMap(sensorsOf);
+  const uplinks = await withoutOldNews(services, source.siteId, sent.filter(isUplink), sensorsFor);
+  const messages = uplinks.flatMap((uplink) => {
+    const sensors = sensorsFor(uplink);
     const forSensors = messagesFor(uplink, sensors, services.clock.now());
     if (!forSensors.some(isReading)) heard.noteDevice(source, uplink, sensors.length > 0);
     return forSensors;
