@@ -177,6 +177,25 @@ describe('push tokens', () => {
     },
   );
 
+  test('wrong credentials, which only receipts show, stay in view until they are mended', async ({
+    server,
+    plant,
+    expo,
+  }) => {
+    await register(plant.operator);
+    expo.receiptErrors[phoneToken] = 'InvalidCredentials';
+    await raise(server, plant);
+    await runAfter(server, 15 * minute);
+    await runAfter(server, 5 * second);
+    await raise(server, plant);
+    expect(await logOf(plant)).toMatchObject([{ status: 'sent' }, { status: 'retrying' }]);
+    expect(await reachOf(plant)).toMatchObject({ reaches_locked_phones: false });
+
+    delete expo.receiptErrors[phoneToken];
+    await runAfter(server, 15 * minute);
+    expect(await reachOf(plant)).toMatchObject({ reaches_locked_phones: true });
+  });
+
   test("a phone with another publisher's build silences no other", async ({
     server,
     plant,

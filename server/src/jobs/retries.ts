@@ -13,8 +13,9 @@ export function afterTry(task: Task, outcome: Outcome<unknown>, now: number): Ta
   if (outcome.is === 'done')
     return { ...task, status: 'done', error: null, due_at: toInstant(now) };
   if (outcome.is === 'unfinished') {
-    const { payload, afterMs } = outcome;
-    return { ...task, payload, error: null, due_at: toInstant(now + afterMs) };
+    const { payload, afterMs, keepsError } = outcome;
+    const error = keepsError ? task.error : null;
+    return { ...task, payload, error, due_at: toInstant(now + afterMs) };
   }
 
   const failed = {

@@ -30,7 +30,7 @@ export type Outcome<Payload = never> =
   | { is: 'done' }
   | { is: 'hopeless'; error: string }
   | { is: 'failed'; error: string; notBeforeMs?: number; payload?: Payload }
-  | { is: 'unfinished'; afterMs: number; payload: Payload };
+  | { is: 'unfinished'; afterMs: number; payload: Payload; keepsError?: boolean };
 
 export interface TaskWorker<Payload = unknown> {
   kind: string;

@@ -45,25 +45,30 @@ async function askForReceipts(sender: PushSender, pushes: Push[]) {
 
 function outcomeOf({ task, token, result }: Push, now: number): Outcome<PushDelivery> {
   const { receipt, ...unsent } = task.payload;
+  const awaiting = {
+    is: 'unfinished',
+    afterMs: receiptAfterMs,
+    keepsError: unsent.had_bad_receipt,
+  } as const;
   switch (result?.is) {
     case 'unregistered':
       return { is: 'hopeless', error: 'The phone no longer takes notifications.' };
     case 'failed':
-      return { is: 'failed', error: result.reason, payload: unsent };
+      return {
+        is: 'failed',
+        error: result.reason,
+        payload: receipt ? { ...unsent, had_bad_receipt: true } : unsent,
+      };
     case 'sent': {
       if (!result.ticket) return { is: 'done' };
       const awaited = { ticket: result.ticket, token_hash: hashOf(token) };
-      return {
-        is: 'unfinished',
-        afterMs: receiptAfterMs,
-        payload: { ...unsent, receipt: awaited },
-      };
+      return { ...awaiting, payload: { ...unsent, receipt: awaited } };
     }
     case undefined:
       if (!receipt) return { is: 'hopeless', error: 'The phone was signed out or lost its token.' };
       if (now - Date.parse(task.created_at) > receiptsLastMs)
         return { is: 'hopeless', error: 'The push service gave no receipt.' };
-      return { is: 'unfinished', afterMs: receiptAfterMs, payload: task.payload };
+      return { ...awaiting, payload: task.payload };
   }
 }
 

@@ -9,7 +9,7 @@ import type { PushSender } from '../../services/push-sender';
 import { findDevices } from './devices';
 import { deliveryKinds } from './routing';
 
-/** The channels' ids and push senders' names whose latest notice has got through to nobody. */
+/** The channels' ids and push senders' names whose latest notice with an outcome reached nobody. */
 async function failingLanes(site: SiteReader) {
   const lanes = await site.query(sql<{ lane: string; is_failing: boolean }>`
     select distinct on (lane) lane,
@@ -17,6 +17,7 @@ async function failingLanes(site: SiteReader) {
     from tasks
     where site_id = ${site.id} and kind = any(${deliveryKinds})
       and created_at > ${site.now}::timestamptz - interval '7 days'
+      and (status <> 'waiting' or failures > 0)
     group by lane, created_at order by lane, created_at desc`);
   return new Set(lanes.flatMap(({ lane, is_failing }) => (is_failing ? lane : [])));
 }

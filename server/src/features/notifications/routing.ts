@@ -16,6 +16,8 @@ export interface PushDelivery {
   session_id: string;
   user_id: string;
   receipt?: { ticket: string; token_hash: string };
+  /** Wrong credentials show only in receipts, so after a bad one a good ticket proves nothing. */
+  had_bad_receipt?: boolean;
 }
 
 export interface ChannelDelivery {
