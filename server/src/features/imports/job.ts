@@ -27,13 +27,17 @@ export interface Pass {
   findings: Findings;
 }
 
-const itemsPerTurn = 500;
+/** An alarm takes some twenty turns of the event loop, and waits this long in each of them. */
+const longestTurnMs = 1;
 
 /** Goes through a long list without keeping alarms from the event loop. */
 export async function inTurns<Item>(items: Iterable<Item>, work: (item: Item) => unknown) {
-  let count = 0;
+  let turnEnds = 0;
   for (const item of items) {
+    if (performance.now() > turnEnds) {
+      await letOthersRun();
+      turnEnds = performance.now() + longestTurnMs;
+    }
     work(item);
-    if (++count % itemsPerTurn === 0) await letOthersRun();
   }
 }

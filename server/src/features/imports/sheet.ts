@@ -6,7 +6,7 @@ import { squashed, textOf, type Row } from '../../tables/rows';
 import { checkWidth, turnedOnItsSide, type Column, type Table } from '../../tables/table';
 import type { Field } from './field';
 import { Findings } from './findings';
-import type { Job, Pass } from './job';
+import { inTurns, type Job, type Pass } from './job';
 import { recordKinds } from './kinds/index';
 import { confirmMapping, headingTestFor, mapColumns, openJobTable } from './mapping';
 import { sparePrefix, type Draft, type RecordKind } from './record-kind';
@@ -46,7 +46,7 @@ export async function readSheet(job: Job, kind: RecordKind, timezone: string): P
   const rows: Row[] = [];
   let cellCount = 0;
   for await (const batch of table.batches()) {
-    for (const row of batch.rows) {
+    await inTurns(batch.rows, (row) => {
       if (rows.push(row) > fileLimits.recordRows)
         throw overFileLimit(counted(fileLimits.recordRows, 'row'));
       if ((cellCount += row.cells.length) > fileLimits.recordCells)
@@ -57,7 +57,7 @@ export async function readSheet(job: Job, kind: RecordKind, timezone: string): P
           () => cells.cursor,
         );
       }
-    }
+    });
     job.showProgress(batch.fraction / 4);
   }
   cells.settle();

@@ -1,9 +1,9 @@
+import { Readable } from 'node:stream';
 import { assets } from '@icm/domain/assets/asset';
 import { importFile } from '@icm/domain/imports/commands';
 import type { ImportReport } from '@icm/domain/imports/report';
 import { points } from '@icm/domain/points/point';
 import { fileRefused } from '@icm/domain/problems/imports';
-import type { PointSample } from '@icm/domain/readings/reading';
 import { CellReader } from '../../../tables/cell-reader';
 import { importHistory } from '../../readings/import-history';
 import { Directory } from '../directory';
@@ -11,11 +11,9 @@ import { Findings } from '../findings';
 import type { Job, Pass } from '../job';
 import { openJobTable } from '../mapping';
 import { addMissing } from '../references';
+import { loadsOf, type Load } from './loads';
 import { scan, Tally } from './scan';
 import { readingHeadings, shapeOf } from './shapes';
-
-/** Enough that a point's day is seldom packed twice, and few enough to sort in a moment. */
-const readingsHeld = 100_000;
 
 /**
  * Checks the whole file and only then stores it, so that a refused file changes nothing. Neither
@@ -58,12 +56,11 @@ export async function importReadings(job: Job, timezone: string): Promise<Import
 
   const stored = new Tally();
   let created = 0;
-  const held: PointSample[] = [];
-  for await (const { samples, fraction } of scan(table, shape, pass, stored)) {
-    for (const sample of samples) held.push(sample);
-    if (held.length >= readingsHeld) created += await importHistory(call.site, held.splice(0));
+  // The stream reads the next load while the database takes this one.
+  const loads = Readable.from(loadsOf(scan(table, shape, pass, stored)), { highWaterMark: 1 });
+  for await (const { samples, fraction } of loads as AsyncIterable<Load>) {
+    created += await importHistory(call.site, samples);
     showProgress(shareOfChecking + fraction * (1 - shareOfChecking));
   }
-  created += await importHistory(call.site, held);
   return call.commit(() => Promise.resolve(reportOf(stored, created)));
 }

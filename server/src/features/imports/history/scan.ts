@@ -3,7 +3,7 @@ import type { PointSample } from '@icm/domain/readings/reading';
 import { quoted, type Row } from '../../../tables/rows';
 import { checkWidth, type Table } from '../../../tables/table';
 import { clockColumnAfter, withClock } from '../../../tables/wide';
-import type { Pass } from '../job';
+import { inTurns, type Pass } from '../job';
 import type { Shape } from './shapes';
 
 const mostReasons = 12;
@@ -60,7 +60,7 @@ export async function* scan(table: Table, shape: Shape, pass: Pass, tally: Tally
   const here = () => cells.cursor;
   for await (const { rows, fraction } of table.batches()) {
     const samples: PointSample[] = [];
-    for (const row of rows) findings.attempt(() => read(row, samples), here);
+    await inTurns(rows, (row) => findings.attempt(() => read(row, samples), here));
     tally.readings += samples.length;
     yield { samples, fraction };
     if (findings.isFull) return findings.note('Checking stopped at these faults.');
