@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { addRoute } from './support/rounds';
 import { faultsIn, recordsBy, upload } from './support/spreadsheets';
 
 const register = [
@@ -118,21 +119,38 @@ test('points offer to add their missing assets, and keep the rules for limits', 
   ]);
 });
 
-test('a unit that readings have fixed refuses the file at its row', async ({
+test('units that readings have fixed are refused at their rows, in the preview too', async ({
   plant: { admin },
 }) => {
   await upload(admin, 'points', ['asset,name,unit', 'P,A,bar', 'P,B,bar', 'P,C,bar'], {
     create_assets: true,
   });
-  await upload(admin, 'readings', ['time,B', '2026-01-01,2']);
-  const answer = await upload(admin, 'points', [
-    'asset,name,unit',
-    'P,A,psi',
-    'P,B,psi',
-    'P,C,psi',
-  ]);
-  expect(answer).toMatchObject({ status: 400, errors: [{ row: 3, column: 'unit' }] });
+  await upload(admin, 'readings', ['time,B,C', '2026-01-01,2,3']);
+  const file = ['asset,name,Unit', 'P,A,psi', 'P,B,psi', 'P,C,psi'];
+  const errors = [3, 4].map((row) => ({ row, column: 'Unit' }));
+  expect(await upload(admin, 'points', file, { dry_run: true })).toMatchObject({
+    status: 400,
+    updated: 1,
+    refused: 2,
+    errors,
+  });
+  expect(await upload(admin, 'points', file)).toMatchObject({ status: 400, updated: 0, errors });
   expect((await admin.list('/api/points')).map(({ unit }) => unit)).toEqual(['bar', 'bar', 'bar']);
+});
+
+test('the preview refuses a new name only for a point that a route finds by name', async ({
+  plant,
+}) => {
+  const { assets, points } = await addRoute(plant);
+  const spare = await plant.addPoint({ asset_id: assets[0].id, name: 'Spare' });
+  const preview = ({ id }) =>
+    upload(plant.admin, 'points', ['id,asset,name', `${id},P101,Renamed`], { dry_run: true });
+
+  expect(faultsIn(await preview(points[0]))).toEqual([
+    expect.stringContaining('2 name: The route "Pump house" finds this point by its name.'),
+  ]);
+  expect(await preview(spare)).toMatchObject({ status: 200, updated: 1 });
+  expect(await recordsBy('name', plant.admin, 'points')).not.toHaveProperty('Renamed');
 });
 
 test('an imported sensor feeds the point of its own asset at once', async ({ plant }) => {

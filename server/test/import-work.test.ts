@@ -80,6 +80,15 @@ test('unknown words and two-way dates get questions, whose answers let the file 
   ]);
 });
 
+test('programs of one title keep their own intervals when the file comes again', async ({
+  plant: { planner },
+}) => {
+  const rows = [7, 14, 30, 60, 90, 180, 365].map((days) => `A,Service,${days}`);
+  const file = ['asset,title,interval_days', ...rows];
+  await upload(planner, 'programs', file, adding);
+  expect(await upload(planner, 'programs', file)).toMatchObject({ updated: 0, unchanged: 7 });
+});
+
 test('programs take a frequency, and keep the rules of the form', async ({
   plant: { planner },
 }) => {

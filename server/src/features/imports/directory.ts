@@ -4,6 +4,7 @@ import { parts, type Part } from '@icm/domain/parts/part';
 import { points, type Point } from '@icm/domain/points/point';
 import { users, type User } from '@icm/domain/users/user';
 import { sql } from 'kysely';
+import { v7 as risingUuid } from 'uuid';
 import type { SiteReader } from '../../db/site-reader';
 import { CellError, quoted } from '../../tables/rows';
 import { inTurns } from './job';
@@ -55,6 +56,9 @@ export const liveRecords = <Row extends SiteRecord>(
   site: SiteReader,
   collection: Collection<Row>,
 ) => site.where(collection, sql`deleted_at is null`, sql`order by created_at, id`);
+
+/** A file's records share their time of creation, so it is their ids that keep them in its order. */
+export const nextId = () => risingUuid();
 
 /** The records that rows can refer to, with those that the import is about to add for them. */
 export class Directory {

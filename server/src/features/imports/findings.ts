@@ -7,7 +7,7 @@ import {
 import { rowError } from '@icm/domain/problems/imports';
 import { CellError } from '../../tables/rows';
 
-const mostErrors = 100;
+export const mostErrors = 100;
 const mostQuestions = 12;
 const mostNamed = 20;
 

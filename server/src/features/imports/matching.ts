@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { SiteRecord } from '@icm/domain/api/collection';
 import { CellError } from '../../tables/rows';
-import { nameKey } from './directory';
+import { nameKey, nextId } from './directory';
 import { inTurns } from './job';
 import { labelOf } from './mapping';
 import type { Draft, EachDraft, Identity, RecordKind } from './record-kind';
@@ -80,6 +79,6 @@ export async function matchRecords(
         );
       }
     }
-    values.id = draft.existing?.id ?? values.id ?? randomUUID();
+    values.id = draft.existing?.id ?? values.id ?? nextId();
   });
 }

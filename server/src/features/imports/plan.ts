@@ -28,9 +28,9 @@ export const versionFor = (site: SiteReader, { collection, refersTo }: RecordKin
   site.versionOf([collection, ...refersTo]);
 
 /** Where in the file a member of a record came from. */
-function placeIn(
+export function placeIn(
   { kind, mapped }: Sheet,
-  { row }: Draft,
+  { row }: Pick<Draft, 'row'>,
   [key, inner]: (PropertyKey | undefined)[],
 ) {
   const [field = ''] =

@@ -42,6 +42,8 @@ export interface RecordKind<Row extends SiteRecord = SiteRecord, Input = unknown
   fields: Record<string, Field>;
   /** The member that takes the columns which feed no field. */
   spareColumnsGoTo?: string;
+  /** Members whose change another feature may refuse. */
+  guarded?: string[];
   /** Tried in this order, after the record's own id. */
   identities: Identity<Row>[];
   /** The rows of the template, by field. */

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { assetFields, assets } from '@icm/domain/assets/asset';
 import type { PartUse } from '@icm/domain/parts/part';
 import { points } from '@icm/domain/points/point';
 import type { z } from 'zod';
 import type { SiteWriter } from '../../db/site-writer';
 import { CellError, quoted, textOf, type Cell } from '../../tables/rows';
-import { nameKey, type Directory } from './directory';
+import { nameKey, nextId, type Directory } from './directory';
 import { linesIn, type Codec, type Field } from './field';
 import type { Pass } from './job';
 import type { Draft } from './record-kind';
@@ -22,7 +21,7 @@ export function missingAsset(name: string, { options, directory, findings }: Pas
   findings.missingAssets.set(nameKey(tag), tag);
   if (!options.create_assets)
     throw new CellError(`No asset has the tag, name or id ${quoted(tag)}.`);
-  const asset = { id: randomUUID(), tag, name: tag };
+  const asset = { id: nextId(), tag, name: tag };
   directory.assets.add(asset);
   directory.newAssets.push(asset);
   return asset.id;

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { fileLimits } from '@icm/domain/imports/file-options';
 import { pointFields } from '@icm/domain/points/point';
 import { overFileLimit } from '@icm/domain/problems/imports';
 import { counted } from '@icm/domain/text/count';
 import { CellError, quoted, squashed } from '../../../tables/rows';
-import { nameKey } from '../directory';
+import { nameKey, nextId } from '../directory';
 import type { Pass } from '../job';
 import { checked } from '../references';
 
@@ -33,7 +32,7 @@ function missingPoint(
     throw new CellError(`${assetId ? 'This asset' : 'The site'} has no point ${quoted(name)}.`);
   }
   if (!assetId) throw new CellError(`Choose the asset to add the point ${quoted(name)} to.`);
-  const point = { ...fields, id: randomUUID(), asset_id: assetId };
+  const point = { ...fields, id: nextId(), asset_id: assetId };
   directory.addPoint(point);
   directory.newPoints.push(point);
   return point.id;

@@ -31,6 +31,7 @@ export const pointKind = recordKind({
     deadband: { codec: number, like: 'hysteresis' },
     on_delay_s: { codec: number, label: 'On-delay in seconds', like: 'on delay' },
   },
+  guarded: ['name', 'unit'],
   identities: [{ field: 'name', of: ({ name, asset_id }) => [name, asset_id], shared: 'with ids' }],
   examples: [
     { asset: 'P101', name: 'Bearing temperature', unit: '°C', high_warn: 60, high_alarm: 80 },
