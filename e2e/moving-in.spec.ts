@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { workbookOf } from '../server/test/support/spreadsheets';
-import { button, choose, follow, pick, press, see } from './support/actions';
+import { button, choose, fill, follow, pick, press, see } from './support/actions';
 import { cameraShowing, pointCameraAtPicture } from './support/camera';
 import { desk, expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { pictureOfPrinted } from './support/printed-page';
+import { read } from './support/round-run';
 
 test.use(cameraShowing('nothing yet'));
 
@@ -21,7 +22,7 @@ async function download(page, label) {
   return readFile(await file.path());
 }
 
-test('an empty site gets from its spreadsheets to printed labels that the app can scan', async ({
+test('an empty site gets from its spreadsheets to labels that scan, and to a first round', async ({
   open,
   plant,
 }, worker) => {
@@ -68,7 +69,7 @@ test('an empty site gets from its spreadsheets to printed labels that the app ca
   await press(page, 'Tick all');
   await inspect(page, 'labels');
   await press(page, 'Print 2 labels');
-  await choose(page, 'Letter, 30 a page');
+  await choose(page, 'Letter');
   await inspect(page, 'labels-print');
   const sheet = await download(page, 'Make the PDF');
 
@@ -78,6 +79,31 @@ test('an empty site gets from its spreadsheets to printed labels that the app ca
   await press(page, 'Scan tag');
   await expect(page.getByRole('heading', { name: 'Raw water pump 2' })).toBeVisible();
   await inspect(page, 'imported-asset');
+
+  await test.step('Home leads on to a first submitted round', async () => {
+    await follow(page, 'Home');
+    await press(page, /Build a form/);
+    await fill(page, { Name: 'Pump check' });
+    await press(page, 'Add field: Number');
+    await pick(page, 'Measurement point', 'Bearing');
+    await press(page, 'Save');
+    await expect(button(page, 'Edit form')).toBeVisible();
+
+    await follow(page, 'Home');
+    await press(page, /Lay out a route/);
+    await fill(page, { Name: 'Intake round' });
+    await press(page, 'Add stops');
+    await page.getByRole('checkbox', { name: 'Raw water pump 1' }).click();
+    await press(page, 'Add 1 stop');
+    await press(page, 'Save');
+    await press(page, /Schedule the rounds/);
+    await press(page, 'Save');
+
+    await press(page, 'Start round');
+    await read(page, 41);
+    await press(page, 'Submit');
+    await expect.poll(() => plant.admin.list('/api/submissions')).toHaveLength(1);
+  });
 
   await follow(page, 'Settings');
   await follow(page, 'Import and export');
