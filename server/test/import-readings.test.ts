@@ -81,3 +81,12 @@ test("another site's asset and point are unknown", async ({ server, plant }) => 
   expect((await upload(admin, 'readings', file)).detail).toContain('has no point');
   expect(await admin.status('POST', '/api/labels', { asset_ids: [asset_id] })).toBe(404);
 });
+
+test('a history of several loads goes in whole', async ({ plant }) => {
+  const { id } = await plant.addAsset();
+  const rows = Array.from({ length: 12_000 }, (_, row) => `${1_767_225_600 + row * 60},${row},1`);
+  const send = () =>
+    upload(plant.planner, 'readings', ['time,A,B', ...rows], { asset_id: id, create_points: true });
+  expect(await send()).toMatchObject({ created: 24_000, unchanged: 0 });
+  expect(await send()).toMatchObject({ created: 0, unchanged: 24_000 });
+});
