@@ -49,8 +49,9 @@ export class SiteSetup {
     const [sensorIds, pointIds] = [changed(sensors), changed(points)];
     const changedSensors = await site.where(sensors, sql`id = any(${sensorIds})`);
     const theirPoints = changedSensors.map(({ point_id }) => point_id);
+    // After a large import, `= any` would compare every sensor with every new point.
     const sensedPoints = sql`array(
-      select point_id from sensors where site_id = ${site.id} and point_id = any(${pointIds}))`;
+      select point_id from sensors where site_id = ${site.id} intersect select unnest(${pointIds}))`;
     const changedPoints = await site.where(
       points,
       sql`id = any(${theirPoints}::uuid[] || ${sensedPoints})`,
