@@ -1,3 +1,4 @@
+import { enqueueChanged, waitingAssets } from '../src/features/early-warning/queue';
 import { expect, test } from './support/fixtures';
 import { createPlant } from './support/plant';
 import { faultsIn, recordsBy, upload } from './support/spreadsheets';
@@ -80,6 +81,20 @@ test("another site's asset and point are unknown", async ({ server, plant }) => 
   expect((await upload(admin, 'readings', file, { asset_id })).status).toBe(404);
   expect((await upload(admin, 'readings', file)).detail).toContain('has no point');
   expect(await admin.status('POST', '/api/labels', { asset_ids: [asset_id] })).toBe(404);
+});
+
+test('early warning waits for history that is still coming in', async ({ server, plant }) => {
+  const { asset_id } = await plant.addPoint();
+  const site = server.running.services.database.site(plant.site.id);
+  const send = (date) =>
+    upload(plant.planner, 'readings', ['time,Bearing temperature', `${date},40`], { asset_id });
+  await send('2026-01-01');
+  await enqueueChanged(site);
+  await send('2026-01-02');
+  expect(await site.read(waitingAssets)).toEqual([]);
+
+  await enqueueChanged(site);
+  expect(await site.read(waitingAssets)).toMatchObject([{ assetId: asset_id }]);
 });
 
 test('a history of several loads goes in whole', async ({ plant }) => {

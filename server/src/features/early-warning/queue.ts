@@ -6,6 +6,7 @@ import type { SiteAccess } from '../../db/database';
 import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 import { readingChanges } from '../readings/changes';
+import { importSource } from '../readings/feeds';
 
 const assetsPerWrite = 500;
 
@@ -93,6 +94,12 @@ export interface Waiting {
   analysedUntil: number | null;
 }
 
+/** Assets that have been given more history since the sweep began. They wait for the rest of it. */
+const beingImported = (site: SiteReader) => sql`array(
+  select asset_id from feeds join points on points.site_id = feeds.site_id and points.id = point_id
+  where feeds.site_id = ${site.id} and source_id = ${importSource}
+    and serial > (select serial from analysis_cursors where site_id = ${site.id}))`;
+
 export const waitingAssets = (site: SiteReader) =>
   site.query(sql<Waiting>`
     select asset_id as "assetId",
@@ -102,5 +109,6 @@ export const waitingAssets = (site: SiteReader) =>
       (select max(at) from detector_checkpoints
         where site_id = ${site.id} and asset_id = queued.asset_id
       ) as "analysedUntil"
-    from analysis_queue as queued where site_id = ${site.id}
+    from analysis_queue as queued
+    where site_id = ${site.id} and asset_id <> all(${beingImported(site)})
     order by "analysedUntil" desc nulls last`);
