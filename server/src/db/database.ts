@@ -14,6 +14,9 @@ import { Transaction } from './transaction';
 
 const poolSizes = { general: 10, writers: 8 };
 
+/** A person is waiting, so a command goes next. Another writer then goes before the next command. */
+const commandPriority = 1;
+
 /** The way into one site's data. */
 export interface SiteAccess {
   id: string;
@@ -60,8 +63,9 @@ export class Database {
           work(new SiteReader(db, id, now())),
         ),
       write: (work, author) => {
-        const write = () => this.writers.run(id, () => this.underLock(id, work, author));
-        return author ? this.commands.run(id, write) : write();
+        const write = () => this.underLock(id, work, author);
+        if (!author) return this.writers.run(id, write);
+        return this.commands.run(id, () => this.writers.run(id, write, commandPriority));
       },
     };
   }

@@ -9,7 +9,7 @@ import { recordSensorReadings, type Heard } from './sensor-readings';
 import { SiteSetup } from './site-setup';
 
 /** Keeps the site's lock, for which people's own writes wait, to a few milliseconds. */
-const groupSize = 1000;
+const groupSize = 500;
 export const mostWaiting = 100_000;
 
 /** Messages of one sender that are committed together. */

@@ -74,12 +74,12 @@ export class SocketRelay {
     const [newest] = newestFirst;
     if (!newest) return;
 
-    const waiting = newestFirst.toReversed();
+    const waiting = newestFirst.map((stored) => ({ stored, notice: forSending(stored) })).reverse();
     const messages = devices.flatMap((device) =>
       waiting
-        .filter((notice) => notice.position > device.position && isForDevice(notice, device))
+        .filter(({ stored }) => stored.position > device.position && isForDevice(stored, device))
         .slice(-longestBacklog)
-        .map((notice) => ({ token: socketToken(device.session_id), notice: forSending(notice) })),
+        .map(({ notice }) => ({ token: socketToken(device.session_id), notice })),
     );
     await socketPushSender(connections).send(messages);
     connections.forEach((connection) => this.sentUpTo.set(connection, newest.position));
