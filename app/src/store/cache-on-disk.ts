@@ -18,7 +18,10 @@ export class CacheOnDisk {
     const tables: Record<string, Record<string, Bucket>> = {};
     for (const [key, value] of entries) {
       const [collection = '', bucket = ''] = key.split('/');
-      (tables[collection] ??= {})[bucket] = JSON.parse(value) as Bucket;
+      // Parsed when first read: Home needs few of a large plant's points, and should not wait for all.
+      let parsed: Bucket | undefined;
+      const get = () => (parsed ??= JSON.parse(value) as Bucket);
+      Object.defineProperty((tables[collection] ??= {}), bucket, { get, enumerable: true });
     }
     return (this.saved = { tables, position });
   }

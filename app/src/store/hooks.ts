@@ -31,8 +31,7 @@ export function useLookup<Row extends SiteRecord>(collection: Collection<Row>) {
 }
 
 export const useHasRecords = (collection: Collection) =>
-  useStoreValue((state) =>
-    Object.values(selectTable(state, collection)).some((bucket) =>
-      Object.values(bucket).some(isLive),
-    ),
-  );
+  useStoreValue((state) => {
+    const table = selectTable(state, collection);
+    return Object.keys(table).some((bucket) => Object.values(table[bucket] ?? {}).some(isLive));
+  });

@@ -140,7 +140,7 @@ export function LongList<Item>(props: FlatList<Item>['props']) {
     <FlatList
       ItemSeparatorComponent={Divider}
       initialNumToRender={14}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...props}

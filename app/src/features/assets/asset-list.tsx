@@ -2,7 +2,14 @@ import type { Asset } from '@icm/domain/assets/asset';
 import type { TreeRow } from '@icm/domain/assets/tree';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
@@ -22,9 +29,50 @@ const mostOpenAtFirst = 40;
 /** The first levels are stepped in clearly, and deeper ones by less, to leave room for names. */
 const indentOf = (depth: number) => Math.min(depth, 3) * space.md + Math.min(depth, 14) * space.xs;
 
+type Toggled = Record<string, boolean>;
+
+interface RowProps extends TreeRow {
+  /** A search result stands alone, so it names its parent and is not stepped in. */
+  isFound: boolean;
+  isOpen: boolean;
+  isSelected: boolean;
+  setToggled: Dispatch<SetStateAction<Toggled>>;
+  goTo: (address: string) => void;
+}
+
+const AssetRow = memo(function AssetRow(props: RowProps) {
+  const { asset, depth, childCount, isFound, isOpen, isSelected, setToggled, goTo } = props;
+  const parent = useAssetTree().parentOf(asset);
+  const indent = indentOf(depth);
+  return (
+    <View style={{ justifyContent: 'center' }}>
+      <Row
+        title={asset.name}
+        subtitle={[
+          asset.tag,
+          isFound ? parent?.name : asset.type,
+          childCount > 0 && `${childCount} inside`,
+        ]}
+        trailing={<assetRowSlot.Fills asset={asset} />}
+        isSelected={isSelected}
+        onPress={() => goTo(addresses.asset(asset.id))}
+        style={!isFound && { paddingLeft: indent + touch.normal }}
+      />
+      {childCount > 0 && (
+        <IconButton
+          label={`${isOpen ? 'Collapse' : 'Expand'} ${asset.name}`}
+          icon={isOpen ? ChevronDown : ChevronRight}
+          onPress={() => setToggled((toggled) => ({ ...toggled, [asset.id]: !isOpen }))}
+          style={{ position: 'absolute', left: indent }}
+        />
+      )}
+    </View>
+  );
+});
+
 const Rows = memo(function Rows({ search, selected }: { search: string; selected?: Asset }) {
   const [go, tree] = [useGo(), useAssetTree()];
-  const [toggled, setToggled] = useState<Record<string, boolean>>({});
+  const [toggled, setToggled] = useState<Toggled>({});
 
   const { rows, isOpen } = useMemo(() => {
     const aboveSelected = new Set(selected && tree.ancestorsOf(selected));
@@ -34,40 +82,22 @@ const Rows = memo(function Rows({ search, selected }: { search: string; selected
     return { isOpen, rows: search ? found() : tree.rows(isOpen) };
   }, [tree, search, toggled, selected]);
 
-  function renderRow({ item: { asset, depth, childCount } }: { item: TreeRow }) {
-    const indent = indentOf(depth);
-    return (
-      <View style={{ justifyContent: 'center' }}>
-        <Row
-          title={asset.name}
-          subtitle={[
-            asset.tag,
-            search ? tree.parentOf(asset)?.name : asset.type,
-            childCount > 0 && `${childCount} inside`,
-          ]}
-          trailing={<assetRowSlot.Fills asset={asset} />}
-          isSelected={asset.id === selected?.id}
-          onPress={() => go.to(addresses.asset(asset.id))}
-          style={!search && { paddingLeft: indent + touch.normal }}
-        />
-        {childCount > 0 && (
-          <IconButton
-            label={`${isOpen(asset) ? 'Collapse' : 'Expand'} ${asset.name}`}
-            icon={isOpen(asset) ? ChevronDown : ChevronRight}
-            onPress={() => setToggled({ ...toggled, [asset.id]: !isOpen(asset) })}
-            style={{ position: 'absolute', left: indent }}
-          />
-        )}
-      </View>
-    );
-  }
-
   return (
     <Card pad="none" style={{ flexShrink: 1 }}>
       <LongList
         data={rows}
-        keyExtractor={({ asset }) => asset.id}
-        renderItem={renderRow}
+        // By place, so that a key press rewrites the rows on screen and does not rebuild them.
+        keyExtractor={(_row, place) => String(place)}
+        renderItem={({ item }) => (
+          <AssetRow
+            {...item}
+            isFound={search !== ''}
+            isOpen={isOpen(item.asset)}
+            isSelected={item.asset.id === selected?.id}
+            setToggled={setToggled}
+            goTo={go.to}
+          />
+        )}
         ListEmptyComponent={
           <EmptyState title="No asset matches." hint="Try part of its name, tag or type." />
         }

@@ -63,7 +63,7 @@ class KeptTrends {
     const { account, link, store, sync } = this.session;
     if (!sync.isLeader) return;
     this.notes ??= await this.loadNotes();
-    if (!this.knowsThePlant) return;
+    if (!this.knowsThePlant || link.status.link !== 'online') return;
     const wanted = pointsToKeep(this.session);
     const me = selectRecord(store.getState(), users, account.id);
     const pass = { days: (me?.settings ?? defaultUserSettings).offline_days, now: link.now() };

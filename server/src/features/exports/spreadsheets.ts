@@ -68,13 +68,15 @@ async function recordsFile(access: SiteAccess, fileName: string, kind: RecordKin
 }
 
 async function readingsFile(access: SiteAccess, fileName: string) {
-  const { directory, all } = await access.read(async (site) => ({
+  const { directory, all, feeds } = await access.read(async (site) => ({
     directory: await Directory.of(site, [assets, points]),
     all: await liveRecords(site, points),
+    feeds: await site.selectFrom('feeds').select('point_id').execute(),
   }));
+  const everRead = new Set(feeds.map(({ point_id }) => point_id));
 
   async function* rows() {
-    for (const point of all) {
+    for (const point of all.filter(({ id }) => everRead.has(id))) {
       const [tag, name] = [tagOf(point.asset_id, directory), directory.nameOfPoint(point)];
       for await (const page of readingPages(access, { id: point.id })) {
         for (const { taken_at, value } of page) yield [taken_at, tag, name, value, point.unit];
