@@ -81,8 +81,8 @@ export function AssetDetail({ asset }: { asset: Asset }) {
           ]}
         />
       </Card>
-      <assetDetailSlot.Fills asset={asset} />
       <Children asset={asset} />
+      <assetDetailSlot.Fills asset={asset} />
     </Detail>
   );
 }
