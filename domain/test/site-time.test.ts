@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toInstant } from '../src/time/durations';
 import { isTimezone, mondayOf, siteDateOf, siteMoment } from '../src/time/site-time';
@@ -31,4 +32,19 @@ test('a time zone is a named one', () => {
     false,
     false,
   ]);
+});
+
+test('an instant is written exactly as the standard library writes it', () => {
+  const anyTime = fc.oneof(
+    fc.double({ min: -8e15, max: 8e15, noNaN: true }),
+    fc.integer({ min: 0, max: 4e12 }),
+  );
+  fc.assert(
+    fc.property(anyTime, fc.nat(86_400_000), (ms, later) => {
+      for (const time of [ms, ms + later])
+        expect(toInstant(time)).toBe(new Date(time).toISOString());
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+  expect(() => toInstant(NaN)).toThrow(RangeError);
 });

@@ -3,7 +3,18 @@ export const minute = 60 * second;
 export const hour = 60 * minute;
 export const day = 24 * hour;
 
-export const toInstant = (ms: number) => new Date(ms).toISOString();
+const digits = (value: number, length = 2) => String(Math.floor(value)).padStart(length, '0');
+let last = { midnight: NaN, date: '' };
+
+/** `toISOString` took most of a trend's time, so it is called only when the date changes. */
+export function toInstant(ms: number): string {
+  const midnight = Math.floor(Math.trunc(ms) / day) * day;
+  if (midnight !== last.midnight)
+    last = { midnight, date: new Date(midnight).toISOString().slice(0, -'00:00:00.000Z'.length) };
+  const time = Math.trunc(ms) - midnight;
+  const clock = `${digits(time / hour)}:${digits((time % hour) / minute)}`;
+  return `${last.date}${clock}:${digits((time % minute) / second)}.${digits(time % second, 3)}Z`;
+}
 
 /** An elapsed time in its largest useful unit: "40 s", "38 min", "8 h", "9 d". */
 export function formatDuration(ms: number): string {
