@@ -96,6 +96,7 @@ async function simulate(server, seed) {
     expect(phone.outbox).toEqual([]);
     expect(byId(phone.records(assets))).toEqual(onServer);
     await phone.device.close();
+    phone.platform.databases.forEach((database) => database.free());
   }
   const log = await server.sql(
     "select * from audit_log where site_id = $1 and collection = 'assets'",

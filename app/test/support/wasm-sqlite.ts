@@ -21,5 +21,6 @@ export function wasmDatabase(SQL) {
     },
     // The data stays, as a file would, for the next start of the app.
     closeAsync: async () => undefined,
+    free: () => db.close(),
   };
 }
