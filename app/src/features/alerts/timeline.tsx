@@ -6,6 +6,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useIsPending } from '../../navigation/pending-note';
 import { useSession } from '../../session/context';
 import { useSiteTime } from '../../session/hooks';
 import { ServerData } from '../../session/server-data';
@@ -58,9 +59,11 @@ export function Timeline({
   unit: DisplayUnit;
 }) {
   const { api } = useSession();
+  // An acknowledgement of an earlier state adds an event, but leaves the alert as it was.
+  const isPending = useIsPending(id);
   // Following the whole collection would ask again for every alert of a flood.
   const query = useQuery({
-    queryKey: [getAlertTimeline.name, id, updated_at, revision],
+    queryKey: [getAlertTimeline.name, id, updated_at, revision, isPending],
     queryFn: () => api.call(getAlertTimeline, { id }),
     placeholderData: keepPreviousData,
   });
