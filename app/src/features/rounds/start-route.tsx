@@ -12,13 +12,11 @@ import { useWalking } from './hooks';
 export function StartRouteButton() {
   const { startRoute } = useWalking();
   const [isPicking, setPicking] = useState(false);
-  const options = [...useRecords(routes)]
-    .sort(byName)
-    .map(({ id, name, stops }) => ({
-      value: id,
-      label: name,
-      hint: counted(stops.length, 'stop'),
-    }));
+  const options = [...useRecords(routes)].sort(byName).map(({ id, name, stops }) => ({
+    value: id,
+    label: name,
+    hint: counted(stops.length, 'stop'),
+  }));
 
   function start(routeId: string) {
     setPicking(false);
