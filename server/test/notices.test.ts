@@ -11,6 +11,9 @@ import { openSocket } from './support/socket';
 
 const patiently = { timeout: 10_000, interval: 5 };
 
+const queue = (server, siteId, notices) =>
+  server.running.services.database.site(siteId).write((site) => queueNotices(site, notices));
+
 /** A connected device. Notices come in order, so a marker shows that none is still on its way. */
 async function connect(server, person) {
   const socket = await openSocket(server, person.token);
@@ -19,9 +22,7 @@ async function connect(server, person) {
 
   async function notices() {
     const marker = { category: 'test', title: randomUUID(), body: '', data: {} };
-    await server.running.services.database
-      .site(site_id)
-      .write((site) => queueNotices(site, [marker]));
+    await queue(server, site_id, [marker]);
     await expect.poll(() => all().at(-1)?.title, patiently).toBe(marker.title);
     return all().filter(({ category }) => category !== 'test');
   }
@@ -81,6 +82,29 @@ describe('devices', () => {
     await report(85);
     expect(await muted.titles()).toEqual([alarm]);
     expect(await other.titles()).toEqual([warning, alarm]);
+  });
+
+  test('a connected device hears a category as soon as it is turned on again', async ({
+    server,
+    plant,
+  }) => {
+    const report = await reporterFor(server, plant);
+    await plant.operator.patch('/api/me/settings', { muted_categories: ['warning', 'alarm'] });
+    const device = await connect(server, plant.operator);
+    await report(65);
+    expect(await device.titles()).toEqual([]);
+    await plant.operator.patch('/api/me/settings', { muted_categories: [] });
+    await report(85);
+    expect(await device.titles()).toEqual([alarm]);
+  });
+
+  test('notices too many for one signal arrive whole and in order', async ({ server, plant }) => {
+    const device = await connect(server, plant.operator);
+    expect(await device.titles()).toEqual([]);
+    const titles = Array.from({ length: 60 }, (_, index) => `Насос ${index}`);
+    const notices = titles.map((title) => ({ category: 'work', title, body: '', data: {} }));
+    await queue(server, plant.site.id, notices);
+    expect(await device.titles()).toEqual(titles);
   });
 
   test('a notice waits through a restart, and comes until it is confirmed', async ({

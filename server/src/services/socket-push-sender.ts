@@ -1,5 +1,6 @@
 import { groupBy } from '@icm/domain/lists/group-by';
 import { pushed } from '@icm/domain/notifications/notice';
+import { encodeSignal } from '@icm/domain/sync/signals';
 import type { Connection } from '../sync/sockets';
 import type { PushResult, PushSender } from './push-sender';
 
@@ -15,9 +16,14 @@ export function socketPushSender(connections: Connection[]): PushSender {
     name: 'socket',
     accepts: (token) => token.startsWith(prefix),
     send(messages) {
+      // Nearly every device is sent the same notices.
+      const texts = new Map<string, string>();
       for (const [token, own] of groupBy(messages, (message) => message.token)) {
         const notices = own.map(({ notice }) => notice);
-        byToken.get(token)?.forEach((connection) => connection.send(pushed, { notices }));
+        const ids = notices.map(({ id }) => id).join();
+        const text = texts.get(ids) ?? encodeSignal(pushed, { notices });
+        texts.set(ids, text);
+        byToken.get(token)?.forEach(({ socket }) => socket.send(text));
       }
       return Promise.resolve(
         messages.map(({ token }): PushResult =>

@@ -4,24 +4,19 @@ import { mustNotify } from '@icm/domain/alerts/status';
 import { minute, toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
 import { observe } from '../../db/observer';
-import { queueNotices } from '../notifications/queue-notices';
+import type { SiteWriter } from '../../db/site-writer';
+import { lastPosition, queueNoticesAfter } from '../notifications/queue-notices';
 import { namedAlerts } from './named-alerts';
 
 /** After this many notices of one severity in a minute, its alerts wait for the next sweep. */
 const floodPerMinute = 10;
 
-/** This runs inside ingest's transaction, so it is two statements whatever has happened. */
-export const firstNotices = observe(alerts, async (site, changes) => {
-  const now = Date.parse(site.now);
-  const ids = changes.flatMap(({ before, after }) =>
-    mustNotify(before, after, now) ? after.id : [],
-  );
-  if (ids.length === 0) return;
-
-  const toTell = await site.query(sql<NamedAlert>`
+/** Notes these alerts for following up, and answers with those that no flood holds back. */
+const noteNews = (site: SiteWriter, ids: string[]) =>
+  site.query(sql<NamedAlert>`
     with floods as (
       select category from notices
-      where site_id = ${site.id} and created_at > ${toInstant(now - minute)}
+      where site_id = ${site.id} and created_at > ${toInstant(Date.parse(site.now) - minute)}
         and data -> 'open_min' is null
       group by category having count(*) >= ${floodPerMinute}
     ), news as (
@@ -34,5 +29,15 @@ export const firstNotices = observe(alerts, async (site, changes) => {
       set is_held = excluded.is_held, reminded_after_min = 0
     )
     select * from news where not is_held order by asset_name`);
-  await queueNotices(site, noticesAbout(toTell));
+
+/** This runs inside ingest's transaction, so it waits for the database once, whatever has happened. */
+export const firstNotices = observe(alerts, async (site, changes) => {
+  const now = Date.parse(site.now);
+  const ids = changes.flatMap(({ before, after }) =>
+    mustNotify(before, after, now) ? after.id : [],
+  );
+  if (ids.length === 0) return;
+
+  const [toTell, position] = await Promise.all([noteNews(site, ids), lastPosition(site)]);
+  queueNoticesAfter(site, position, noticesAbout(toTell));
 });

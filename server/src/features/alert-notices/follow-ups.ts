@@ -74,11 +74,11 @@ async function followUp(site: SiteWriter) {
 
   const followed = new Set(alarms.map(({ id }) => id));
   const finished = due.flatMap(({ id }) => (followed.has(id) ? [] : id));
-  await site.query(sql`
+  site.send(sql`
     update alert_notices set is_held = false, reminded_after_min = ${openMinutes(site)} from alerts
     where alert_notices.site_id = ${site.id} and alert_id = any(${[...followed]}::uuid[])
       and alerts.site_id = alert_notices.site_id and alerts.id = alert_id`);
-  await site.query(sql`
+  site.send(sql`
     delete from alert_notices where site_id = ${site.id} and alert_id = any(${finished}::uuid[])`);
 }
 

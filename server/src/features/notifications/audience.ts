@@ -1,18 +1,14 @@
 import type { Channel } from '@icm/domain/notifications/channel';
-import { noticeSchema, type Notice } from '@icm/domain/notifications/notice';
+import type { Notice } from '@icm/domain/notifications/notice';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import type { Device } from './devices';
-import type { Audience } from './queue-notices';
-
-export interface StoredNotice extends Notice {
-  /** Counts a site's notices in the order of their commits. */
-  position: number;
-  audience: Audience | null;
-}
+import type { StoredNotice } from './queue-notices';
 
 /** Leaves out what only the server needs. */
-export const forSending = (stored: StoredNotice): Notice => noticeSchema.parse(stored);
+export function forSending({ id, category, title, body, data, created_at }: StoredNotice): Notice {
+  return { id, category, title, body, data, created_at };
+}
 
 export function isForDevice({ audience, category, created_at }: StoredNotice, device: Device) {
   return (

@@ -7,6 +7,7 @@ import { onCommand, onMemberCall } from '../../http/handlers';
 import { source } from '../../sync/source';
 import { channelRoutes } from './channel-routes';
 import { emailWorker, webhookWorker } from './channel-workers';
+import { Confirmations } from './confirmations';
 import { deliveryLogRoute } from './delivery-log';
 import { setPushToken } from './devices';
 import { pushWorker } from './push-worker';
@@ -14,7 +15,7 @@ import { queueNotices } from './queue-notices';
 import { reachRoute } from './reach';
 import { retentionSweep } from './retention';
 import { routingWorker } from './routing';
-import { SocketRelay } from './socket-relay';
+import { mutingObserver, SocketRelay } from './socket-relay';
 
 const mostTestsPerMinute = 10;
 
@@ -48,6 +49,7 @@ const pushTokenRoute = onMemberCall(registerPushToken, async (call, { push_token
 
 export const notificationsFeature: FeatureFactory = (services) => {
   const relay = new SocketRelay(services);
+  const confirmations = new Confirmations(services);
   return {
     sources: [source(channels)],
     routes: [...channelRoutes, testRoute, reachRoute(services), deliveryLogRoute, pushTokenRoute],
@@ -58,7 +60,14 @@ export const notificationsFeature: FeatureFactory = (services) => {
       webhookWorker(services),
     ],
     sweeps: [retentionSweep],
-    start: () => Promise.resolve(relay.start()),
-    stop: () => relay.stop(),
+    observers: [mutingObserver],
+    start() {
+      relay.start();
+      confirmations.start();
+      return Promise.resolve();
+    },
+    async stop() {
+      await Promise.all([relay.stop(), confirmations.stop()]);
+    },
   };
 };

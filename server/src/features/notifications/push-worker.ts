@@ -3,8 +3,9 @@ import { day, minute } from '@icm/domain/time/durations';
 import type { Outcome, Task, TaskWorker } from '../../jobs/tasks';
 import type { Services } from '../../services';
 import type { PushMessage, PushResult, PushSender } from '../../services/push-sender';
-import { forSending, noticesOf, type StoredNotice } from './audience';
+import { forSending, noticesOf } from './audience';
 import { clearPushTokens, findDevices, tokenFor } from './devices';
+import type { StoredNotice } from './queue-notices';
 import { pushKind, type PushDelivery } from './routing';
 
 const receiptAfterMs = 15 * minute;

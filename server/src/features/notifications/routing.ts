@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { taskInsertion, type NewTask, type TaskWorker } from '../../jobs/tasks';
 import type { PushSender } from '../../services/push-sender';
-import { isForChannel, isForDevice, noticesOf, type StoredNotice } from './audience';
+import { isForChannel, isForDevice, noticesOf } from './audience';
 import { findDevices, tokenFor } from './devices';
-import { routingKind } from './queue-notices';
+import { routingKind, type StoredNotice } from './queue-notices';
 
 export const pushKind = 'push';
 export const deliveryKinds: (ChannelKind | typeof pushKind)[] = [pushKind, 'email', 'webhook'];

@@ -1,5 +1,5 @@
 import type { Channel } from '@icm/domain/notifications/channel';
-import type { StoredNotice } from './audience';
+import type { StoredNotice } from './queue-notices';
 
 declare module '../../db/tables' {
   interface SiteTables {
