@@ -5,15 +5,15 @@ import { useMe, useSite } from '../session/hooks';
 import { Avatar } from '../ui/avatar';
 import { IconButton } from '../ui/button';
 import { Inline } from '../ui/layout';
+import { MostTextScale } from '../ui/room';
 import { Heading, Hint, Text } from '../ui/text';
 import { themedStyles, useIsWide } from '../ui/theme';
-import { radius, space, touch } from '../ui/tokens';
+import { radius, space, textScales, touch } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useProvided } from '../ui/use-provided';
 import { addresses } from './addresses';
 import { useGo } from './go';
 import { addressOf, ScreenContext, usePagesOf } from './pages';
-import { useIsCramped } from './room';
 import { SyncBadge, useSyncBadges } from './sync-badge';
 
 export interface HeaderProps {
@@ -39,7 +39,7 @@ function CurrentPerson() {
       style={[styles.person, isWide && styles.personInRow]}
     >
       <Avatar name={display_name} size={isWide ? 36 : 30} />
-      <Text variant={isWide ? 'label' : 'tiny'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant={isWide ? 'label' : 'tiny'} numberOfLines={1}>
         {isWide ? display_name : display_name.split(' ', 1)}
       </Text>
     </Touchable>
@@ -104,38 +104,35 @@ export function ScreenHeader({
   const [siteName, isWide] = [useSite()?.name, useIsWide()];
   const badges = useSyncBadges();
   // Trouble takes more words than fit beside a title on a phone.
-  const isSyncBelow = useIsCramped() || (!isWide && badges.some(({ tone }) => tone));
+  const isSyncBelow = !isWide && badges.some(({ tone }) => tone);
   const above = eyebrow ?? (isPage && !isWide ? siteName : undefined);
   return (
-    <View>
-      <Inline style={styles.header}>
-        {!isPage && (
-          <IconButton
-            label="Back"
-            icon={ChevronLeft}
-            color="ink"
-            onPress={onBack ?? (() => go.back())}
-            style={styles.back}
-          />
-        )}
-        <View style={styles.titles}>
-          {Boolean(above) && <Hint numberOfLines={1}>{above}</Hint>}
-          <Heading
-            level={1}
-            variant="title"
-            maxFontSizeMultiplier={1.5}
-            style={!isPage && !isWide && styles.detailTitle}
-          >
-            {title ?? screen.title}
-          </Heading>
-        </View>
-        {actions}
-        {!isSyncBelow && <SyncBadge badges={badges} />}
-        <CurrentPerson />
-      </Inline>
-      {isSyncBelow && <SyncBadge badges={badges} isOwnLine />}
-      {isPage && <PageTabs />}
-    </View>
+    <MostTextScale value={textScales.bar}>
+      <View>
+        <Inline style={styles.header}>
+          {!isPage && (
+            <IconButton
+              label="Back"
+              icon={ChevronLeft}
+              color="ink"
+              onPress={onBack ?? (() => go.back())}
+              style={styles.back}
+            />
+          )}
+          <View style={styles.titles}>
+            {Boolean(above) && <Hint numberOfLines={1}>{above}</Hint>}
+            <Heading level={1} variant="title" style={!isPage && !isWide && styles.detailTitle}>
+              {title ?? screen.title}
+            </Heading>
+          </View>
+          {actions}
+          {!isSyncBelow && <SyncBadge badges={badges} />}
+          <CurrentPerson />
+        </Inline>
+        {isSyncBelow && <SyncBadge badges={badges} isOwnLine />}
+        {isPage && <PageTabs />}
+      </View>
+    </MostTextScale>
   );
 }
 

@@ -1,11 +1,14 @@
 import { Fragment, isValidElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreValue } from '../store/hooks';
 import { Banner } from '../ui/banner';
 import { Columns } from '../ui/layout';
-import { useIsWide } from '../ui/theme';
+import { ScrollsWithScreen } from '../ui/long-list';
+import { useIsShort, useIsWide } from '../ui/room';
 import { space, widths } from '../ui/tokens';
+import { useProvided } from '../ui/use-provided';
+import { ScreenContext } from './pages';
 import { ScreenHeader, type HeaderProps } from './screen-header';
 import { bannerSlot } from './shell-slots';
 
@@ -14,15 +17,12 @@ export interface ScreenProps extends HeaderProps {
   actions?: ReactNode;
   /** Stays at the bottom, whatever the width. */
   footer?: ReactNode;
-  /** Turn this off for content that scrolls by itself. */
+  /** Turn this off for content that scrolls by itself. In a short window the screen scrolls anyway. */
   scroll?: boolean;
   /** Keeps the content to a width that suits a form. */
   narrow?: boolean;
   children: ReactNode;
 }
-
-/** From this size of text, buttons held under the thumb would leave little of the screen. */
-const hugeText = 1.75;
 
 const unwrapped = (node: ReactNode) =>
   isValidElement<{ children: ReactNode }>(node) && node.type === Fragment
@@ -49,6 +49,8 @@ export function Screen({
   ...header
 }: ScreenProps) {
   const isWide = useIsWide();
+  const { fullScreen } = useProvided(ScreenContext);
+  const isShort = useIsShort() && (scroll || !fullScreen);
   const margin = isWide ? space.xl : space.lg;
   const column = {
     paddingHorizontal: margin,
@@ -57,8 +59,7 @@ export function Screen({
   };
   const body = [column, { paddingTop: space.xs, paddingBottom: isWide ? margin : space.md }];
   const phoneActions = !isWide && actions && <Columns gap="sm">{unwrapped(actions)}</Columns>;
-  const actionsScroll = useWindowDimensions().fontScale >= hugeText && scroll;
-  const thumbActions = !actionsScroll && phoneActions;
+  const thumbActions = !isShort && phoneActions;
 
   return (
     <KeyboardAvoidingView
@@ -78,10 +79,12 @@ export function Screen({
         <StorageFailure />
         <bannerSlot.Fills />
       </View>
-      {scroll ? (
+      {scroll || isShort ? (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={body}>
-          {children}
-          {actionsScroll && phoneActions}
+          {/* The end of a list may be far off, so its buttons come first. */}
+          {!scroll && phoneActions}
+          <ScrollsWithScreen value>{children}</ScrollsWithScreen>
+          {scroll && isShort && phoneActions}
         </ScrollView>
       ) : (
         <View style={[body, { flex: 1 }]}>{children}</View>

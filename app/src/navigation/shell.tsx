@@ -7,9 +7,10 @@ import type { ScreenDefinition } from '../feature';
 import { useMe, useSite } from '../session/hooks';
 import { Icon } from '../ui/icon';
 import { Stack } from '../ui/layout';
+import { MostTextScale } from '../ui/room';
 import { Hint, Text } from '../ui/text';
 import { themedStyles, useIsWide } from '../ui/theme';
-import { fonts, radius, space, touch, widths } from '../ui/tokens';
+import { fonts, radius, space, textScales, touch, widths } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useGo } from './go';
 import { useSections } from './pages';
@@ -77,12 +78,7 @@ function TabBar({ current }: { current?: SectionName }) {
             style={styles.tab}
           >
             <Icon shape={icon} color={color} size={22} />
-            <Text
-              variant="tiny"
-              color={color}
-              maxFontSizeMultiplier={1.25}
-              style={name === open && styles.openTab}
-            >
+            <Text variant="tiny" color={color} style={name === open && styles.openTab}>
               {label}
             </Text>
             <View style={styles.tabBadge}>
@@ -112,7 +108,11 @@ export function Shell({ current, children }: { current?: ScreenDefinition; child
       <View role="main" style={styles.fill}>
         {children}
       </View>
-      {hasTabs && <TabBar current={current?.section} />}
+      {hasTabs && (
+        <MostTextScale value={textScales.bar}>
+          <TabBar current={current?.section} />
+        </MostTextScale>
+      )}
       {current && <backgroundSlot.Fills />}
     </View>
   );

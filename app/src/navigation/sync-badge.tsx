@@ -7,19 +7,25 @@ import { useNow, useSiteTime } from '../session/hooks';
 import { useStoreValue } from '../store/hooks';
 import { selectRefused, selectUnsentCount } from '../store/outbox-items';
 import { Badge, type BadgeProps } from '../ui/badge';
+import { useIsCramped } from '../ui/room';
 import { radius, space, touch } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { addresses } from './addresses';
 import { useGo } from './go';
 
+interface SyncState extends BadgeProps {
+  /** What stands beside the icon where the label would squeeze the screen's title. */
+  brief?: string;
+}
+
 /** The connection comes first and never gives way: a dead one must not look like a quiet plant. */
-export function useSyncBadges(): BadgeProps[] {
+export function useSyncBadges(): SyncState[] {
   const { link, lastContact } = useStoreValue(({ status }) => status);
   const unsent = useStoreValue(selectUnsentCount);
   const refused = useStoreValue(selectRefused).length;
   const [now, siteTime] = [useNow(), useSiteTime()];
 
-  const badges: BadgeProps[] = [];
+  const badges: SyncState[] = [];
   if (link === 'offline') {
     const since =
       lastContact && siteTime(lastContact, now - lastContact < 12 * hour ? 'time' : 'dayAndMonth');
@@ -33,7 +39,8 @@ export function useSyncBadges(): BadgeProps[] {
     badges.push({ label: 'Update the app', icon: CircleAlert, tone: 'alarm' });
   if (refused > 0)
     badges.push({ label: `Not accepted · ${refused}`, icon: CircleAlert, tone: 'alarm' });
-  if (unsent > 0) badges.push({ label: `Pending sync · ${unsent}`, icon: RefreshCw });
+  if (unsent > 0)
+    badges.push({ label: `Pending sync · ${unsent}`, brief: String(unsent), icon: RefreshCw });
   if (badges.length > 0) return badges;
   return [
     link === 'online' ? { label: 'Synced', icon: Check } : { label: 'Connecting', icon: RefreshCw },
@@ -50,16 +57,17 @@ const row = {
   flexShrink: 1,
 } as const;
 
-export function SyncBadge({ badges, isOwnLine }: { badges: BadgeProps[]; isOwnLine?: boolean }) {
+export function SyncBadge({ badges, isOwnLine }: { badges: SyncState[]; isOwnLine?: boolean }) {
   const go = useGo();
+  const isBrief = useIsCramped() && !isOwnLine;
   return (
     <Touchable
       aria-label={`Sync: ${badges.map(({ label }) => label).join(', ')}`}
       onPress={() => go.to(addresses.sync)}
-      style={[row, isOwnLine && { marginVertical: -space.sm }]}
+      style={[row, isOwnLine && { marginTop: -space.xs, marginBottom: -space.sm }]}
     >
-      {badges.map((badge) => (
-        <Badge key={badge.label} {...badge} />
+      {badges.map(({ label, brief = '', ...look }) => (
+        <Badge key={label} label={isBrief ? brief : label} {...look} />
       ))}
     </Touchable>
   );

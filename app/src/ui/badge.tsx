@@ -34,6 +34,7 @@ export interface BadgeProps {
 
 const pill = {
   flexShrink: 1,
+  minHeight: 26,
   borderRadius: radius.full,
   paddingHorizontal: 10,
   paddingVertical: space.xs,
@@ -45,9 +46,11 @@ export const Badge = memo(function Badge({ label, tone = 'neutral', icon, filled
   return (
     <Inline style={[pill, { backgroundColor: useColors()[wash] }]}>
       {icon && <Icon shape={icon} color={color} size={13} filled={filled} />}
-      <Text variant="label" color={color}>
-        {label}
-      </Text>
+      {label !== '' && (
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      )}
     </Inline>
   );
 });

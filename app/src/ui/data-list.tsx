@@ -2,10 +2,11 @@ import { compareText } from '@icm/domain/text/search';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from './card';
 import { Icon } from './icon';
 import { Inline } from './layout';
+import { LongList } from './long-list';
 import { Row, RowFrame, type RowContent } from './row';
 import { Text } from './text';
 import { useIsWide } from './theme';
@@ -134,19 +135,7 @@ export function DataList<Item extends { id: string }>(props: Props<Item>) {
   );
 }
 
-/** A `FlatList` of rows, which draws little more than is on screen. */
-export function LongList<Item>(props: FlatList<Item>['props']) {
-  return (
-    <FlatList
-      ItemSeparatorComponent={Divider}
-      initialNumToRender={14}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      {...props}
-    />
-  );
-}
+export { LongList };
 
 const styles = StyleSheet.create({
   list: { flexShrink: 1 },

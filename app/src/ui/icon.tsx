@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useTextScale } from './room';
 import { useColors } from './theme';
-import type { ColorName } from './tokens';
+import { textScales, type ColorName } from './tokens';
 
 /** Import each from `lucide-react-native/icons/<name>`. The package's index would bundle them all. */
 export type IconShape = LucideIcon;
@@ -21,9 +22,10 @@ export const Icon = memo(function Icon({
   filled,
 }: Props) {
   const paint = useColors()[color];
+  const scale = Math.min(Math.max(1, useTextScale()), textScales.icon);
   return (
     <View aria-hidden>
-      <Shape color={paint} fill={filled ? paint : 'none'} size={size} />
+      <Shape color={paint} fill={filled ? paint : 'none'} size={size * scale} />
     </View>
   );
 });

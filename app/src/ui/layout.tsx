@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { useTextScale } from './room';
 import { space, type Space } from './tokens';
 
 interface Props extends ViewProps {
@@ -45,7 +46,7 @@ export function Inline(props: Props & { wrap?: boolean }) {
   return <View style={[layoutFor('row', gap, align, justify, pad, grow, wrap), style]} {...rest} />;
 }
 
-/** Equal columns that wrap onto more lines once they would be narrower than `minWidth`. */
+/** Equal columns that wrap once they would be narrower than `minWidth`, which grows with the text. */
 export function Columns({
   minWidth = 140,
   gap = 'md',
@@ -55,7 +56,7 @@ export function Columns({
   gap?: Space;
   children: ReactNode;
 }) {
-  const cell = { flexBasis: minWidth, flexGrow: 1, flexShrink: 1 };
+  const cell = { flexBasis: minWidth * useTextScale(), flexGrow: 1, flexShrink: 1 };
   return (
     <Inline wrap gap={gap} align="stretch">
       {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}

@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
-import { Stack } from './layout';
+import { Inline, Stack } from './layout';
+import { useIsCramped, useTextScale } from './room';
 import { Hint, Text } from './text';
 import { themedStyles } from './theme';
 import { space, touch } from './tokens';
@@ -40,14 +41,35 @@ export function RowFrame({
   );
 }
 
+/** Where less than this would be left for the title, what trails goes under it. */
+const leastTitleWidth = 115;
+
 export function Row({ title, subtitle, leading, trailing, ...frame }: RowContent & FrameProps) {
+  const [isCramped, scale] = [useIsCramped(), useTextScale()];
   const details = [subtitle].flat().filter(Boolean).join(' · ');
+  const titles = (
+    <>
+      <Text variant="strong">{title}</Text>
+      {details !== '' && <Hint>{details}</Hint>}
+    </>
+  );
+  if (isCramped && trailing)
+    return (
+      <RowFrame {...frame}>
+        {leading}
+        <Inline wrap grow>
+          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: leastTitleWidth * scale }}>
+            {titles}
+          </View>
+          {trailing}
+        </Inline>
+      </RowFrame>
+    );
   return (
     <RowFrame {...frame}>
       {leading}
       <Stack gap="none" grow>
-        <Text variant="strong">{title}</Text>
-        {details !== '' && <Hint>{details}</Hint>}
+        {titles}
       </Stack>
       {trailing ?? (frame.onPress && <Icon shape={ChevronRight} />)}
     </RowFrame>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCramped, useTextScale } from './room';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { radius, space, touch } from './tokens';
@@ -24,6 +25,8 @@ interface Props<Value> {
 /** A few choices side by side, of which one is on. They wrap where they do not fit. */
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
+  const scale = useTextScale();
+  const tight = useIsCramped() && { paddingHorizontal: 6 * scale };
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -34,7 +37,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             role="radio"
             aria-checked={isOn}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isOn && styles.on]}
+            style={[styles.segment, tight, isOn && styles.on]}
           >
             <Text
               variant="label"

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Inline, Stack } from './layout';
+import { ScrollsWithScreen } from './long-list';
 import { Heading } from './text';
 import { themedStyles, useIsWide } from './theme';
 import { radius, space, widths } from './tokens';
@@ -41,7 +42,9 @@ export function Sheet({ title, onClose, scroll = true, footer, above, children }
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.body, { flexShrink: 1 }]}>{children}</View>
+            <View style={[styles.body, { flexShrink: 1 }]}>
+              <ScrollsWithScreen value={false}>{children}</ScrollsWithScreen>
+            </View>
           )}
           {footer && <Stack style={styles.body}>{footer}</Stack>}
         </View>

@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { MostTextScale } from './room';
 import { useColors } from './theme';
-import { textStyles, type ColorName } from './tokens';
+import { textScales, textStyles, type ColorName } from './tokens';
 
 export interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -17,6 +18,8 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
 });
 
+const mostScaleOf: Partial<Record<keyof typeof textStyles, number>> = textScales;
+
 export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
@@ -27,8 +30,10 @@ export const Text = memo(function Text({
 }: Props) {
   const look = { color: useColors()[color], textAlign: align };
   const hasFigures = tabular ?? variant === 'figure';
+  const mostScale = Math.min(useContext(MostTextScale), mostScaleOf[variant] ?? Infinity);
   return (
     <NativeText
+      maxFontSizeMultiplier={mostScale}
       style={[styles.base, styles[variant], hasFigures && styles.tabular, look, style]}
       {...rest}
     />

@@ -64,6 +64,16 @@ export const fonts = {
   bold: 'Inter_700Bold',
 };
 
+/** The most that each kind of thing grows with the phone's text size. What starts large grows less. */
+export const textScales = {
+  content: 2,
+  heading: 1.8,
+  title: 1.5,
+  figure: 1.4,
+  icon: 1.5,
+  bar: 1.25,
+};
+
 export const textStyles = {
   figure: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: fonts.bold, fontSize: 23, lineHeight: 29, letterSpacing: -0.4 },

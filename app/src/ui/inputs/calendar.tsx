@@ -7,9 +7,10 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '../button';
 import { Inline } from '../layout';
+import { MostTextScale } from '../room';
 import { Hint, Text } from '../text';
 import { themedStyles } from '../theme';
-import { radius, touch } from '../tokens';
+import { radius, textScales, touch } from '../tokens';
 import { Touchable } from '../touchable';
 
 export const weekdayNames = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -34,36 +35,42 @@ export function Calendar({ today, chosen, onPick }: Props) {
 
   return (
     <ScrollView>
-      <Inline gap="none">
-        <IconButton label="Previous year" icon={ChevronsLeft} onPress={turn(-12)} />
-        <IconButton label="Previous month" icon={ChevronLeft} onPress={turn(-1)} />
-        <Text variant="heading" align="center" style={{ flex: 1 }}>
-          {formatSiteDate(month, 'month')}
-        </Text>
-        <IconButton label="Next month" icon={ChevronRight} onPress={turn(1)} />
-        <IconButton label="Next year" icon={ChevronsRight} onPress={turn(12)} />
-      </Inline>
-      <Inline wrap gap="none">
-        {weekdayNames.map((name) => (
-          <View key={name} style={styles.cell}>
-            <Hint>{name}</Hint>
-          </View>
-        ))}
-        {dates.map((date) => (
-          <Touchable
-            key={date}
-            aria-label={formatSiteDate(date, 'date')}
-            onPress={() => onPick(date)}
-            style={[styles.cell, date === today && styles.today, date === chosen && styles.chosen]}
-          >
-            <Text
-              color={date === chosen ? 'onFill' : firstOfMonth(date) === month ? 'ink' : 'muted'}
+      <MostTextScale value={textScales.bar}>
+        <Inline gap="none">
+          <IconButton label="Previous year" icon={ChevronsLeft} onPress={turn(-12)} />
+          <IconButton label="Previous month" icon={ChevronLeft} onPress={turn(-1)} />
+          <Text variant="heading" align="center" style={{ flex: 1 }}>
+            {formatSiteDate(month, 'month')}
+          </Text>
+          <IconButton label="Next month" icon={ChevronRight} onPress={turn(1)} />
+          <IconButton label="Next year" icon={ChevronsRight} onPress={turn(12)} />
+        </Inline>
+        <Inline wrap gap="none">
+          {weekdayNames.map((name) => (
+            <View key={name} style={styles.cell}>
+              <Hint>{name}</Hint>
+            </View>
+          ))}
+          {dates.map((date) => (
+            <Touchable
+              key={date}
+              aria-label={formatSiteDate(date, 'date')}
+              onPress={() => onPick(date)}
+              style={[
+                styles.cell,
+                date === today && styles.today,
+                date === chosen && styles.chosen,
+              ]}
             >
-              {Number(date.slice(8))}
-            </Text>
-          </Touchable>
-        ))}
-      </Inline>
+              <Text
+                color={date === chosen ? 'onFill' : firstOfMonth(date) === month ? 'ink' : 'muted'}
+              >
+                {Number(date.slice(8))}
+              </Text>
+            </Touchable>
+          ))}
+        </Inline>
+      </MostTextScale>
     </ScrollView>
   );
 }

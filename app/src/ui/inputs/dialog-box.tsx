@@ -27,7 +27,9 @@ export function DialogBox({ chosen, placeholder, icon, children, ...labels }: Pr
         style={[styles.box, Boolean(labels.error) && styles.invalid, { justifyContent: 'center' }]}
       >
         <Inline justify="space-between">
-          <Text color={chosen === undefined ? 'muted' : 'ink'}>{chosen ?? placeholder}</Text>
+          <Text color={chosen === undefined ? 'muted' : 'ink'} style={{ minWidth: 0 }}>
+            {chosen ?? placeholder}
+          </Text>
           <Icon shape={icon} />
         </Inline>
       </Touchable>

@@ -44,10 +44,13 @@ export function WhichNumber({
 }
 
 export type NumberBoxProps = InputProps<number | null> &
-  Omit<TextBoxProps, keyof InputProps<string>>;
+  Omit<TextBoxProps, keyof InputProps<string>> & {
+    /** Writes the value until someone types, and again once they leave the box. */
+    format?: (value: number) => string;
+  };
 
 /** Its value is null while it is blank, and NaN, which no schema accepts, while it is no number. */
-export function NumberBox({ value = null, onChange, ...rest }: NumberBoxProps) {
+export function NumberBox({ value = null, onChange, format, ...rest }: NumberBoxProps) {
   const [typed, setTyped] = useState<{ text: string; parsed: TypedNumber }>();
   const current = typed && Object.is(valueOf(typed.parsed), value) ? typed : undefined;
 
@@ -57,10 +60,17 @@ export function NumberBox({ value = null, onChange, ...rest }: NumberBoxProps) {
     onChange(valueOf(parsed));
   }
 
-  const text = current?.text ?? (value === null || Number.isNaN(value) ? '' : formatExactly(value));
+  const written = value === null || Number.isNaN(value) ? '' : (format ?? formatExactly)(value);
+  const tidy = () => current?.parsed.kind === 'number' && setTyped(undefined);
   return (
     <Stack gap="xs">
-      <TextBox keyboardType={keyboardType} value={text} onChange={change} {...rest} />
+      <TextBox
+        keyboardType={keyboardType}
+        value={current?.text ?? written}
+        onChange={change}
+        onBlur={format && tidy}
+        {...rest}
+      />
       {current && <WhichNumber parsed={current.parsed} onPick={onChange} />}
     </Stack>
   );

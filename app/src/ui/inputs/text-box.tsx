@@ -1,8 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from '../icon';
+import { useTextScale } from '../room';
 import { useColors } from '../theme';
-import { space } from '../tokens';
+import { space, textScales } from '../tokens';
 import { Labelled, useBoxStyles, type InputProps } from './labelled';
 
 export type TextBoxProps = InputProps<string> & Omit<TextInputProps, 'value' | 'onChange'>;
@@ -27,6 +28,7 @@ export function BareInput({
       aria-invalid={Boolean(error)}
       value={value ?? ''}
       onChangeText={onChange}
+      maxFontSizeMultiplier={textScales.content}
       placeholderTextColor={useColors().muted}
       style={[styles.box, styles.text, Boolean(error) && styles.invalid, tall, style]}
       {...rest}
@@ -48,7 +50,7 @@ export function SearchBox(props: Omit<TextBoxProps, 'hint' | 'error'>) {
       <BareInput
         role="searchbox"
         placeholder={props.label}
-        style={{ paddingLeft: 40 }}
+        style={{ paddingLeft: 30 + 10 * useTextScale() }}
         {...verbatim}
         {...props}
       />

@@ -1,0 +1,43 @@
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Dimensions } from 'react-native';
+import { textScales, widths } from './tokens';
+import { watched } from './watched';
+
+const crampedBelow = 340;
+const shortBelow = 600;
+/** What a sidebar and a table need, however wide the window is. */
+const leastWideRoom = 700;
+
+const size = watched(Dimensions.get('window'));
+Dimensions.addEventListener('change', ({ window }) => {
+  const { width, fontScale } = size.get();
+  // A keyboard changes only the height, and a new layout would take the focus from its field.
+  if (window.width !== width || window.fontScale !== fontScale) size.set(window);
+});
+
+const useSize = () => useSyncExternalStore(size.subscribe, size.get);
+
+/** The most that text and icons inside it may grow. */
+export const MostTextScale = createContext(textScales.content);
+
+/** How many times its usual size text is drawn here, by the phone's setting. */
+export const useTextScale = () => Math.min(useSize().fontScale, useContext(MostTextScale));
+
+/** The window's width, less what large text takes of it. */
+export function useRoom() {
+  const { width, fontScale } = useSize();
+  return width / fontScale;
+}
+
+export const useIsCramped = () => useRoom() < crampedBelow;
+
+export function useIsWide() {
+  const { width, fontScale } = useSize();
+  return width >= widths.wideFrom && width / fontScale >= leastWideRoom;
+}
+
+/** Whether so few lines fit that little can be held still while the rest scrolls. */
+export function useIsShort() {
+  const { height, fontScale } = useSize();
+  return !useIsWide() && height / fontScale < shortBelow;
+}
