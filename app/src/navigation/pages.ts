@@ -1,6 +1,7 @@
-import { allows, everyone } from '@icm/domain/api/access';
+import { allows, everyone, type Role } from '@icm/domain/api/access';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
-import { FeaturesContext, type ScreenDefinition } from '../feature';
+import { FeaturesContext, type AppFeature, type ScreenDefinition } from '../feature';
 import { useMe } from '../session/hooks';
 import { sections, type SectionName } from './sections';
 
@@ -9,17 +10,21 @@ export const ScreenContext = createContext<ScreenDefinition | null>(null);
 /** A page's address, without the optional id of what is selected in it. */
 export const addressOf = ({ path }: ScreenDefinition) => path.replace(/\/:\w+\?$/, '');
 
-/** Gives the top-level pages of a section that this person may open. */
-export function usePagesOf() {
-  const { role } = useMe();
-  const screens = useContext(FeaturesContext).flatMap((feature) => feature.screens ?? []);
-  return (name: SectionName) =>
-    screens
+const pagesIn = weakMapMemoize(
+  (features: AppFeature[], role: Role, name: SectionName): readonly ScreenDefinition[] =>
+    features
+      .flatMap((feature) => feature.screens ?? [])
       .filter(
         ({ section, listedAt, access = everyone }) =>
           section === name && listedAt !== undefined && allows(access, role),
       )
-      .sort((a, b) => (a.listedAt ?? 0) - (b.listedAt ?? 0));
+      .sort((a, b) => (a.listedAt ?? 0) - (b.listedAt ?? 0)),
+);
+
+/** Gives the top-level pages of a section that this person may open. */
+export function usePagesOf() {
+  const [features, { role }] = [useContext(FeaturesContext), useMe()];
+  return (name: SectionName) => pagesIn(features, role, name);
 }
 
 /** The sections in which this person has a page, each with the address of its first. */

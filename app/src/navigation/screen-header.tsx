@@ -1,20 +1,20 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMe, useSite } from '../session/hooks';
 import { Avatar } from '../ui/avatar';
 import { IconButton } from '../ui/button';
 import { Inline } from '../ui/layout';
-import { MostTextScale } from '../ui/room';
+import { MostTextScale, useIsWide } from '../ui/room';
 import { Heading, Hint, Text } from '../ui/text';
-import { themedStyles, useIsWide } from '../ui/theme';
 import { radius, space, textScales, touch } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { useProvided } from '../ui/use-provided';
 import { addresses } from './addresses';
 import { useGo } from './go';
-import { addressOf, ScreenContext, usePagesOf } from './pages';
-import { SyncBadge, useSyncBadges } from './sync-badge';
+import { PageTabs } from './page-tabs';
+import { ScreenContext } from './pages';
+import { SyncBadge, useHasSyncTrouble } from './sync-badge';
 
 export interface HeaderProps {
   /** By default, the title of the screen's definition. */
@@ -27,11 +27,10 @@ export interface HeaderProps {
 }
 
 /** On a shared phone, whose name the work goes under must never be in doubt. */
-function CurrentPerson() {
+const CurrentPerson = memo(function CurrentPerson() {
   const { display_name } = useMe();
   const go = useGo();
   const isWide = useIsWide();
-  const styles = useStyles();
   return (
     <Touchable
       aria-label={`Signed in as ${display_name}`}
@@ -44,51 +43,20 @@ function CurrentPerson() {
       </Text>
     </Touchable>
   );
-}
+});
 
-function PageTabs() {
-  const styles = useStyles();
+const BackButton = memo(function BackButton({ onBack }: Pick<HeaderProps, 'onBack'>) {
   const go = useGo();
-  const screen = useProvided(ScreenContext);
-  const pages = usePagesOf()(screen.section);
-  const strip = useRef<ScrollView>(null);
-  const room = useWindowDimensions().width;
-  if (pages.length < 2) return null;
-
-  function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const overhang = layout.x + layout.width + 2 * touch.normal - room;
-    if (overhang > 0) strip.current?.scrollTo({ x: Math.min(overhang, layout.x), animated: false });
-  }
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      role="navigation"
-      aria-label="Pages"
-      showsHorizontalScrollIndicator={false}
-      style={styles.tabs}
-    >
-      {pages.map((page) => (
-        <Touchable
-          key={page.path}
-          role="link"
-          aria-current={page === screen}
-          onLayout={page === screen ? bringIntoView : undefined}
-          onPress={() => go.toPage(addressOf(page))}
-          style={[styles.tab, page === screen && styles.openTab]}
-        >
-          <Text
-            variant="strong"
-            color={page === screen ? 'action' : 'muted'}
-            style={styles.tabText}
-          >
-            {page.title}
-          </Text>
-        </Touchable>
-      ))}
-    </ScrollView>
+    <IconButton
+      label="Back"
+      icon={ChevronLeft}
+      color="ink"
+      onPress={onBack ?? (() => go.back())}
+      style={styles.back}
+    />
   );
-}
+});
 
 export function ScreenHeader({
   title,
@@ -97,28 +65,18 @@ export function ScreenHeader({
   onBack,
   actions,
 }: HeaderProps & { actions?: ReactNode }) {
-  const styles = useStyles();
   const go = useGo();
   const screen = useProvided(ScreenContext);
   const isPage = screen.listedAt !== undefined && !isDetail;
   const [siteName, isWide] = [useSite()?.name, useIsWide()];
-  const badges = useSyncBadges();
   // Trouble takes more words than fit beside a title on a phone.
-  const isSyncBelow = !isWide && badges.some(({ tone }) => tone);
+  const isSyncBelow = useHasSyncTrouble() && !isWide;
   const above = eyebrow ?? (isPage && !isWide ? siteName : undefined);
   return (
     <MostTextScale value={textScales.bar}>
       <View>
         <Inline style={styles.header}>
-          {!isPage && (
-            <IconButton
-              label="Back"
-              icon={ChevronLeft}
-              color="ink"
-              onPress={onBack ?? (() => go.back())}
-              style={styles.back}
-            />
-          )}
+          {!isPage && <BackButton onBack={onBack} />}
           <View style={styles.titles}>
             {Boolean(above) && <Hint numberOfLines={1}>{above}</Hint>}
             <Heading level={1} variant="title" style={!isPage && !isWide && styles.detailTitle}>
@@ -126,17 +84,17 @@ export function ScreenHeader({
             </Heading>
           </View>
           {actions}
-          {!isSyncBelow && <SyncBadge badges={badges} />}
+          {!isSyncBelow && <SyncBadge />}
           <CurrentPerson />
         </Inline>
-        {isSyncBelow && <SyncBadge badges={badges} isOwnLine />}
+        {isSyncBelow && <SyncBadge isOwnLine />}
         {isPage && <PageTabs />}
       </View>
     </MostTextScale>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { minHeight: touch.round },
   back: { marginLeft: -space.md, marginRight: -space.sm },
   titles: { flex: 1, minWidth: '28%' },
@@ -150,15 +108,4 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
   },
   personInRow: { flexDirection: 'row', gap: space.sm, maxWidth: 200, paddingHorizontal: space.xs },
-  tabs: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.line },
-  tab: {
-    minHeight: touch.normal,
-    minWidth: touch.normal,
-    justifyContent: 'center',
-    paddingHorizontal: 10,
-    borderBottomWidth: 2,
-    borderColor: 'transparent',
-  },
-  openTab: { borderColor: colors.action },
-  tabText: { fontSize: 14 },
-}));
+});

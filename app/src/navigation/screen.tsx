@@ -1,4 +1,4 @@
-import { Fragment, isValidElement, type ReactNode } from 'react';
+import { Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreValue } from '../store/hooks';
@@ -29,16 +29,20 @@ const unwrapped = (node: ReactNode) =>
     ? node.props.children
     : node;
 
-function StorageFailure() {
+const Banners = memo(function Banners() {
   const cause = useStoreValue(({ status }) => status.storageError);
-  if (!cause) return null;
   return (
-    <Banner
-      tone="alarm"
-      message={`This device could not save. Free some space before you go on. (${cause})`}
-    />
+    <>
+      {cause !== null && (
+        <Banner
+          tone="alarm"
+          message={`This device could not save. Free some space before you go on. (${cause})`}
+        />
+      )}
+      <bannerSlot.Fills />
+    </>
   );
-}
+});
 
 export function Screen({
   actions,
@@ -76,8 +80,7 @@ export function Screen({
         }}
       >
         <ScreenHeader {...header} actions={isWide && actions} />
-        <StorageFailure />
-        <bannerSlot.Fills />
+        <Banners />
       </View>
       {scroll || isShort ? (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={body}>

@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useContext, type ComponentType } from 'react';
-import { FeaturesContext } from '../feature';
+import { FeaturesContext, type AppFeature } from '../feature';
 
 /** A place in a screen that later features can fill. */
 export interface Slot<Props extends object> {
@@ -16,15 +17,17 @@ export interface Fill {
 }
 
 export function createSlot<Props extends object = object>(): Slot<Props> {
-  function Fills(props: Props) {
-    return useContext(FeaturesContext)
+  const partsIn = weakMapMemoize((features: AppFeature[]) =>
+    features
       .flatMap((feature) => feature.fills ?? [])
       .filter((fill) => fill.slot === slot)
       .sort((a, b) => a.place - b.place)
-      .map(({ component }, index) => {
-        const Part = component as ComponentType<Props>;
-        return <Part key={index} {...props} />;
-      });
+      .map(({ component }) => component as ComponentType<Props>),
+  );
+  function Fills(props: Props) {
+    return partsIn(useContext(FeaturesContext)).map((Part, index) => (
+      <Part key={index} {...props} />
+    ));
   }
   const slot: Slot<Props> = {
     Fills,

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo } from 'react';
 import { useNow, useSiteTime } from '../session/hooks';
 import { useStoreValue } from '../store/hooks';
 import { selectRefused, selectUnsentCount } from '../store/outbox-items';
@@ -18,9 +19,16 @@ interface SyncState extends BadgeProps {
   brief?: string;
 }
 
+export const useHasSyncTrouble = () =>
+  useStoreValue(
+    (state) =>
+      ['offline', 'outdated'].includes(state.status.link) || selectRefused(state).length > 0,
+  );
+
 /** The connection comes first and never gives way: a dead one must not look like a quiet plant. */
-export function useSyncBadges(): SyncState[] {
-  const { link, lastContact } = useStoreValue(({ status }) => status);
+function useSyncBadges(): SyncState[] {
+  const link = useStoreValue(({ status }) => status.link);
+  const lastContact = useStoreValue(({ status }) => link === 'offline' && status.lastContact);
   const unsent = useStoreValue(selectUnsentCount);
   const refused = useStoreValue(selectRefused).length;
   const [now, siteTime] = [useNow(), useSiteTime()];
@@ -57,7 +65,8 @@ const row = {
   flexShrink: 1,
 } as const;
 
-export function SyncBadge({ badges, isOwnLine }: { badges: SyncState[]; isOwnLine?: boolean }) {
+export const SyncBadge = memo(function SyncBadge({ isOwnLine }: { isOwnLine?: boolean }) {
+  const badges = useSyncBadges();
   const go = useGo();
   const isBrief = useIsCramped() && !isOwnLine;
   return (
@@ -71,4 +80,4 @@ export function SyncBadge({ badges, isOwnLine }: { badges: SyncState[]; isOwnLin
       ))}
     </Touchable>
   );
-}
+});
