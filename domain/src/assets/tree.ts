@@ -77,17 +77,21 @@ export class AssetTree {
     return rows;
   }
 
-  /** Assets whose name, tag or type has every word, in tree order, but an exact tag first. */
-  search(words: string): Asset[] {
-    this.searchable ??= this.rows(() => true).map(({ asset }) => ({
+  /** Sorts the whole tree, once. Called ahead of a search, it spares the first key that wait. */
+  prepareSearch() {
+    return (this.searchable ??= this.rows(() => true).map(({ asset }) => ({
       asset,
       text: `${asset.name} ${asset.tag} ${asset.type ?? ''}`.toLowerCase(),
-    }));
-    const matches = matcherFor(words);
-    const exact = this.withTag(words);
-    const others = this.searchable
-      .filter(({ asset, text }) => asset !== exact && matches(text))
-      .map(({ asset }) => asset);
-    return exact ? [exact, ...others] : others;
+    })));
+  }
+
+  /** Assets whose name, tag or type has every word, in tree order, but an exact tag first. */
+  search(words: string): Asset[] {
+    const [matches, exact] = [matcherFor(words), this.withTag(words)];
+    const found = exact ? [exact] : [];
+    for (const { asset, text } of this.prepareSearch()) {
+      if (asset !== exact && matches(text)) found.push(asset);
+    }
+    return found;
   }
 }

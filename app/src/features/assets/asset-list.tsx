@@ -4,20 +4,21 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {
   memo,
-  useDeferredValue,
+  useEffect,
   useMemo,
+  useRef,
   useState,
   type Dispatch,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { View, type FlatList, type ScrollViewProps } from 'react-native';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { LongList } from '../../ui/data-list';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchBox } from '../../ui/inputs/text-box';
+import { LongList } from '../../ui/long-list';
 import { Row } from '../../ui/row';
 import { space, touch } from '../../ui/tokens';
 import { useAssetTree } from './asset-tree';
@@ -70,6 +71,19 @@ const AssetRow = memo(function AssetRow(props: RowProps) {
   );
 });
 
+/**
+ * A key press rewrites every row that is drawn. So each search starts at the top, where the list
+ * draws hardly any row that is out of sight.
+ */
+function useWindowFromTop(search: string) {
+  const ref = useRef<FlatList<TreeRow>>(null);
+  const [isAtTop, setAtTop] = useState(true);
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
+    setAtTop(nativeEvent.contentOffset.y <= 0);
+  return { ref, onScroll, initialNumToRender: 10, ...(isAtTop && { windowSize: 1.25 }) };
+}
+
 const Rows = memo(function Rows({ search, selected }: { search: string; selected?: Asset }) {
   const [go, tree] = [useGo(), useAssetTree()];
   const [toggled, setToggled] = useState<Toggled>({});
@@ -85,6 +99,7 @@ const Rows = memo(function Rows({ search, selected }: { search: string; selected
   return (
     <Card pad="none" style={{ flexShrink: 1 }}>
       <LongList
+        {...useWindowFromTop(search)}
         data={rows}
         // By place, so that a key press rewrites the rows on screen and does not rebuild them.
         keyExtractor={(_row, place) => String(place)}
@@ -108,10 +123,16 @@ const Rows = memo(function Rows({ search, selected }: { search: string; selected
 
 export function AssetList({ selected }: { selected?: Asset }) {
   const [search, setSearch] = useState('');
+  const tree = useAssetTree();
   return (
     <>
-      <SearchBox label="Search assets and tags" value={search} onChange={setSearch} />
-      <Rows search={useDeferredValue(search.trim())} selected={selected} />
+      <SearchBox
+        label="Search assets and tags"
+        value={search}
+        onChange={setSearch}
+        onFocus={() => tree.prepareSearch()}
+      />
+      <Rows search={search.trim()} selected={selected} />
     </>
   );
 }
