@@ -2,6 +2,7 @@ import { day, hour } from '@icm/domain/time/durations';
 import { displayUnit } from '@icm/domain/units/units';
 import { expect, test } from 'vitest';
 import { chartFrame } from '../src/features/trends/chart-frame';
+import { labelPlace } from '../src/features/trends/label-place';
 import { rangeShowing, spanOf } from '../src/features/trends/ranges';
 import { knotsOf, runsOf } from '../src/features/trends/series';
 import { timeTicks } from '../src/features/trends/time-ticks';
@@ -60,6 +61,23 @@ test("the value axis has round numbers in the person's unit, and room for every 
   expect(valueTicks.map(({ label }) => label)).toEqual(['100', '120', '140', '160', '180']);
   expect(y(60)).toBeCloseTo(valueTicks[2].y);
   expect(y(80)).toBeGreaterThan(plot.top);
+});
+
+test('a label keeps its first place, unless the line runs through it or it leaves the plot', () => {
+  const unit = displayUnit('°C', 'as_recorded');
+  const size = { from: 0, to: 30 * day, now: 30 * day, width: 360, height: 240 };
+  const frame = chartFrame({ point: limits, unit, values: [40], ...size });
+  const lastDays = Array.from({ length: 10 }, (_, index) => dayOf(20 + index));
+  const placed = (...baselines) =>
+    labelPlace({ ...frame, knots: knotsOf(lastDays, limits) }, 'Normal', {
+      baselines,
+      across: [1, 0],
+    });
+
+  const [onLine, above, outside] = [frame.y(50), frame.y(70), frame.plot.bottom + 9];
+  expect(placed(above).x).toBeGreaterThan(frame.x(20 * day));
+  expect(placed(onLine, outside, above)).toEqual(placed(above));
+  expect(placed(onLine).x).toBeLessThan(frame.x(day));
 });
 
 test("an alert's trend opens on a range that shows how it began, however long ago", () => {

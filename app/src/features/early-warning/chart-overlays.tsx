@@ -5,11 +5,14 @@ import { useColors } from '../../ui/theme';
 import { useChartAddition } from '../trends/chart-additions';
 import { ChartText } from '../trends/chart-backdrop';
 import type { ChartFrame } from '../trends/chart-frame';
+import { labelPlace, type DrawnChart } from '../trends/label-place';
 import { useLearning } from './use-learning';
 
-const roomForLabel = 20;
+const label = 'Normal';
+const roomForLabel = 16;
 
-export function NormalBand({ point, x, y, plot }: ChartFrame) {
+export function NormalBand(chart: DrawnChart) {
+  const { point, x, y, plot } = chart;
   const { ink } = useColors();
   const progress = useLearning(point.asset_id).progressOf(point.id);
   const band = progress?.band;
@@ -19,6 +22,8 @@ export function NormalBand({ point, x, y, plot }: ChartFrame) {
   const left = Math.max(plot.left, x(Date.parse(progress.learned_from)));
   if (left >= plot.right) return null;
   const [top, bottom] = [y(band.high), y(band.low)];
+  const inside = bottom - top > roomForLabel ? [bottom - 4] : [];
+  const baselines = [...inside, bottom + 13, top - 4];
   return (
     <G>
       <Rect
@@ -30,12 +35,8 @@ export function NormalBand({ point, x, y, plot }: ChartFrame) {
         fill={ink}
         fillOpacity={0.09}
       />
-      <ChartText
-        x={plot.right - 6}
-        y={(bottom - top > roomForLabel ? bottom : top) - 4}
-        textAnchor="end"
-      >
-        Normal
+      <ChartText {...labelPlace(chart, label, { baselines, across: [1, 0.75, 0.5] })}>
+        {label}
       </ChartText>
     </G>
   );

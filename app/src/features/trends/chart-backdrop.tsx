@@ -6,6 +6,7 @@ import { useColors } from '../../ui/theme';
 import { fonts, textStyles } from '../../ui/tokens';
 import { limitZones } from '../points/limit-zones';
 import type { ChartFrame } from './chart-frame';
+import { labelPlace, type DrawnChart } from './label-place';
 import { isWithin } from './series';
 import { timeTicks } from './time-ticks';
 
@@ -35,7 +36,8 @@ export function LimitBands({ point, y, plot }: ChartFrame) {
   });
 }
 
-export function LimitLines({ point, unit, y, plot }: ChartFrame) {
+export function LimitLines(chart: DrawnChart) {
+  const { point, unit, y, plot } = chart;
   const colors = useColors();
   return limitZones(point).map(({ name, limit, end, side, severity }) => {
     if (limit === end) return null;
@@ -43,16 +45,17 @@ export function LimitLines({ point, unit, y, plot }: ChartFrame) {
     const fits = !Number.isFinite(end) || Math.abs(y(end) - y(limit)) >= lineHeight;
     const isAbove = fits === (side === 'high');
     const [at, color] = [y(limit), colors[severity]];
+    const label = `${severityNames[severity]} ${formatExactly(unit.shownLimit(limit))}`;
+    const baselines = [at + (isAbove ? -4 : fontSize + 2)];
     return (
       <G key={name}>
         <Line x1={plot.left} x2={plot.right} y1={at} y2={at} stroke={color} strokeDasharray="4 3" />
         <ChartText
-          x={plot.left + 6}
-          y={at + (isAbove ? -4 : fontSize + 2)}
+          {...labelPlace(chart, label, { baselines, across: [0, 0.25, 0.5, 0.75, 1] })}
           fill={color}
           fontFamily={fonts.strong}
         >
-          {`${severityNames[severity]} ${formatExactly(unit.shownLimit(limit))}`}
+          {label}
         </ChartText>
       </G>
     );

@@ -3,8 +3,8 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../ui/theme';
 import { colorOfValue } from '../points/limit-zones';
 import { LimitBands, LimitLines, TimeAxis, ValueAxis } from './chart-backdrop';
-import type { ChartFrame } from './chart-frame';
 import type { ChartModel } from './chart-model';
+import type { DrawnChart } from './label-place';
 import { envelopePath, linePath } from './paths';
 import { runsOf } from './series';
 import { chartOverlaySlot } from './slots';
@@ -48,9 +48,9 @@ function Readings({ frame, knots, manual }: ChartModel) {
   );
 }
 
-function Overlays(frame: ChartFrame) {
+function Overlays(chart: DrawnChart) {
   const clipId = `plot${useId().replace(/\W/g, '')}`;
-  const { left, right, top, bottom } = frame.plot;
+  const { left, right, top, bottom } = chart.plot;
   return (
     <>
       <Defs>
@@ -59,7 +59,7 @@ function Overlays(frame: ChartFrame) {
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
-        <chartOverlaySlot.Fills {...frame} />
+        <chartOverlaySlot.Fills {...chart} />
       </G>
     </>
   );
@@ -78,8 +78,8 @@ export const ChartPlot = memo(function ChartPlot({ model, width, height }: Props
       <LimitBands {...model.frame} />
       <ValueAxis {...model.frame} />
       <TimeAxis {...model.frame} />
-      <Overlays {...model.frame} />
-      <LimitLines {...model.frame} />
+      <Overlays {...model.frame} knots={model.knots} />
+      <LimitLines {...model.frame} knots={model.knots} />
       <Readings {...model} />
     </Svg>
   );
