@@ -194,3 +194,15 @@ test('an explanation gives a percentage, or degrees for a temperature', () => {
     'It was up to 45 °F above its normal of 122 °F, from Tue 5 Jan 14:10.',
   );
 });
+
+test.for([
+  { unit: '°C', normal: 67.38, level: 100.6, words: '33 °C above its normal of 67 °C' },
+  { unit: 'mm/s', normal: 2.104, level: 3.8, words: '81% above its normal of 2.1 mm/s' },
+  { unit: 'g', normal: 0.0773, level: 0.7, words: '806% above its normal of 0.077 g' },
+  { unit: 'Hz', normal: 50.021, level: 49.7, words: '0.32 Hz below its normal of 50.02 Hz' },
+  { unit: 'bar', normal: 0, level: 0.4, words: '0.4 bar above its normal of 0 bar' },
+])('a normal is as precise as the distance from it: $words', ({ unit, words, ...values }) => {
+  const deviation = { ...values, since: '2027-01-05T19:10:00Z' };
+  const wording = { name: 'It', unit: displayUnit(unit, 'as_recorded'), timezone: 'UTC' };
+  expect(explainDeviation(deviation, wording)).toContain(words);
+});

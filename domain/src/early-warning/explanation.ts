@@ -25,13 +25,23 @@ export function describeDistance(value: number, normal: number, unit: DisplayUni
   return `${amount} ${value < normal ? 'below' : 'above'}`;
 }
 
+/** A normal has no more decimals than the distance from it, but keeps two digits of its own. */
+function describeNormal(value: number, normal: number, unit: DisplayUnit): string {
+  const shown = unit.fromStored(normal);
+  const sizes = [shown, unit.differenceFromStored(value - normal)].filter(Boolean).map(Math.abs);
+  const decimals = 1 - Math.floor(Math.log10(Math.min(...sizes)));
+  const rounded = Number(shown.toFixed(Math.min(Math.max(decimals, 0), 20)));
+  return `${formatNumber(rounded)} ${unit.symbol}`.trim();
+}
+
 export function explainDeviation(
   { level, peak, normal, since, settled }: Finding['points'][number],
   { name, unit, timezone, timeStyle = 'dayAndTime' }: Wording,
 ): string {
   const from = formatSiteTime(since, timezone, timeStyle);
-  const distance = describeDistance(settled ? peak : level, normal, unit);
-  const comparison = `${distance} its normal of ${unit.format(normal)}`;
+  const value = settled ? peak : level;
+  const distance = describeDistance(value, normal, unit);
+  const comparison = `${distance} its normal of ${describeNormal(value, normal, unit)}`;
   return settled
     ? `${name} was up to ${comparison}, from ${from}.`
     : `${name} is ${comparison}, and has been unusual since ${from}.`;

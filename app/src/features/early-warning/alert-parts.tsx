@@ -2,7 +2,7 @@ import type { Alert } from '@icm/domain/alerts/alert';
 import { isActive } from '@icm/domain/alerts/status';
 import { acceptAsNormal } from '@icm/domain/early-warning/commands';
 import { describeDistance, explainFinding } from '@icm/domain/early-warning/explanation';
-import { findingOf, outcomeNotes } from '@icm/domain/early-warning/finding';
+import { findingOf, outcomeNotes, type Finding } from '@icm/domain/early-warning/finding';
 import { points } from '@icm/domain/points/point';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { addresses } from '../../navigation/addresses';
@@ -16,47 +16,62 @@ import { useConfirm } from '../../ui/confirm';
 import { Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Hint, Text } from '../../ui/text';
+import { useLatest } from '../readings/latest';
 import { Sparkline } from '../trends/sparkline';
 import { TimeToLimit } from './time-to-limit';
 
+type Deviation = Finding['points'][number];
+
+/**
+ * The detector's level is smoothed, so it lags the latest value that is shown beside these words.
+ * They speak of that value while it bears the warning out, and otherwise of the peak.
+ */
+function asOfNow(deviation: Deviation, alert: Alert, latest = deviation.level): Deviation {
+  const { level, normal, settled } = deviation;
+  const bearsOut = Math.sign(latest - normal) === Math.sign(level - normal);
+  return { ...deviation, level: latest, settled: settled || !isActive(alert) || !bearsOut };
+}
+
 export function Explanation({ alert }: { alert: Alert }) {
   const [point, unitOf, timezone] = [useRecord(points, alert.point_id), useUnits(), useTimezone()];
-  const finding = findingOf(alert);
+  const [finding, latest] = [findingOf(alert), useLatest(alert.point_id)];
   const leader = finding?.points[0];
   if (!point || !leader) return null;
   const wording = { name: point.name, unit: unitOf(point.unit), timezone };
-  const settled = leader.settled || !isActive(alert);
   return (
     <Stack gap="xs">
-      <Text>{explainFinding({ ...leader, settled }, finding, wording)}</Text>
+      <Text>{explainFinding(asOfNow(leader, alert, latest?.value), finding, wording)}</Text>
       {isActive(alert) && <TimeToLimit point={point} />}
       {finding.outcome && <Hint>{outcomeNotes[finding.outcome]}</Hint>}
     </Stack>
   );
 }
 
+function OtherPoint({ alert, deviation }: { alert: Alert; deviation: Deviation }) {
+  const [go, unitOf] = [useGo(), useUnits()];
+  const [point, latest] = [useRecord(points, deviation.point_id), useLatest(deviation.point_id)];
+  if (!point) return null;
+  const { level, peak, normal, settled } = asOfNow(deviation, alert, latest?.value);
+  const distance = describeDistance(settled ? peak : level, normal, unitOf(point.unit));
+  return (
+    <Row
+      title={point.name}
+      subtitle={`${settled ? 'Was up to ' : ''}${distance} normal`}
+      trailing={<Sparkline point={point} />}
+      onPress={() => go.to(addresses.trend(point.id))}
+    />
+  );
+}
+
 export function OtherPoints({ alert }: { alert: Alert }) {
-  const [go, pointOf, unitOf] = [useGo(), useLookup(points), useUnits()];
   const others = findingOf(alert)?.points.slice(1) ?? [];
   if (others.length === 0) return null;
   return (
     <Section title="Also unusual">
       <RowCard>
-        {others.map(({ point_id, level, peak, normal, settled }) => {
-          const point = pointOf(point_id);
-          if (!point) return null;
-          const isPast = settled || !isActive(alert);
-          const distance = describeDistance(isPast ? peak : level, normal, unitOf(point.unit));
-          return (
-            <Row
-              key={point_id}
-              title={point.name}
-              subtitle={`${isPast ? 'Was up to ' : ''}${distance} normal`}
-              trailing={<Sparkline point={point} />}
-              onPress={() => go.to(addresses.trend(point_id))}
-            />
-          );
-        })}
+        {others.map((deviation) => (
+          <OtherPoint key={deviation.point_id} alert={alert} deviation={deviation} />
+        ))}
       </RowCard>
     </Section>
   );
