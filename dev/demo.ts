@@ -7,6 +7,7 @@ import { startBundler } from './bundler';
 import { createDatabase, developmentDatabaseUrl, dropDatabase, withSuffix } from './databases';
 import { demoPassword } from './demo-plant/crew';
 import { buildDemoPlant } from './demo-plant/index';
+import { brokerHost } from './demo-plant/live-broker';
 import { runLiveGateway } from './demo-plant/live-gateway';
 import { developmentParts, startDevServer } from './dev-server';
 
@@ -30,9 +31,15 @@ async function main() {
   console.log('Making the demo plant. What was changed in an earlier demo is not kept.');
   const webApp = await startBundler();
   const plant = await buildDemoPlant(parts);
+  // With the password known to all, the server may call this machine only if no other can sign in.
+  const hasBroker = parts.settings.HOST === brokerHost;
+  if (hasBroker) {
+    const networks = [...parts.settings.ALLOWED_PRIVATE_NETWORKS, `${brokerHost}/32`];
+    process.env.ALLOWED_PRIVATE_NETWORKS = networks.join();
+  }
   const address = await startDevServer(databaseUrl, webApp);
   console.log(`Sign in as admin, planner or operator. The password is "${demoPassword}".\n`);
-  await runLiveGateway(plant, address);
+  await runLiveGateway(plant, address, hasBroker);
 }
 
 main().catch(exitWith);

@@ -2,6 +2,7 @@ import { getMe } from '@icm/domain/accounts/commands';
 import { day } from '@icm/domain/time/durations';
 import { createServer, type ServerParts } from '../../server/src/create-server';
 import { manualClock } from '../clocks';
+import { logPushSender } from '../log-push-sender';
 import { foundSite } from './crew';
 import { addEquipment } from './equipment';
 import type { DemoPlant } from './plant';
@@ -15,6 +16,8 @@ export async function buildDemoPlant(parts: ServerParts, days = 90) {
   const server = createServer({
     ...parts,
     clock,
+    // The past's pushes go into the delivery log, and nowhere else.
+    pushSenders: [logPushSender(() => undefined)],
     settings: { ...parts.settings, HOST: '127.0.0.1', PORT: 0 },
   });
   const address = await server.start();
@@ -56,6 +59,7 @@ export async function buildDemoPlant(parts: ServerParts, days = 90) {
       clock.set(next.time);
       await next.event();
     }
+    await server.runTasks();
     return plant;
   } finally {
     await server.stop();
