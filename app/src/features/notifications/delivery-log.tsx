@@ -1,7 +1,6 @@
 import { listDeliveries } from '@icm/domain/notifications/commands';
 import type { Delivery } from '@icm/domain/notifications/delivery';
 import { second } from '@icm/domain/time/durations';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -9,9 +8,10 @@ import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/screen';
-import { useSession } from '../../session/context';
 import { useSiteTime } from '../../session/hooks';
 import { ServerData } from '../../session/server-data';
+import { useServerPages } from '../../session/server-pages';
+import { usePolling } from '../../session/use-polling';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { RowCard, Section } from '../../ui/card';
@@ -36,21 +36,15 @@ const empty = (
   <EmptyState
     icon={Send}
     title="Nothing has been sent."
-    hint="Each push, e-mail and webhook call of the last 30 days is listed here."
+    hint="Each push, e-mail and webhook call of the last 30 days is listed here. To try one, add a channel and press Test."
   />
 );
 
 function useDeliveries(limit: number) {
-  const [{ api }, siteTime] = [useSession(), useSiteTime()];
-  const query = useInfiniteQuery({
-    queryKey: [listDeliveries.name, limit],
-    queryFn: ({ pageParam }) => api.call(listDeliveries, { limit, after: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    // Deliveries are not in the change feed. Each refresh reads every page that has been loaded.
-    refetchInterval: ({ state }) => 3 * second * (state.data?.pages.length ?? 1),
-  });
+  const [query, siteTime] = [useServerPages(listDeliveries, { limit }), useSiteTime()];
+  // Each refresh reads every page that has been loaded.
+  const pageCount = Math.ceil((query.data?.length || 1) / limit);
+  usePolling(query, 3 * second * pageCount);
   const troubleOf = ({ error, next_try_at }: Delivery) =>
     next_try_at ? `${error} (next try ${siteTime(next_try_at, 'time')})` : error;
   const rowOf = (delivery: Delivery): RowContent => ({
@@ -114,7 +108,7 @@ export function DeliveryLogScreen() {
               },
               { title: 'Problem', flex: 2, value: troubleOf },
             ]}
-            onEndReached={() => void query.fetchNextPage()}
+            onEndReached={query.loadMore}
             empty={empty}
           />
         )}

@@ -1,12 +1,10 @@
 import { channels } from '@icm/domain/notifications/channel';
 import { getReach } from '@icm/domain/notifications/commands';
-import { repeat } from '@icm/domain/time/clock';
 import { second } from '@icm/domain/time/durations';
 import { users } from '@icm/domain/users/user';
-import { useEffect } from 'react';
 import { Screen } from '../../navigation/screen';
-import { usePlatform } from '../../session/context';
 import { useServerData } from '../../session/server-data';
+import { usePolling } from '../../session/use-polling';
 import { Banner } from '../../ui/banner';
 import { Columns, Stack } from '../../ui/layout';
 import { ChannelsSection } from './channels-section';
@@ -14,10 +12,9 @@ import { RecentDeliveries } from './delivery-log';
 import { EscalationSection } from './escalation-section';
 
 export function NotificationsScreen() {
-  const { clock } = usePlatform();
-  const { data: reach, refetch } = useServerData(getReach, {}, { follows: [channels, users] });
-  // Phones register, and deliveries fail, without a word in the change feed.
-  useEffect(() => repeat(clock, 15 * second, () => void refetch()), [clock, refetch]);
+  const query = useServerData(getReach, {}, { follows: [channels, users] });
+  usePolling(query, 15 * second);
+  const reach = query.data;
 
   return (
     <Screen title="Settings">

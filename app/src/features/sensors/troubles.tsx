@@ -47,8 +47,15 @@ export const TroubleBadges = ({ sensor, most }: { sensor: SensorStatus; most?: n
     .slice(0, most)
     .map(({ badge }) => <Badge key={badge.label} {...badge} />);
 
-export const healthInWords = ({ battery_pct, rssi, last_seen }: SensorStatus, now: number) => ({
+export const radioInWords = ({
+  battery_pct,
+  rssi,
+}: Pick<SensorStatus, 'battery_pct' | 'rssi'>) => ({
   battery: battery_pct === null ? null : `${battery_pct}%`,
   signal: rssi === null ? null : `${rssi} dBm`,
-  lastSeen: last_seen === null ? 'never' : formatAge(last_seen, now),
+});
+
+export const healthInWords = (sensor: SensorStatus, now: number) => ({
+  ...radioInWords(sensor),
+  lastSeen: sensor.last_seen === null ? 'never' : formatAge(sensor.last_seen, now),
 });
