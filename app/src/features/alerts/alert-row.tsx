@@ -59,6 +59,12 @@ export function useAlertRow(titledBy: 'asset' | 'point' = 'asset') {
   return (alert: Alert): RowContent => {
     const found = lookUp(alert.point_id);
     const state = stateOf(alert, now);
+    const figures = (
+      <>
+        <AlertValue alert={alert} />
+        <Hint tabular>{ageOf(alert, now)}</Hint>
+      </>
+    );
     return {
       title: found[titledBy]?.name ?? '',
       subtitle: [
@@ -67,18 +73,12 @@ export function useAlertRow(titledBy: 'asset' | 'point' = 'asset') {
         state !== viewNames.open && state,
       ],
       leading: <ConditionMark condition={alert.severity} />,
-      trailing: (
-        <Inline
-          wrap
-          gap="xs"
-          justify="flex-end"
-          style={{ maxWidth: isCramped ? '36%' : '45%', marginLeft: -space.sm }}
-        >
-          {!isCramped && <AlertSparkline alert={alert} width={48} />}
-          <View style={{ minWidth: 62, flexShrink: 1, alignItems: 'flex-end' }}>
-            <AlertValue alert={alert} />
-            <Hint tabular>{ageOf(alert, now)}</Hint>
-          </View>
+      trailing: isCramped ? (
+        <Inline wrap>{figures}</Inline>
+      ) : (
+        <Inline wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%', marginLeft: -space.sm }}>
+          <AlertSparkline alert={alert} width={48} />
+          <View style={{ minWidth: 62, flexShrink: 1, alignItems: 'flex-end' }}>{figures}</View>
         </Inline>
       ),
     };

@@ -17,6 +17,9 @@ import { useAssetTree } from '../assets/asset-tree';
 
 const title = 'Search assets, tags and work';
 
+/** It narrows when the sync badge needs more of the header, so that the header keeps to one line. */
+const givesWay = { flexGrow: 1, flexBasis: 110, justifyContent: 'center' } as const;
+
 function SearchDialog({ onClose }: { onClose: () => void }) {
   const [go, tree, orders] = [useGo(), useAssetTree(), useRecords(workOrders)];
   const options = useMemo(
@@ -53,13 +56,12 @@ export function PlantSearch() {
   if (!useIsWide()) return null;
   return (
     <>
-      <Touchable
-        onPress={() => setOpen(true)}
-        style={[box, { justifyContent: 'center', borderColor: line }]}
-      >
+      <Touchable onPress={() => setOpen(true)} style={[box, givesWay, { borderColor: line }]}>
         <Inline>
           <Icon shape={Search} size={18} />
-          <Text color="muted">{title}</Text>
+          <Text color="muted" numberOfLines={1}>
+            {title}
+          </Text>
         </Inline>
       </Touchable>
       {isOpen && <SearchDialog onClose={() => setOpen(false)} />}
