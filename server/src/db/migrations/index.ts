@@ -11,6 +11,7 @@ import work from './010-work';
 import purchasing from './011-purchasing';
 import earlyWarning from './012-early-warning';
 import handover from './013-handover';
+import audit from './014-audit';
 
 /** Applied in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011-purchasing': purchasing,
   '012-early-warning': earlyWarning,
   '013-handover': handover,
+  '014-audit': audit,
 };
