@@ -130,6 +130,7 @@ export function createServer({ settings, clock, logger, webApp, ...outside }: Se
     sweep: (lane?: Lane) => sweeper.run(lane),
     runTasks: () => tasks.drain(),
     routes,
+    sweeps,
     services,
     http,
   };
