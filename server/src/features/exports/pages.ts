@@ -12,7 +12,7 @@ export interface Listing {
 }
 
 /** All of a site's rows in a table. No connection is held while a slow download catches up. */
-export async function* rowsOf<Row extends object>(access: SiteAccess, listing: Listing) {
+export async function* pagesOf<Row extends object>(access: SiteAccess, listing: Listing) {
   const { table, columns, orderedBy, where = sql`true`, rowsPerPage = 500 } = listing;
   const order = sql.join(orderedBy.map((column) => sql.id(column)));
   let isNext = sql`true`;
@@ -22,7 +22,7 @@ export async function* rowsOf<Row extends object>(access: SiteAccess, listing: L
       where site_id = ${access.id} and (${where}) and ${isNext}
       order by ${order} limit ${rowsPerPage}`;
     const rows = await access.read((site) => site.query(page));
-    yield* rows;
+    yield rows;
     const last = rows[rowsPerPage - 1];
     if (!last) return;
     isNext = sql`(${order}) > (${sql.join(orderedBy.map((column) => valueOf(last, column)))})`;

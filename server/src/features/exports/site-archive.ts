@@ -8,7 +8,7 @@ import { ZipFile } from 'yazl';
 import type { SiteAccess } from '../../db/database';
 import { columnsOf, type SiteTable } from '../../db/site-reader';
 import type { PhotoRow } from '../photos/tables';
-import { rowsOf, type Listing } from './pages';
+import { pagesOf, type Listing } from './pages';
 import { deletedPointsFile, spreadsheetOf } from './spreadsheets';
 
 const log = (table: SiteTable, ...orderedBy: string[]): Listing => ({
@@ -28,8 +28,8 @@ const logs = [
 
 const photos = { ...log('photos', 'id'), rowsPerPage: 10 };
 
-async function* jsonLines(rows: AsyncIterable<object>) {
-  for await (const row of rows) yield `${JSON.stringify(row)}\n`;
+async function* jsonLines(pages: AsyncIterable<object[]>) {
+  for await (const rows of pages) yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
 }
 
 const bytesPerPiece = 2 ** 16;
@@ -61,12 +61,12 @@ async function* filesOf(access: SiteAccess, collections: Collection[]) {
       orderedBy: ['id'],
     }));
   for (const listing of [...records, ...logs]) {
-    yield { path: `records/${listing.table}.jsonl`, content: jsonLines(rowsOf(access, listing)) };
+    yield { path: `records/${listing.table}.jsonl`, content: jsonLines(pagesOf(access, listing)) };
   }
   const { name, content } = await deletedPointsFile(access);
   yield { path: `records/${name}`, content };
-  for await (const { id, bytes } of rowsOf<PhotoRow>(access, photos)) {
-    yield { path: `photos/${id}.jpg`, content: bytes };
+  for await (const page of pagesOf<PhotoRow>(access, photos)) {
+    for (const { id, bytes } of page) yield { path: `photos/${id}.jpg`, content: bytes };
   }
 }
 
@@ -80,7 +80,10 @@ export function siteArchive(access: SiteAccess, collections: Collection[], mtime
   async function fill() {
     for await (const { path, content } of filesOf(access, collections)) {
       const stream = Readable.from(inLargePieces(Readable.from(content)), { objectMode: false });
-      zip.addReadStream(stream, path, { mtime, compress: !Buffer.isBuffer(content) });
+      zip.addReadStream(stream, path, {
+        mtime,
+        compressionLevel: Buffer.isBuffer(content) ? 0 : 1,
+      });
       await finished(stream, { signal: abandoned.signal }).finally(() => stream.destroy());
     }
     zip.end();

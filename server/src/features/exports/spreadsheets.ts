@@ -14,7 +14,7 @@ import { headingTestFor } from '../imports/mapping';
 import { cellsOf, exportedFields, sparePrefix, type RecordKind } from '../imports/record-kind';
 import { tagOf } from '../imports/references';
 import { readingPages } from '../readings/list';
-import { rowsOf, type Listing } from './pages';
+import { pagesOf, type Listing } from './pages';
 
 const readingsHeader = Object.keys(readingHeadings);
 
@@ -53,16 +53,17 @@ async function recordsFile(access: SiteAccess, fileName: string, kind: RecordKin
   ];
 
   async function* rows() {
-    for await (const record of rowsOf<SiteRecord>(access, listingOf(kind, access.id))) {
-      const cellFor = cellsOf(kind, record, directory);
-      const spare = new Map<string, string>(
-        Object.entries(valueOf(record, kind.spareColumnsGoTo ?? '') ?? {}),
-      );
-      yield [
-        ...fields.map((field) => cellFor(...field)),
-        ...spareNames.map((name) => spare.get(name)),
-      ];
-    }
+    for await (const page of pagesOf<SiteRecord>(access, listingOf(kind, access.id)))
+      for (const record of page) {
+        const cellFor = cellsOf(kind, record, directory);
+        const spare = new Map<string, string>(
+          Object.entries(valueOf(record, kind.spareColumnsGoTo ?? '') ?? {}),
+        );
+        yield [
+          ...fields.map((field) => cellFor(...field)),
+          ...spareNames.map((name) => spare.get(name)),
+        ];
+      }
   }
   return csvStream(fileName, header, rows());
 }
