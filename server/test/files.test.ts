@@ -3,14 +3,19 @@ import { expect, test } from 'vitest';
 import { csvFile, csvStream } from '../src/files/csv';
 import { barePdfFile } from '../src/files/pdf';
 import { pdfTable } from '../src/files/pdf-blocks';
-import { runsOf } from '../src/files/pdf-text';
+import { printable } from '../src/files/pdf-text';
+import { typeset } from '../src/files/pdf-typeset';
 import { charactersDrawnIn, pageCountOf } from './support/pdf';
 
 const pdfOf = async (content) => (await barePdfFile('test.pdf', { content })).content;
-const asDrawn = (text) =>
-  runsOf(text)
-    .map((run) => run.text)
-    .join('');
+
+/** The words of each line of a table's cell, from the left. */
+async function wordsDrawn(text, width) {
+  const box = { width: 500, fontSize: 10, bold: false };
+  const { table } = await typeset(pdfTable([{ title: '', width }], [[text]]), box);
+  const lines = table.body[1][0].stack[0].stack;
+  return lines.map((line) => line.text.flatMap((run) => run.text.split(' ')).filter(Boolean));
+}
 
 test('in a CSV file, text is never a formula and a negative number stays a number', () => {
   const row = ['=1+1', '@SUM(A1)', '-5 V', -5, { decimal: '30.00' }, 'a;=1', 'a\nb', false, null];
@@ -38,11 +43,19 @@ test("a PDF draws the world's main scripts", async () => {
 });
 
 test('a character that no font has is spelled out, not dropped', () => {
-  expect(asDrawn('a ᚠ')).toBe('a [U+16A0]');
+  expect(printable('a ᚠ')).toBe('a [U+16A0]');
 });
 
-test('right-to-left words are set from the right', () => {
-  expect(asDrawn('A מיסב כדורי B')).toBe('A כדורי מיסב B');
+test.for([
+  ['Hebrew', 'מיסב', 'כדורי', 'משאבה', 'ראשית'],
+  ['Arabic', 'محمل', 'كروي', 'مضخة', 'المياه'],
+])('%s is set from the right, and wraps from the top', async ([, a, b, c, d]) => {
+  expect(await wordsDrawn(`${a} ${b} ${c} ${d}`, 72)).toEqual([
+    [b, a],
+    [d, c],
+  ]);
+  expect(await wordsDrawn(`A ${a} ${b} B`, 200)).toEqual([['A', b, a, 'B']]);
+  expect(await wordsDrawn(`${a} (SKF 6309) 👍 ${b}`, 200)).toEqual([[b, '👍', '(SKF', '6309)', a]]);
 });
 
 test('a table row that is taller than a page is printed whole', async () => {

@@ -1,8 +1,8 @@
-import type { ContentColumns, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { Content, ContentColumns, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { Piscina } from 'piscina';
-import { ruledTable } from './pdf-blocks';
+import { contentWidth, ruledTable } from './pdf-blocks';
 import { fontFiles, fonts, mainFont } from './pdf-fonts';
-import { withFonts } from './pdf-text';
+import { typeset } from './pdf-typeset';
 
 /** It is sent to another thread, so it can hold no functions. */
 export interface PdfDefinition extends Omit<TDocumentDefinitions, 'header' | 'footer'> {
@@ -10,18 +10,18 @@ export interface PdfDefinition extends Omit<TDocumentDefinitions, 'header' | 'fo
   footer?: ContentColumns;
 }
 
-const jobFor = ({ footer, content, defaultStyle, ...page }: PdfDefinition) => ({
-  definition: {
-    ...page,
-    content: withFonts(content),
-    defaultStyle: { font: mainFont, ...defaultStyle },
-  },
-  footer: withFonts(footer),
-  fonts,
-  fontFiles,
-  ruledTable,
-});
-export type PdfJob = ReturnType<typeof jobFor>;
+async function jobFor({ footer, content, defaultStyle, ...page }: PdfDefinition) {
+  const style = { font: mainFont, fontSize: 12, bold: false, ...defaultStyle };
+  const box = { ...style, width: contentWidth };
+  return {
+    definition: { ...page, content: (await typeset(content, box)) as Content, defaultStyle: style },
+    footer: await typeset(footer, box),
+    fonts,
+    fontFiles,
+    ruledTable,
+  };
+}
+export type PdfJob = Awaited<ReturnType<typeof jobFor>>;
 
 // Laying out a long document can take seconds, which alarms must not wait for.
 const thread = new Piscina<PdfJob, Uint8Array>({
@@ -32,4 +32,4 @@ const thread = new Piscina<PdfJob, Uint8Array>({
 });
 
 export const render = async (definition: PdfDefinition) =>
-  Buffer.from(await thread.run(jobFor(definition)));
+  Buffer.from(await thread.run(await jobFor(definition)));

@@ -25,6 +25,18 @@ const otherFamilies = [
 const inter = (weight: string) =>
   require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
 
+const regularWeight = { wght: 400 };
+const opened = new Map<string, Font>();
+
+function fontIn(file: string) {
+  let font = opened.get(file);
+  if (font) return font;
+  font = readFont(readFileSync(file)) as Font;
+  if (font.variationAxes.wght) font = font.getVariation(regularWeight);
+  opened.set(file, font);
+  return font;
+}
+
 function face(name: string, file: string, unicodeRange: string) {
   const ranges = unicodeRange.split(',').map((range) =>
     range
@@ -38,7 +50,7 @@ function face(name: string, file: string, unicodeRange: string) {
     file,
     draws: (codePoint: number) =>
       ranges.some(([first = 0, last = first]) => first <= codePoint && codePoint <= last) &&
-      (characters ??= new Set((readFont(readFileSync(file)) as Font).characterSet)).has(codePoint),
+      (characters ??= new Set(fontIn(file).characterSet)).has(codePoint),
   };
 }
 
@@ -58,7 +70,7 @@ export const fontFiles = new Set([bold, ...faces.map(({ file }) => file)]);
 
 // The second member chooses the variation. PDFKit caches a font by that member when it is a name,
 // so "Regular" would give every slice the glyphs of the first.
-const atRegularWeight = (file: string) => [file, { wght: 400 }] as unknown as [string, string];
+const atRegularWeight = (file: string) => [file, regularWeight] as unknown as [string, string];
 
 export const fonts: TFontDictionary = {
   [mainFont]: { normal: regular, bold },
@@ -74,4 +86,12 @@ export const fonts: TFontDictionary = {
 export function fontFor(character: string): string | undefined {
   const codePoint = character.codePointAt(0) ?? 0;
   return faces.find(({ draws }) => draws(codePoint))?.name;
+}
+
+/** A run's width at a font size of 1. */
+export function emsOf({ text, font: name }: { text: string; font: string }, isBold: boolean) {
+  const font = fontIn(
+    slices.find((slice) => slice.name === name)?.file ?? (isBold ? bold : regular),
+  );
+  return font.layout(text).advanceWidth / font.unitsPerEm;
 }

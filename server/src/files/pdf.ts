@@ -1,7 +1,7 @@
 import { formatSiteTime } from '@icm/domain/time/site-time';
 import type { Content } from 'pdfmake/interfaces';
 import { FileAnswer } from '../http/route';
-import { pageMargin, pdfColors } from './pdf-blocks';
+import { contentWidth, pageMargin, pdfColors } from './pdf-blocks';
 import type { PdfDefinition } from './pdf-engine';
 
 /** A PDF with a layout of its own, such as a sheet of labels. Make it outside any transaction. */
@@ -40,8 +40,13 @@ export function pdfFile(name: string, frame: PdfFrame, content: Content[]) {
     content: [
       {
         columns: [
-          { text: kind.toUpperCase(), color: pdfColors.muted, characterSpacing: 0.8, width: '40%' },
-          { text: site.name, alignment: 'right', width: '60%' },
+          {
+            text: kind.toUpperCase(),
+            color: pdfColors.muted,
+            characterSpacing: 0.8,
+            width: 0.4 * contentWidth,
+          },
+          { text: site.name, alignment: 'right', width: 0.6 * contentWidth },
         ],
         bold: true,
       },
