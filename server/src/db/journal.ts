@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Collection, SiteRecord } from '@icm/domain/api/collection';
 import { versionMoved, type Signal } from '@icm/domain/sync/signals';
 import { sql } from 'kysely';
+import { asRows } from './batches';
 import { busChannel, busMessage } from './bus';
 import { changesBetween, valueOf } from './field-changes';
 import type { RecordChange } from './observer';
@@ -15,29 +16,29 @@ export interface Author {
   actedAt: string;
 }
 
-interface AuditEntry {
-  collection: string | null;
-  record_id: string | null;
-  record_name: unknown;
-  changes: FieldChanges;
-  overruled?: Record<string, unknown>;
-}
-
 const namingFields = ['name', 'title', 'display_name', 'device_id', 'number'];
 
+/** As JSON, without the columns that all the entries of a write share. */
 function auditEntry(
   collection: Collection | null,
   record: { id: string } | null,
   changes: FieldChanges,
-): AuditEntry {
-  const record_name = namingFields.map((field) => valueOf(record, field)).find(Boolean);
-  return {
-    collection: collection?.name ?? null,
-    record_id: record?.id ?? null,
-    record_name,
+  overruled?: Record<string, unknown>,
+) {
+  return JSON.stringify({
+    id: randomUUID(),
+    collection: collection?.name,
+    record_id: record?.id,
+    record_name: namingFields.map((field) => valueOf(record, field)).find(Boolean),
     changes,
-  };
+    overruled,
+  });
 }
+
+export const auditTextOf = (collection: Collection, changes: RecordChange<SiteRecord>[]) =>
+  changes
+    .map(({ before, after }) => auditEntry(collection, after, changesBetween(before, after)))
+    .join();
 
 /** Beyond this many new records at once, the audit log holds their count, not a copy of each. */
 const mostCreationsAudited = 20;
@@ -47,7 +48,7 @@ export class Journal {
   /** Fields of this write that lost to newer edits. */
   readonly overruled: string[] = [];
   private readonly touched = new Map<string, Set<string>>();
-  private readonly entries: AuditEntry[] = [];
+  private readonly entries: string[] = [];
   private readonly messages: string[] = [];
   private version?: number;
 
@@ -85,7 +86,7 @@ export class Journal {
     this.messages.push(busMessage(this.siteId, kind, data));
   }
 
-  record(collection: Collection, changes: RecordChange<SiteRecord>[]) {
+  record(collection: Collection, changes: RecordChange<SiteRecord>[], audit?: string) {
     this.touch(
       collection,
       changes.map(({ after }) => after.id),
@@ -94,9 +95,7 @@ export class Journal {
     if (changes.length > mostCreationsAudited && changes.every(({ before }) => !before)) {
       return this.audit(collection, null, { created: { from: null, to: changes.length } });
     }
-    for (const { before, after } of changes) {
-      this.audit(collection, after, changesBetween(before, after));
-    }
+    this.entries.push(audit ?? auditTextOf(collection, changes));
   }
 
   /**
@@ -125,7 +124,7 @@ export class Journal {
       }
     }
     if (Object.keys(overruled).length > 0) {
-      this.entries.push({ ...auditEntry(collection, current, {}), overruled });
+      this.entries.push(auditEntry(collection, current, {}, overruled));
     }
     return Object.fromEntries(winners) as Partial<Fields>;
   }
@@ -164,7 +163,7 @@ export class Journal {
       on conflict (site_id, collection, record_id) do update set version = excluded.version`);
   }
 
-  private writeAudit(entries: AuditEntry[]) {
+  private writeAudit(entries: string[]) {
     if (!this.author || entries.length === 0) return;
     const { userId, action, actedAt } = this.author;
     const common = {
@@ -174,9 +173,7 @@ export class Journal {
       user_id: userId,
       action,
     };
-    const rows = entries.map((entry) => ({ ...entry, ...common, id: randomUUID() }));
-    this.transaction.send(sql`
-      insert into audit_log
-      select * from jsonb_populate_recordset(null::audit_log, ${JSON.stringify(rows)}::jsonb)`);
+    const rows = asRows('audit_log', `[${entries.join()}]`, common);
+    this.transaction.send(sql`insert into audit_log select * from ${rows}`);
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Collection, SiteRecord } from '@icm/domain/api/collection';
-import { notFound } from '@icm/domain/problems/general';
 import { sql, type Kysely, type RawBuilder } from 'kysely';
+import { asRows, updatesOf, type Additions, type Updates } from './batches';
 import { changesBetween, definedFields } from './field-changes';
 import type { Journal } from './journal';
 import type { Observer, RecordChange } from './observer';
@@ -18,9 +18,6 @@ export type NewRecord<Row extends SiteRecord> = Omit<Row, keyof SiteRecord | Nul
   Partial<Row>;
 
 export type Patch<Row> = Partial<Row> & { id: string };
-
-const asRows = ({ name }: Collection, rows: object[]) =>
-  sql`jsonb_populate_recordset(null::${sql.table(name)}, ${JSON.stringify(rows)}::jsonb)`;
 
 /**
  * Writes one site's rows. Records of a collection go through `insert`, `update`, `edit` and
@@ -82,13 +79,28 @@ export class SiteWriter extends SiteReader {
       created_at: row.created_at ?? this.actedAt,
     }));
     const records = await this.query(sql<Row>`
-      insert into ${sql.table(collection.name)} select * from ${asRows(collection, rows)}
+      insert into ${sql.table(collection.name)} select * from ${asRows(collection.name, JSON.stringify(rows))}
       returning ${columnsOf(collection)}`);
     await this.announce(
       collection,
       records.map((after) => ({ before: null, after })),
     );
     return records;
+  }
+
+  /** Unlike `insertMany`, it reads nothing back. */
+  async insertBatch<Row extends SiteRecord>({ collection, records, json }: Additions<Row>) {
+    const { name } = collection;
+    const stamps = { site_id: this.id, created_at: this.actedAt, updated_at: this.now };
+    await this.query(
+      sql`insert into ${sql.table(name)} select * from ${asRows(name, json, stamps)}`,
+    );
+    const stamped = (row: Row) =>
+      Object.assign(row, stamps, { created_at: row.created_at || stamps.created_at });
+    await this.announce(
+      collection,
+      records.map((row) => ({ before: null, after: stamped(row) })),
+    );
   }
 
   /** Sets fields whatever was done to them since. For what a person typed, use `edit`. */
@@ -105,32 +117,26 @@ export class SiteWriter extends SiteReader {
       collection,
       patches.map(({ id }) => id),
     );
-    const states = new Map(stored.map((before) => [before.id, { before, after: { ...before } }]));
-    const records = patches.map((patch): Row => {
-      const state = states.get(patch.id);
-      if (!state) throw notFound(collection.noun);
-      return Object.assign(state.after, definedFields(collection, patch));
-    });
+    const updates = updatesOf(collection, stored, patches);
+    await this.updateBatch(updates);
+    return updates.records;
+  }
 
-    const columns = new Set(['updated_at']);
-    const changes = [...states.values()].filter(({ before, after }) => {
-      const fields = Object.keys(changesBetween(before, after));
-      fields.forEach((field) => columns.add(field));
-      return fields.length > 0;
-    });
-    if (changes.length === 0) return records;
-
-    const rows = changes.map(({ after }) => Object.assign(after, { updated_at: this.now }));
-    const assignments = [...columns].map(
-      (name) => sql`${sql.id(name)} = ${sql.id('patched', name)}`,
+  /** `audit` is the `auditTextOf` the changes, for a caller that has made it beforehand. */
+  async updateBatch<Row extends SiteRecord>(updates: Updates<Row>, audit?: string) {
+    const { collection, changes, columns, json } = updates;
+    if (changes.length === 0) return;
+    const { name } = collection;
+    const ids = changes.map(({ after }) => Object.assign(after, { updated_at: this.now }).id);
+    const assignments = columns.map(
+      (column) => sql`${sql.id(column)} = ${sql.id('patched', column)}`,
     );
     await this.query(sql`
-      update ${sql.table(collection.name)} set ${sql.join(assignments)}
-      from ${asRows(collection, rows)} as patched
-      where ${this.owns(collection.name)} and ${sql.id(collection.name, 'id')} = patched.id
-        and ${sql.id(collection.name, 'id')} = any(${rows.map(({ id }) => id)}::uuid[])`);
-    await this.announce(collection, changes);
-    return records;
+      update ${sql.table(name)} set updated_at = ${this.now}, ${sql.join(assignments)}
+      from ${asRows(name, json)} as patched
+      where ${this.owns(name)} and ${sql.id(name, 'id')} = patched.id
+        and ${sql.id(name, 'id')} = any(${ids}::uuid[])`);
+    await this.announce(collection, changes, audit);
   }
 
   /** Applies a person's edit field by field, leaving alone what someone changed more recently. */
@@ -159,8 +165,9 @@ export class SiteWriter extends SiteReader {
   private async announce<Row extends SiteRecord>(
     collection: Collection<Row>,
     changes: RecordChange<Row>[],
+    audit?: string,
   ) {
-    this.journal.record(collection, changes);
+    this.journal.record(collection, changes, audit);
     for (const observer of this.observers) {
       if (observer.collection.name === collection.name) await observer.react(this, changes);
     }
