@@ -52,6 +52,7 @@ test('a preview and a second import change nothing', async ({ plant: { planner }
 });
 
 test('a later file changes what it says, and a blank cell erases nothing', async ({
+  server,
   plant: { planner },
 }) => {
   await upload(planner, 'assets', register, mapped);
@@ -69,6 +70,10 @@ test('a later file changes what it says, and a blank cell erases nothing', async
     criticality: 4,
     attributes: { Maker: 'ABB', Model: 'M3BP' },
   });
+  const edits = "select * from audit_log where record_id = $1 and not changes ? 'tag'";
+  expect(await server.sql(edits, [M1.id])).toMatchObject([
+    { user_id: planner.id, record_name: 'Motor', changes: { parent_id: { to: F1.id } } },
+  ]);
 });
 
 test('one bad row refuses the file, and each fault has its row, column and cause', async ({

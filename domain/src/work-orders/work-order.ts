@@ -21,7 +21,7 @@ export const mostParts = 200;
 
 export const stepText = text(500).min(1);
 
-const stepSchema = z.object({
+export const stepSchema = z.object({
   id,
   text: stepText,
   done_at: instant.nullable(),
@@ -98,7 +98,9 @@ export const workOrders = collection({
 
 export const workNoteSchema = siteRecord.extend({
   work_order_id: id,
-  author_id: id,
+  /** An imported note is credited to no account. It has only the name that its file gave. */
+  author_id: id.nullable(),
+  author_name: optionalText(200),
   text: optionalText(6000),
   photo_ids: photoIds,
 });

@@ -54,9 +54,13 @@ export function OrderNotes({ order }: { order: WorkOrder }) {
     >
       {notes.length > 0 && (
         <RowCard>
-          {notes.map(({ id, author_id, created_at, text, photo_ids }) => (
+          {notes.map(({ id, author_id, author_name, created_at, text, photo_ids }) => (
             <Stack key={id} gap="xs" pad="lg">
-              <Hint>{`${nameOf(author_id)} · ${siteTime(created_at)}`}</Hint>
+              <Hint>
+                {[nameOf(author_id) ?? author_name, siteTime(created_at)]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Hint>
               {text !== null && <Text selectable>{text}</Text>}
               <PhotoStrip ids={photo_ids} />
             </Stack>

@@ -22,7 +22,9 @@ export function OrderSteps({ order }: { order: WorkOrder }) {
           <CheckBox
             key={step_id}
             label={text}
-            hint={done_at ? `${nameOf(done_by)} · ${siteTime(done_at)}` : undefined}
+            hint={
+              done_at ? [nameOf(done_by), siteTime(done_at)].filter(Boolean).join(' · ') : undefined
+            }
             value={done_at !== null}
             disabled={!isUnfinished(order) || !mayWorkOn(order, me)}
             onChange={(done) =>

@@ -89,7 +89,8 @@ create index on work_orders
 create table work_notes (
   ${recordColumns},
   work_order_id uuid not null,
-  author_id uuid not null,
+  author_id uuid,
+  author_name text,
   text text,
   photo_ids uuid[] not null,
   ${reference('work_order_id', 'work_orders')}

@@ -46,6 +46,7 @@ const timeOr = (onDate?: (date: string, timezone: string) => string) =>
 
 export const time = timeOr();
 export const deadline = timeOr(dueOn);
+export const calendarDate = timeOr((date) => date);
 
 export const linesIn = (cell: Cell) =>
   textOf(cell)

@@ -41,3 +41,9 @@ export async function inTurns<Item>(items: Iterable<Item>, work: (item: Item) =>
     work(item);
   }
 }
+
+export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item: Item) => Result) {
+  const results: Result[] = [];
+  await inTurns(items, (item) => results.push(map(item)));
+  return results;
+}

@@ -8,6 +8,8 @@ import type { Job } from './job';
 export interface Heading {
   label?: string;
   isRequired?: boolean;
+  /** Only exports have it, so a person is not asked for its column. */
+  isFromExport?: boolean;
   /** Other names of the field in this API. */
   also?: string;
   /** What other systems call it, likeliest first. These are only suggested. */
@@ -105,7 +107,10 @@ export function confirmMapping(
   headings: Headings,
   mapping: Mapping,
 ) {
-  layout.mapping = Object.entries(headings).map(([field, heading]) => ({
+  const offered = Object.entries(headings).filter(
+    ([field, { isFromExport }]) => !isFromExport || mapping.has(field) || `map.${field}` in options,
+  );
+  layout.mapping = offered.map(([field, heading]) => ({
     field,
     label: labelOf(field, heading),
     required: heading.isRequired ?? false,

@@ -8,17 +8,17 @@ import { CellError } from '../../tables/rows';
 import { Directory, liveRecords } from './directory';
 import { exampleOf } from './examples';
 import { Findings } from './findings';
-import { inTurns, type Job, type Pass } from './job';
+import { inTurns, mapInTurns, type Job, type Pass } from './job';
 import { matchRecords } from './matching';
-import type { Draft, EachDraft, RecordKind } from './record-kind';
+import type { Draft, EachDraft, NewRecords, RecordKind } from './record-kind';
+import { missingRecords } from './references';
 import { draftOf, type Sheet } from './sheet';
 
 /** What a file would do to the site as it was at `version`. */
 export interface Plan {
   version: number;
-  directory: Directory;
-  additions: SiteRecord[];
-  edits: { row: number; patch: { id: string } }[];
+  additions: NewRecords[];
+  edits: { row: number; existing: SiteRecord; patch: { id: string } }[];
   report: ImportReport;
 }
 
@@ -91,8 +91,7 @@ export async function planImport(
     );
   }
 
-  const drafts: Draft[] = [];
-  await inTurns(sheet.rows, (row) => drafts.push(draftOf(row, sheet, pass)));
+  const drafts = await mapInTurns(sheet.rows, (row) => draftOf(row, sheet, pass));
   const each: EachDraft<SiteRecord> = (step, field) =>
     inTurns(drafts, (draft) => {
       draft.isRefused ||= !findings.attempt(
@@ -110,7 +109,8 @@ export async function planImport(
   await matchRecords(kind, each, stored);
   await kind.reconcile?.(each, pass, { stored, drafts });
 
-  const plan: Pick<Plan, 'additions' | 'edits'> = { additions: [], edits: [] };
+  const inputs: SiteRecord[] = [];
+  const edits: Plan['edits'] = [];
   const examples: Example[] = [];
   let unchanged = 0;
   await each((draft) => {
@@ -127,15 +127,21 @@ export async function planImport(
     const changes = existing ? changesIn(record, draft) : record;
     if (Object.keys(changes).length === 0) return (unchanged += 1);
     const isShown = existing
-      ? plan.edits.push({ row, patch: { ...changes, id: existing.id } }) <= mostExamples.edits
-      : plan.additions.push(record) <= mostExamples.additions;
+      ? edits.push({ row, existing, patch: { ...changes, id: existing.id } }) <= mostExamples.edits
+      : inputs.push(record) <= mostExamples.additions;
     return (
       isShown &&
       examples.push(exampleOf(kind, draft, { ...(existing ?? record), ...changes }, directory))
     );
   });
 
-  const counts = { created: plan.additions.length, updated: plan.edits.length, unchanged };
-  const report = findings.report({ ...counts, examples });
-  return { ...plan, directory, report, version: await versionFor(site, kind) };
+  const own = await kind.recordsFor?.(inputs, pass, site);
+  return {
+    version: await versionFor(site, kind),
+    additions: missingRecords(directory).concat(
+      own ?? { collection: kind.collection, records: inputs },
+    ),
+    edits,
+    report: findings.report({ created: inputs.length, updated: edits.length, unchanged, examples }),
+  };
 }

@@ -1,8 +1,9 @@
 import type { Collection, SiteRecord } from '@icm/domain/api/collection';
 import { id } from '@icm/domain/api/fields';
+import type { RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import type { SiteReader } from '../../db/site-reader';
-import type { SiteWriter } from '../../db/site-writer';
+import type { NewRecord } from '../../db/site-writer';
 import type { CsvCell } from '../../files/csv';
 import { CellError, quoted } from '../../tables/rows';
 import type { Directory } from './directory';
@@ -33,6 +34,16 @@ export type EachDraft<Row> = (
   field?: string,
 ) => Promise<void>;
 
+export interface NewRecords {
+  collection: Collection;
+  records: Partial<SiteRecord>[];
+}
+
+export const newRecords = <Row extends SiteRecord>(
+  collection: Collection<Row>,
+  records: NoInfer<NewRecord<Row>>[],
+): NewRecords => ({ collection, records });
+
 /** All that import and export need to know of one kind of record. */
 export interface RecordKind<Row extends SiteRecord = SiteRecord, Input = unknown> {
   collection: Collection<Row>;
@@ -59,7 +70,10 @@ export interface RecordKind<Row extends SiteRecord = SiteRecord, Input = unknown
     pass: Pass,
     all: { stored: Row[]; drafts: Draft<Row>[] },
   ): Promise<void>;
-  insert?(site: SiteWriter, inputs: Input[]): Promise<unknown>;
+  /** What to store for the new rows. By default, their inputs as they are. */
+  recordsFor?(inputs: Input[], pass: Pass, site: SiteReader): Promise<NewRecords[]>;
+  /** What an export reads, where that is more than the collection's columns. */
+  exportedColumns?: RawBuilder<unknown>;
   /** Values of fields that are not stored as they are written. */
   derived?(record: Row, directory: Directory): object;
 }
@@ -70,6 +84,7 @@ const isId = (text: unknown) => id.safeParse(text).success;
 const idField: Field = {
   label: 'ID from an export',
   fits: isId,
+  isFromExport: true,
   codec: {
     read(cell) {
       if (isId(cell)) return id.parse(cell);
@@ -97,3 +112,6 @@ export function cellsOf(kind: RecordKind, record: SiteRecord, directory: Directo
 
 export const exportedFields = ({ fields }: RecordKind) =>
   Object.entries(fields).filter(([, field]) => !field.isImportOnly);
+
+export const templateHeader = (kind: RecordKind) =>
+  exportedFields(kind).flatMap(([name, field]) => (field.isFromExport ? [] : name));

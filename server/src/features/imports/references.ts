@@ -2,12 +2,11 @@ import { assetFields, assets } from '@icm/domain/assets/asset';
 import type { PartUse } from '@icm/domain/parts/part';
 import { points } from '@icm/domain/points/point';
 import type { z } from 'zod';
-import type { SiteWriter } from '../../db/site-writer';
 import { CellError, quoted, textOf, type Cell } from '../../tables/rows';
 import { nameKey, nextId, type Directory } from './directory';
 import { linesIn, type Codec, type Field } from './field';
 import type { Pass } from './job';
-import type { Draft } from './record-kind';
+import { newRecords, type Draft } from './record-kind';
 
 export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const { data, error } = schema.safeParse(value);
@@ -32,13 +31,13 @@ export function assetIn(cell: Cell, pass: Pass): string {
   return pass.directory.assets.find(name)?.id ?? missingAsset(name, pass);
 }
 
-export async function addMissing(site: SiteWriter, { newAssets, newPoints }: Directory) {
-  await site.insertMany(
+export const missingRecords = ({ newAssets, newPoints }: Directory) => [
+  newRecords(
     assets,
     newAssets.map((asset) => ({ ...asset, attributes: {} })),
-  );
-  await site.insertMany(points, newPoints);
-}
+  ),
+  newRecords(points, newPoints),
+];
 
 export const tagOf = (id: string, directory: Directory) => directory.assets.get(id)?.tag;
 

@@ -1,44 +1,31 @@
 import type { RowError } from '@icm/domain/imports/report';
 import { chunksOf } from '@icm/domain/lists/chunks';
 import { fileRefused, rowError } from '@icm/domain/problems/imports';
-import { Problem } from '@icm/domain/problems/problem';
 import type { SiteAccess } from '../../db/database';
-import type { SiteWriter } from '../../db/site-writer';
 import { mostErrors } from './findings';
 import { placeIn, type Plan } from './plan';
 import type { RecordKind } from './record-kind';
 import type { Sheet } from './sheet';
+import { isObjection } from './writes';
 
 const editsPerTrial = 100;
 
-/** Makes the edits, and gives the objection if another feature's rule refuses one of them. */
-export async function tryEdits(site: SiteWriter, { collection }: RecordKind, edits: Plan['edits']) {
-  try {
-    await site.updateMany(
-      collection,
-      edits.map(({ patch }) => patch),
-    );
-    return undefined;
-  } catch (error) {
-    if (error instanceof Problem) return error;
-    throw error;
-  }
-}
-
 /** Thrown to roll a trial back. */
-class TrialOver extends Error {
-  constructor(readonly objection?: Problem) {
-    super();
-  }
-}
+class TrialPassed extends Error {}
 
-const objectionTo = (access: SiteAccess, kind: RecordKind, edits: Plan['edits']) =>
+/** The objection, if another feature's rule refuses one of these edits. */
+const objectionTo = (access: SiteAccess, { collection }: RecordKind, edits: Plan['edits']) =>
   access
     .write(async (site) => {
-      throw new TrialOver(await tryEdits(site, kind, edits));
+      await site.updateMany(
+        collection,
+        edits.map(({ patch }) => patch),
+      );
+      throw new TrialPassed();
     })
     .catch((error: unknown) => {
-      if (error instanceof TrialOver) return error.objection;
+      if (error instanceof TrialPassed) return undefined;
+      if (isObjection(error)) return error;
       throw error;
     });
 

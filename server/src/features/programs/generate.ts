@@ -9,9 +9,7 @@ import type { WorkOrder } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
 import type { SiteAccess } from '../../db/database';
 import type { SiteReader } from '../../db/site-reader';
-import type { SiteWriter } from '../../db/site-writer';
-import { insertWorkOrders } from '../work-orders/insert-orders';
-import { notifyAssignees } from '../work-orders/notify-assignees';
+import { issueOrders } from '../work-orders/issue-orders';
 import { isUnfinishedSql } from '../work-orders/queries';
 
 /** So that an import of many overdue programs never holds the site's lock for long. */
@@ -64,18 +62,10 @@ async function draftsDue(site: SiteReader, among = sql`true`) {
     if (!date) return [];
     // Run hours do not say when they were reached, so deferred work would start afresh as not overdue.
     const [due, putOff] = [dueOn(date, timezone), program.put_off_due_at];
-    return draftFor(
-      program,
-      idFrom(program.id, program.made),
-      putOff && putOff < due ? putOff : due,
-    );
+    // The site is a seed, because an import brings the orders that the program made on another.
+    const id = idFrom(site.id, program.id, program.made);
+    return draftFor(program, id, putOff && putOff < due ? putOff : due);
   });
-}
-
-export async function issue(site: SiteWriter, drafts: WorkOrderDraft[]) {
-  const orders = await insertWorkOrders(site, drafts);
-  await notifyAssignees(site, orders);
-  return orders;
 }
 
 export async function generateDueOrders(access: SiteAccess) {
@@ -83,7 +73,10 @@ export async function generateDueOrders(access: SiteAccess) {
   const orders: WorkOrder[] = [];
   for (const ids of chunksOf(waiting, ordersPerWrite)) {
     const batch = sql`programs.id = any(${ids}::uuid[])`;
-    orders.push(...(await access.write(async (site) => issue(site, await draftsDue(site, batch)))));
+    const made = await access.write(async (site) =>
+      issueOrders(site, await draftsDue(site, batch)),
+    );
+    orders.push(...made);
   }
   return orders;
 }

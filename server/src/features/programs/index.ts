@@ -7,10 +7,11 @@ import {
   deleteProgram,
   generateOrders,
   planProgramOrder,
+  programWithDefaults,
   updateProgram,
   type NewProgram,
 } from '@icm/domain/programs/commands';
-import { intervalError, programs, type Program } from '@icm/domain/programs/program';
+import { intervalError, programs } from '@icm/domain/programs/program';
 import { counted } from '@icm/domain/text/count';
 import type { WorkOrder } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
@@ -21,8 +22,8 @@ import { source } from '../../sync/source';
 import { checkParts } from '../parts/queries';
 import { readMeters } from '../run-hours/read-meters';
 import { checkAssignee } from '../users/membership';
-import { draftFor, generateDueOrders, issue } from './generate';
-import { insertPrograms } from './insert-programs';
+import { issueOrders } from '../work-orders/issue-orders';
+import { draftFor, generateDueOrders } from './generate';
 import { programObservers } from './observers';
 
 const runningOn = (site: SiteReader, { assetId }: Equipment) =>
@@ -59,7 +60,8 @@ export const programsFeature: FeatureFactory = () => ({
   routes: [
     onCommand(createProgram, async (site, input) => {
       await checkPlan(site, input);
-      return (await insertPrograms(site, [input]))[0] as Program;
+      const { run_hours } = await site.getLive(assets, input.asset_id, 'asset_id');
+      return site.insert(programs, programWithDefaults(input, site.actedAt, run_hours));
     }),
 
     onCommand(updateProgram, async (site, edit) => {
@@ -79,7 +81,7 @@ export const programsFeature: FeatureFactory = () => ({
       await site.getLive(assets, program.asset_id);
       await checkAssignee(site, plan.assignee_id);
       const draft = { ...draftFor(program, work_order_id ?? randomUUID(), due_at), ...plan };
-      return (await issue(site, [{ ...draft, created_by: user.id }]))[0] as WorkOrder;
+      return (await issueOrders(site, [{ ...draft, created_by: user.id }]))[0] as WorkOrder;
     }),
 
     onMemberCall(generateOrders, async ({ site, commit }) => {

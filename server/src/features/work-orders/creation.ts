@@ -15,8 +15,7 @@ import type { SiteWriter } from '../../db/site-writer';
 import { onCommand } from '../../http/handlers';
 import { checkParts } from '../parts/queries';
 import { checkAssignee } from '../users/membership';
-import { insertWorkOrders } from './insert-orders';
-import { notifyAssignees } from './notify-assignees';
+import { issueOrders } from './issue-orders';
 import { unfinishedOrders } from './queries';
 
 async function raise(site: SiteWriter, draft: WorkOrderDraft, user: Member) {
@@ -26,8 +25,7 @@ async function raise(site: SiteWriter, draft: WorkOrderDraft, user: Member) {
   await checkParts(site, draft.parts);
 
   const is_request = !isPlanner || draft.is_request;
-  const orders = await insertWorkOrders(site, [{ ...draft, is_request, created_by: user.id }]);
-  await notifyAssignees(site, orders);
+  const orders = await issueOrders(site, [{ ...draft, is_request, created_by: user.id }]);
   return orders[0] as WorkOrder;
 }
 

@@ -132,9 +132,9 @@ function outcome({ order, nameOf, when }: Card): PdfContent {
 }
 
 const notes = (card: Card) =>
-  card.notes.map(({ author_id, created_at, text }) => ({
+  card.notes.map(({ author_id, author_name, created_at, text }) => ({
     stack: [
-      pdfHint(`${card.nameOf(author_id)}, ${card.when(created_at)}`),
+      pdfHint(listed(card.nameOf(author_id) ?? author_name, card.when(created_at))),
       text ?? 'Added photos.',
     ],
     marginBottom: 6,

@@ -10,7 +10,8 @@ import { Directory } from '../directory';
 import { Findings } from '../findings';
 import type { Job, Pass } from '../job';
 import { openJobTable } from '../mapping';
-import { addMissing } from '../references';
+import { missingRecords } from '../references';
+import { insertionsFor, writeAll } from '../writes';
 import { loadsOf, type Load } from './loads';
 import { scan, Tally } from './scan';
 import { readingHeadings, shapeOf } from './shapes';
@@ -52,7 +53,8 @@ export async function importReadings(job: Job, timezone: string): Promise<Import
   if (options.dry_run) return preview;
 
   const author = { userId: call.user.id, action: importFile.readings.name, actedAt: pass.now };
-  await call.site.write((site) => addMissing(site, pass.directory), author);
+  const missing = await insertionsFor(missingRecords(pass.directory));
+  if (missing.length > 0) await call.site.write((site) => writeAll(site, missing), author);
 
   const stored = new Tally();
   let created = 0;

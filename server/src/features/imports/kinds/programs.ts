@@ -1,11 +1,11 @@
 import type { Collection } from '@icm/domain/api/collection';
 import { lastDoneInFuture } from '@icm/domain/problems/work';
-import { newProgramSchema } from '@icm/domain/programs/commands';
-import { programs, type Program } from '@icm/domain/programs/program';
+import { newProgramSchema, programWithDefaults } from '@icm/domain/programs/commands';
+import { programs, programSchema, type Program } from '@icm/domain/programs/program';
 import { CellError } from '../../../tables/rows';
-import { insertPrograms } from '../../programs/insert-programs';
-import { choice, number, time, yesOrNo } from '../field';
-import { recordKind } from '../record-kind';
+import { calendarDate, choice, number, time, yesOrNo } from '../field';
+import { mapInTurns } from '../job';
+import { newRecords, recordKind } from '../record-kind';
 import { checkStaysOnAsset } from '../references';
 import { work, workDetails, workNames } from './work-fields';
 
@@ -30,7 +30,7 @@ const unit = choice(
 export const programKind = recordKind({
   ...work,
   collection: withFrequency,
-  schema: newProgramSchema,
+  schema: newProgramSchema.safeExtend(programSchema.pick({ deferred_until: true }).partial().shape),
   fields: {
     ...workNames,
     interval_days: { codec: number, label: 'Interval in days', like: 'days, every days' },
@@ -54,6 +54,7 @@ export const programKind = recordKind({
     last_done_hours: { codec: number, label: 'Run hours when last done' },
     paused: { codec: yesOrNo },
     ...workDetails,
+    deferred_until: { codec: calendarDate, isFromExport: true },
   },
   identities: [
     { field: 'title', of: ({ title, asset_id }) => [title, asset_id], shared: 'freely' },
@@ -77,5 +78,10 @@ export const programKind = recordKind({
       if (frequency_unit === 'hours') values.interval_hours ??= frequency;
       else if (frequency_unit) values.interval_days ??= (frequency ?? 1) * daysIn[frequency_unit];
     }),
-  insert: insertPrograms,
+  async recordsFor(inputs, { now, directory }) {
+    const records = await mapInTurns(inputs, (input) =>
+      programWithDefaults(input, now, directory.assets.get(input.asset_id)?.run_hours ?? null),
+    );
+    return [newRecords(programs, records)];
+  },
 });

@@ -1,24 +1,30 @@
-import { randomUUID } from 'node:crypto';
+import type { Collection } from '@icm/domain/api/collection';
 import { failureModeNames } from '@icm/domain/work-orders/failure-modes';
-import { listFields, storedLists } from '@icm/domain/work-orders/lists';
-import { isUnfinished } from '@icm/domain/work-orders/rules';
+import { finishedAt, isUnfinished } from '@icm/domain/work-orders/rules';
 import { workKindNames, workStatusNames } from '@icm/domain/work-orders/wording';
-import {
-  stepText,
-  mostSteps,
-  workOrders,
-  workOrderSchema,
-  type WorkOrder,
-} from '@icm/domain/work-orders/work-order';
+import { workOrders, type WorkOrder } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
 import { v5 as uuidFrom } from 'uuid';
-import { z } from 'zod';
+import { columnsOf } from '../../../db/site-reader';
 import { CellError } from '../../../tables/rows';
-import { insertWorkOrders } from '../../work-orders/insert-orders';
 import { nameKey } from '../directory';
-import { choice, deadline, number, text, time } from '../field';
+import { calendarDate, choice, deadline, number, text, time, yesOrNo } from '../field';
 import { recordKind, type Draft, type EachDraft } from '../record-kind';
+import { newOrderSchema, ordersWithNotes } from './new-orders';
+import { noteLines, orderNumber, stepLines, type WrittenNote } from './order-cells';
 import { work, workDetails, workNames } from './work-fields';
+
+/** A file has an order's notes in its row. */
+const withNotes: Collection<WorkOrder & { work_notes?: WrittenNote[] }> = workOrders;
+
+const notesOfOrder = sql`
+  select json_agg(note) from (
+    select work_notes.created_at, coalesce(display_name, author_name) as author_name, text
+    from work_notes left join users on users.site_id = work_notes.site_id and users.id = author_id
+    where work_notes.site_id = work_orders.site_id and work_order_id = work_orders.id
+      and text is not null
+    order by work_notes.created_at, work_notes.id
+  ) note`;
 
 const status = choice(workStatusNames, {
   open: 'new, requested, approved, planned, scheduled, on hold, wappr, appr, wsch, wmatl, crtd, rel',
@@ -32,12 +38,6 @@ const kind = choice(workKindNames, {
   preventive:
     'preventative, preventive maintenance, planned, predictive, inspection, pm, pdm, pm02',
 });
-
-const historySchema = workOrderSchema
-  .omit({ number: true })
-  .extend({ steps: z.array(stepText).max(mostSteps), parts: listFields.shape.parts })
-  .partial()
-  .extend(workOrderSchema.pick({ asset_id: true, title: true }).shape);
 
 const rowNamespace = '6f0c2b1e-53d4-4a8e-9b57-1c7e0d9a4f32';
 
@@ -67,33 +67,43 @@ const wasHandledInApp = (order: WorkOrder) =>
     order.reopened_at,
   ].some(Boolean);
 
+const progressFields = [
+  'status',
+  'accepted_at',
+  'started_at',
+  'closed_at',
+  'cancel_reason',
+  'deferred_until',
+  'reopened_at',
+] as const;
+
 /** Makes the status, the assignee and the times of an order agree, as the commands keep them. */
 function settleStatus({ values, existing }: Draft<WorkOrder>, now: string) {
   const order = { status: 'done' as const, ...existing, ...values };
-  const finishedAt =
+  const ended =
     order.closed_at ?? order.cancelled_at ?? order.created_at ?? order.failed_at ?? order.due_at;
   if (!isUnfinished(order)) {
     const field = values.closed_at ? 'closed_at' : 'date';
-    if (!finishedAt)
-      throw new CellError('Give the date of this work, or the status "open".', field);
-    if (finishedAt > now)
+    if (!ended) throw new CellError('Give the date of this work, or the status "open".', field);
+    if (ended > now)
       throw new CellError(
         'Finished work cannot have a date in the future. Give it the status "open".',
         field,
       );
-    values.created_at ??= finishedAt;
+    values.created_at ??= ended;
   }
   const isWaiting = order.status === 'open' || order.status === 'assigned';
   values.status = isWaiting ? (order.assignee_id ? 'assigned' : 'open') : order.status;
-  values.closed_at = order.status === 'done' ? finishedAt : null;
-  values.cancelled_at = order.status === 'cancelled' ? finishedAt : null;
+  values.closed_at = order.status === 'done' ? ended : null;
+  values.cancelled_at = order.status === 'cancelled' ? ended : null;
 }
 
 export const workOrderKind = recordKind({
   ...work,
-  collection: workOrders,
-  schema: historySchema,
+  collection: withNotes,
+  schema: newOrderSchema,
   fields: {
+    our_number: { codec: orderNumber, key: 'number', label: 'Number', isFromExport: true },
     ...workNames,
     date: {
       codec: time,
@@ -123,12 +133,20 @@ export const workOrderKind = recordKind({
       like: 'total cost, actual cost, acttotalcost, work order total actual cost',
     },
     ...workDetails,
+    steps: { ...workDetails.steps, codec: stepLines },
+    work_notes: { codec: noteLines, label: 'Notes', like: 'work log, log' },
     external_id: {
       codec: text,
       label: 'Number in the old system',
       also: 'id',
       like: 'wonum, wo number, wo no, wo, work order, work order number, work order id, order, order number, number',
     },
+    program_id: { codec: text, label: 'Program', isFromExport: true },
+    is_request: { codec: yesOrNo, label: 'Reported as a problem', isFromExport: true },
+    accepted_at: { codec: time, label: 'Accepted', isFromExport: true },
+    started_at: { codec: time, label: 'Started', isFromExport: true },
+    reopened_at: { codec: time, label: 'Reopened', isFromExport: true },
+    deferred_until: { codec: calendarDate, isFromExport: true },
   },
   identities: [
     { field: 'external_id', of: ({ external_id }) => [external_id], shared: 'with ids' },
@@ -156,27 +174,21 @@ export const workOrderKind = recordKind({
     each((draft) => {
       const { values, existing } = draft;
       if (existing && wasHandledInApp(existing)) {
-        Object.assign(values, { status: existing.status, closed_at: existing.closed_at });
+        for (const field of progressFields) Object.assign(values, { [field]: existing[field] });
       }
       settleStatus(draft, now);
       if (!existing) return;
       // Ticks and stock hang on an order's lists, so a file sets them only when it adds the order.
       Object.assign(values, {
         created_at: existing.created_at,
+        number: existing.number,
+        program_id: existing.program_id,
+        work_notes: undefined,
         steps: undefined,
         parts: undefined,
       });
     }),
-  insert: (site, inputs) =>
-    insertWorkOrders(
-      site,
-      inputs.map(({ steps, parts, ...order }) => ({
-        ...order,
-        ...storedLists({ steps: steps?.map((line) => ({ text: line })), parts }, [], randomUUID),
-      })),
-    ),
-  derived: ({ steps, closed_at, cancelled_at }) => ({
-    steps: steps.map((step) => step.text),
-    closed_at: closed_at ?? cancelled_at,
-  }),
+  recordsFor: ordersWithNotes,
+  exportedColumns: sql`${columnsOf(workOrders)}, (${notesOfOrder}) as work_notes`,
+  derived: (order) => ({ closed_at: finishedAt(order) }),
 });
