@@ -54,6 +54,7 @@ test('a planner drafts a purchase order on a phone and shares its CSV', async ({
   await pick(page, 'Currency', 'USD');
   await fill(page, { 'Quantity 1': 2 });
   await see(page, 'Total 30.00 USD');
+  await expect(textBox(page, 'Unit price 2')).toHaveValue('5.00');
   await press(page, 'Save');
 
   await see(page, 'PO-0001');
@@ -66,6 +67,7 @@ test('a planner drafts a purchase order on a phone and shares its CSV', async ({
 
   await goOffline(page);
   await press(page, 'Edit');
+  await expect(textBox(page, 'Unit price 1')).toHaveValue('12.50');
   await fill(page, { 'Quantity 2': 3 });
   await press(page, 'Save');
   await see(page, 'It can be exported once it has synced.');

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatExactly } from '../numbers/format-number';
 import { exponentOf } from './currency';
 import { thousandthsOf } from './quantity';
 
@@ -36,6 +37,12 @@ export const formatMoney = (minor: number, currency: string) =>
   `${formatAmount(minor, currency)} ${currency}`;
 
 export const toMajorUnits = (minor: number, currency: string) => Number(decimalOf(minor, currency));
+
+/** An amount as it is typed: "216.50". Decimals beyond the currency's are kept, for the error to show. */
+export function writeAmount(amount: number, currency: string): string {
+  const minor = minorUnits.safeParse(toMinorUnits(amount, currency));
+  return minor.success ? decimalOf(minor.data, currency) : formatExactly(amount);
+}
 
 /** NaN, which no schema accepts, for an amount with more decimals than its currency has. */
 export function toMinorUnits(amount: number, currency: string): number {

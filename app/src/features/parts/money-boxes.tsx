@@ -1,5 +1,5 @@
 import { currencies, exponentOf } from '@icm/domain/money/currency';
-import { toMajorUnits, toMinorUnits } from '@icm/domain/money/money';
+import { toMajorUnits, toMinorUnits, writeAmount } from '@icm/domain/money/money';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { asField } from '../../forms/fields';
 import type { InputProps } from '../../ui/inputs/labelled';
@@ -34,6 +34,7 @@ function MoneyBox({
       {...rest}
       keyboardType="decimal-pad"
       value={shown.amount}
+      format={(amount) => writeAmount(amount, currency)}
       onChange={change}
       error={isTooFine ? `${currency} has ${exponentOf(currency) || 'no'} decimals.` : error}
     />

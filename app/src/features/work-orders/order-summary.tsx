@@ -95,7 +95,7 @@ export function OrderOutcome({ order }: { order: WorkOrder }) {
             ['Downtime', order.downtime_min !== null && formatMinutes(order.downtime_min)],
             ['Failed', when(order.failed_at)],
             ['Failure mode', order.failure_mode && describeFailureMode(order.failure_mode)],
-            ['Cost', order.cost],
+            ['Cost', order.cost?.toLocaleString('en', { minimumFractionDigits: 2 })],
             ['Number in the earlier system', order.external_id],
           ]}
         />
