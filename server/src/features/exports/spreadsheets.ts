@@ -11,7 +11,13 @@ import { Directory, liveRecords } from '../imports/directory';
 import { readingHeadings } from '../imports/history/shapes';
 import { recordKinds } from '../imports/kinds/index';
 import { headingTestFor } from '../imports/mapping';
-import { cellsOf, exportedFields, sparePrefix, type RecordKind } from '../imports/record-kind';
+import {
+  cellsOf,
+  exportedFields,
+  sparePrefix,
+  templateHeader,
+  type RecordKind,
+} from '../imports/record-kind';
 import { tagOf } from '../imports/references';
 import { readingPages } from '../readings/list';
 import { pagesOf, type Listing } from './pages';
@@ -19,13 +25,13 @@ import { pagesOf, type Listing } from './pages';
 const readingsHeader = Object.keys(readingHeadings);
 
 /** The records that an import could take back: live ones, of live assets. */
-function listingOf({ collection }: RecordKind, siteId: string): Listing {
+function listingOf({ collection, exportedColumns }: RecordKind, siteId: string): Listing {
   const { name, fields, keepsDeleted } = collection;
   const isLive = keepsDeleted ? sql`deleted_at is null` : sql`true`;
   const liveAssets = sql`select id from assets where site_id = ${siteId} and deleted_at is null`;
   return {
     table: name,
-    columns: columnsOf(collection),
+    columns: exportedColumns ?? columnsOf(collection),
     orderedBy: fields.includes('number') ? ['number'] : ['created_at', 'id'],
     where: fields.includes('asset_id') ? sql`${isLive} and asset_id in (${liveAssets})` : isLive,
   };
@@ -112,7 +118,7 @@ export function templateOf(kind: ImportKind) {
       ['2025-03-14 08:00', 'P101', 'Bearing temperature', 48.2, '°C'],
     ]);
   }
-  const header = exportedFields(recordKinds[kind]).flatMap(([name]) => (name === 'id' ? [] : name));
+  const header = templateHeader(recordKinds[kind]);
   const rows = recordKinds[kind].examples.map((example) => header.map((name) => example[name]));
   return csvFile(fileName, header, rows);
 }
