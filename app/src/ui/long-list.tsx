@@ -1,4 +1,4 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useState, type Ref } from 'react';
 import { FlatList, Platform } from 'react-native';
 import { Button } from './button';
 import { Divider } from './card';
@@ -6,6 +6,7 @@ import { Divider } from './card';
 type Props<Item> = Omit<FlatList<Item>['props'], 'data' | 'onEndReached'> & {
   data: readonly Item[];
   onEndReached?: () => void;
+  ref?: Ref<FlatList<Item>>;
 };
 
 /** True where the whole screen scrolls, filters and all, for lack of room to hold any of it still. */
