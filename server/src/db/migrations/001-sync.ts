@@ -1,4 +1,4 @@
-import { siteColumn } from './columns';
+import { siteColumn, uncheckedSiteColumn } from './columns';
 
 export default `
 create table site_directory (site_id uuid primary key);
@@ -19,7 +19,7 @@ create table collection_versions (
 
 -- One row per record, at the version that last changed or removed it.
 create table changes (
-  ${siteColumn},
+  ${uncheckedSiteColumn},
   collection text collate "C" not null,
   record_id uuid not null,
   version bigint not null,
@@ -48,7 +48,7 @@ create table receipts (
 );
 
 create table audit_log (
-  ${siteColumn},
+  ${uncheckedSiteColumn},
   id uuid not null,
   at timestamptz not null,
   acted_at timestamptz not null,
