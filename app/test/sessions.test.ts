@@ -55,12 +55,33 @@ describe('unsent work', () => {
     await phone.goOnline();
     await expect
       .poll(() => phone.device.state)
-      .toMatchObject({ session: null, ended: { unsent: 1 } });
+      .toMatchObject({ session: null, ended: { unsent: 1 }, absentees: [{ hasUnsent: true }] });
 
     await phone.signIn(plant.admin);
     expect([phone.outbox, phone.records(assets)]).toEqual([[], []]);
     await phone.signIn(plant.planner);
     expect(await authorsOf(server, pump)).toEqual([{ user_id: plant.planner.id, acted_at }]);
+  });
+
+  test('whose answer was lost a year ago is not applied twice', async ({ server, plant }) => {
+    const asset = await plant.addAsset();
+    const phone = await startPhone(server, plant.planner);
+    phone.network = networks.losingReplies;
+    await phone.queue(updateAsset, { id: asset.id, name: 'Renamed once' });
+    await phone.sync();
+    phone.goOffline();
+    expect(await server.tablesContaining('Renamed once')).not.toContain('receipts');
+
+    server.skip(365 * day);
+    await server.sweep('upkeep');
+    phone.network = networks.working;
+    await phone.signIn(plant.planner);
+    expect(phone.outbox).toEqual([]);
+    const edits = await server.sql(
+      "select from audit_log where site_id = $1 and action = 'assets.update'",
+      [plant.site.id],
+    );
+    expect(edits).toHaveLength(1);
   });
 
   test('is sent after an offline sign-out, and then the token is ended', async ({
@@ -137,6 +158,46 @@ describe('after the server is restored from a backup', () => {
     expect(await plant.admin.list('/api/points')).toMatchObject([{ asset_id: lost.id }]);
     expect(await authorsOf(server, kept)).toHaveLength(1);
     expect([first.outbox, second.outbox]).toEqual([[], []]);
+  });
+
+  test('the work of someone who has stepped away from the device goes again by itself', async ({
+    server,
+    plant,
+  }) => {
+    const phone = await startPhone(server, plant.planner);
+    const [restore, pump] = [await server.backUp(), newAsset('P1')];
+    await phone.queue(createAsset, pump);
+    await phone.sync();
+    const { sync } = phone.session;
+    await phone.device.switchTo(null);
+    await sync.pull();
+
+    await restore();
+    phone.clock.advance(minute);
+    await expect.poll(() => authorsOf(server, pump)).toMatchObject([{ user_id: plant.planner.id }]);
+  });
+
+  test('a colleague can find that the work of someone who signed out is lost', async ({
+    server,
+    plant,
+  }) => {
+    const phone = await startPhone(server, plant.planner);
+    await phone.queue(createAsset, newAsset('P1'));
+    await phone.sync();
+    const restore = await server.backUp();
+    await phone.queue(createAsset, newAsset('P2'));
+    await phone.sync();
+    await phone.device.signOut(phone.session);
+    await expect.poll(() => phone.device.state.absentees).toHaveLength(1);
+    const commands = [{ user_id: plant.planner.id, key: phone.device.state.absentees[0].lastKey }];
+    const findLost = async () => (await plant.operator.post('/api/sync/lost', { commands })).lost;
+    expect(await findLost()).toEqual([]);
+
+    await restore();
+    server.skip(20 * day);
+    expect(await findLost()).toEqual(commands);
+    await phone.signIn(plant.planner);
+    expect([await findLost(), phone.device.state.absentees]).toEqual([[], []]);
   });
 
   test('work that was accepted but never pulled back is sent again too', async ({

@@ -24,6 +24,7 @@ import type { OutsideServices } from './services/outside-services';
 import type { Settings } from './settings';
 import { collectionRoutes } from './sync/collection-routes';
 import { beginEpochEverywhere, beginEpochsAfterOutages } from './sync/epochs';
+import { lostCommandsRoute } from './sync/lost-commands';
 import { pullRoute } from './sync/pull';
 import { registerSocketRoute } from './sync/socket-route';
 import { Sockets } from './sync/sockets';
@@ -70,6 +71,7 @@ export function createServer({ settings, clock, logger, webApp, ...outside }: Se
     ...features.flatMap((feature) => feature.routes ?? []),
     ...sources.flatMap(collectionRoutes),
     pullRoute(sources, services),
+    lostCommandsRoute,
   ]);
   const constraints = features.flatMap((feature) => Object.entries(feature.constraints ?? {}));
   const sweeps = features.flatMap((feature) => feature.sweeps ?? []);

@@ -53,6 +53,29 @@ describe('signing in', () => {
     expect(await client(server.address, renewed).status('GET', '/api/me')).toBe(200);
   });
 
+  test('an expired session is removed, unless a phone gets alarms through it', async ({
+    server,
+    plant: { admin, planner, operator },
+  }) => {
+    await operator.put('/api/me/push-token', { push_token: 'ExponentPushToken[abc]' });
+    server.skip(29 * day);
+    await planner.get('/api/me');
+    server.skip(29 * day);
+    await server.sweep('upkeep');
+    const sessionsOf = async ({ id }) =>
+      (await server.sql('select from sessions where account_id = $1', [id])).length;
+    expect(await Promise.all([admin, planner, operator].map(sessionsOf))).toEqual([0, 1, 1]);
+  });
+
+  test('wrong guesses are forgotten after a day', async ({ server }) => {
+    const mistyped = unique('user');
+    await signIn(server, mistyped);
+    expect(await server.tablesContaining(mistyped)).toEqual(['wrong_guesses']);
+    server.skip(day + second);
+    await signIn(server, unique('user'));
+    expect(await server.tablesContaining(mistyped)).toEqual([]);
+  });
+
   test("signing out ends that device's token and socket, and no other", async ({
     server,
     plant,
@@ -128,6 +151,16 @@ describe('sites and invites', () => {
     expect(await newcomer.status('POST', '/api/invites/redeem', revoked)).toBe(404);
     server.skip(7 * day);
     expect(await newcomer.status('POST', '/api/invites/redeem', expired)).toBe(404);
+  });
+
+  test('an invite is removed 30 days after it expires', async ({ server, plant }) => {
+    const [used] = await plant.admin.list('/api/invites');
+    server.skip(37 * day);
+    await server.sweep('upkeep');
+    expect(await server.tablesContaining(used.code)).toContain('invites');
+    server.skip(second);
+    await server.sweep('upkeep');
+    expect((await server.tablesContaining(used.code)).join()).not.toContain('invite');
   });
 
   test('a used code does not start the count of guesses again', async ({ server, plant }) => {

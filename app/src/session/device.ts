@@ -4,8 +4,15 @@ import type { Platform } from '../platform/platform';
 import type { Storage, StorageChange } from '../platform/storage';
 import { selectUnsentCount } from '../store/outbox-items';
 import { Listeners } from '../sync/listeners';
-import { endTokenWhenSent } from './leave';
-import { readRoster, setChoice, setPerson, type RosterEntry } from './roster';
+import { absenteeOf, endTokenWhenSent } from './leave';
+import {
+  readRoster,
+  setAbsentee,
+  setChoice,
+  setPerson,
+  type Absentee,
+  type RosterEntry,
+} from './roster';
 import { Session, type SessionExtension } from './session';
 
 export interface DeviceState {
@@ -13,6 +20,7 @@ export interface DeviceState {
   session: Session | null;
   /** Everyone who is signed in here. */
   accounts: Account[];
+  absentees: Absentee[];
   lastServer?: string;
   /** Set when the server ended the current person's session. */
   ended?: { username: string; unsent: number };
@@ -21,7 +29,7 @@ export interface DeviceState {
 /** The people who are signed in on this device, and which of them is using it. */
 export class Device {
   readonly onChange = new Listeners();
-  state: DeviceState = { session: null, accounts: [] };
+  state: DeviceState = { session: null, accounts: [], absentees: [] };
   private readonly sessions = new Map<string, Session>();
   private readonly leaving = new WeakSet<Session>();
   private readonly turn = new Mutex();
@@ -45,6 +53,7 @@ export class Device {
     this.ended = undefined;
     const changes = [
       setPerson(user.id, { account: user, server }),
+      setAbsentee(user.id, null),
       setChoice('currentId', user.id),
       setChoice('lastServer', server),
     ];
@@ -71,8 +80,19 @@ export class Device {
   /** Drops a session whose token is no longer good. Its store stays for the next sign-in. */
   async forget(session: Session) {
     const { id } = session.account;
-    if (this.sessions.get(id) !== session) return;
-    await this.change([setPerson(id, null)], () => this.platform.secrets.set(id, 'token', null));
+    const isOpen = () => this.sessions.get(id) === session;
+    if (!isOpen()) return;
+    await this.change([], async () => {
+      // They may have signed in again while this waited for its turn.
+      if (!isOpen()) return;
+      await this.storage.write([setPerson(id, null), setAbsentee(id, await absenteeOf(session))]);
+      await this.platform.secrets.set(id, 'token', null);
+    });
+  }
+
+  /** Stops telling others that this person's work is here. The work itself stays. */
+  forgetAbsentee(id: string) {
+    return this.change([setAbsentee(id, null)]);
   }
 
   close() {
@@ -87,7 +107,7 @@ export class Device {
     return this.turn.runExclusive(async () => {
       await beforehand?.();
       if (changes.length > 0) await this.storage.write(changes);
-      const { people, currentId, lastServer } = await readRoster(this.storage);
+      const { people, absentees, currentId, lastServer } = await readRoster(this.storage);
       for (const person of people) await this.openSession(person);
 
       const accounts = people
@@ -96,7 +116,7 @@ export class Device {
       const current = accounts.find(({ id }) => id === currentId);
       const session = (current && this.sessions.get(current.id)) ?? null;
       await session?.setInUse(session.account.site_id !== null);
-      this.state = { session, accounts, lastServer, ended: this.ended };
+      this.state = { session, accounts, absentees, lastServer, ended: this.ended };
       await this.onChange.tell();
 
       for (const [id, other] of this.sessions) {

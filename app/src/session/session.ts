@@ -34,7 +34,8 @@ export class Session {
   readonly commands: Commands;
   account: Account;
   private signedInWork: Stop[] = [];
-  private inUseWork: Stop[] | null = null;
+  private inUseWork: Stop[] = [];
+  private isInUse?: boolean;
 
   private constructor(
     readonly platform: Platform,
@@ -47,6 +48,7 @@ export class Session {
     this.shelves = new Shelves(storage, store);
     this.link = new Link(server, token, { platform, store, storage, userId: account.id });
     this.sync = new SyncEngine({
+      userId: account.id,
       platform,
       storage,
       store,
@@ -76,15 +78,15 @@ export class Session {
   }
 
   async setInUse(isInUse: boolean) {
-    if (isInUse === (this.inUseWork !== null)) return;
+    if (isInUse === this.isInUse) return;
     if (isInUse) {
       await this.sync.follow();
       this.inUseWork = this.extensions.flatMap((extension) => extension.whileInUse?.(this) ?? []);
     } else {
-      this.inUseWork?.forEach((stop) => stop());
-      this.inUseWork = null;
+      this.inUseWork.splice(0).forEach((stop) => stop());
       this.sync.unfollow();
     }
+    this.isInUse = isInUse;
   }
 
   async close() {

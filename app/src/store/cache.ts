@@ -19,7 +19,7 @@ export interface Cache {
 export const emptyCache: Cache = { tables: {}, position: null };
 export const emptyTable: Table = {};
 
-const bucketOf = (id: string) => id.slice(-2);
+export const bucketOf = (id: string) => id.slice(-2);
 
 export const recordIn = (table: Table, id: string) => table[bucketOf(id)]?.[id];
 

@@ -3,10 +3,9 @@ import { second } from '@icm/domain/time/durations';
 import type { Storage } from '../platform/storage';
 import { Listeners } from '../sync/listeners';
 import { throttled } from '../sync/throttled';
+import { bucketOf } from './cache';
 
 const wholePlantEveryMs = 3 * second;
-
-const bucketOf = (id: string) => id.slice(-2);
 
 /**
  * Rows that change too often for the Redux store, where each change would run every selector.

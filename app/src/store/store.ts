@@ -8,6 +8,8 @@ export interface Status {
   isLive: boolean;
   /** The server's time at the last contact. */
   lastContact: number | null;
+  /** When this tab last made sure that the server had lost none of the person's commands. */
+  checked: { epoch: string; at: number } | null;
   /** The server's clock minus the device's. */
   clockOffset: number;
   /** Why the last write to the device failed, until one succeeds. */
@@ -20,6 +22,7 @@ const initialStatus: Status = {
   link: 'connecting',
   isLive: false,
   lastContact: null,
+  checked: null,
   clockOffset: 0,
   storageError: null,
   unsentFiles: 0,

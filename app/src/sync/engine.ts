@@ -34,14 +34,15 @@ export class SyncEngine {
   /** Whether this tab is the one that sends. */
   isLeader = false;
   private readonly disk: CacheOnDisk;
-  private isFollowing = false;
-  private isStopped = false;
+  /** `away`: someone else is using the device, or nobody is. */
+  private mode: 'starting' | 'following' | 'away' | 'stopped' = 'starting';
   private hasPulledAsLeader = false;
   private lastPullAt: number | null = null;
   private cleanups: (() => void)[] = [];
 
   constructor(
     private readonly parts: {
+      userId: string;
       platform: Platform;
       storage: Storage;
       store: Store;
@@ -78,7 +79,7 @@ export class SyncEngine {
   start() {
     const { platform, storage, link } = this.parts;
     void storage.whenLeader().then(() => {
-      this.isLeader = !this.isStopped;
+      this.isLeader = this.mode !== 'stopped';
       return link.onWake.tell();
     });
     this.cleanups = [
@@ -90,34 +91,36 @@ export class SyncEngine {
 
   async follow() {
     this.parts.store.dispatch(cacheChanged(await this.disk.load()));
-    this.isFollowing = true;
+    this.mode = 'following';
     void this.syncNow();
   }
 
   unfollow() {
-    this.isFollowing = false;
+    this.mode = 'away';
     this.socket.disconnect();
     void this.pull();
   }
 
   stop() {
-    this.isStopped = true;
-    this.isLeader = false;
     this.unfollow();
+    this.mode = 'stopped';
+    this.isLeader = false;
     this.sender.endBackoff();
     this.cleanups.forEach((cleanup) => cleanup());
   }
 
   /** Sends and pulls at once, whatever wait was under way. Never rejects. */
   async syncNow() {
-    if (this.isFollowing) this.socket.connect();
+    if (this.mode === 'following') this.socket.connect();
     const reloaded = this.outbox.reload().catch(alreadyShown);
     await Promise.all([reloaded.then(() => this.sendNow()), this.pull()]);
   }
 
   readonly send: () => Promise<void> = oneAtATime(async () => {
+    const accepted = () => selectAccepted(this.parts.store.getState());
+    const before = accepted();
     await this.sender.sendAll().catch(alreadyShown);
-    if (selectAccepted(this.parts.store.getState()).length > 0) void this.pull();
+    if (accepted().some((item) => !before.includes(item))) void this.pull();
   });
 
   pull(): Promise<void> {
@@ -131,8 +134,7 @@ export class SyncEngine {
 
   private readonly pullOrFail: () => Promise<void> = oneAtATime(async () => {
     const { store, link, platform } = this.parts;
-    // Frees the memory of someone who has stepped away, now that no pull is using it.
-    if (!this.isFollowing) return void store.dispatch(cacheChanged(emptyCache));
+    if (this.mode !== 'following') return this.checkWhileAway();
 
     const isTakingOver = this.isLeader && !this.hasPulledAsLeader;
     if (isTakingOver && this.lastPullAt !== null) await this.takeOverDisk();
@@ -143,6 +145,16 @@ export class SyncEngine {
     if (isTakingOver) await this.outbox.forgetOldSent(link.now());
     if (selectQueued(store.getState()).length > 0) void this.send();
   });
+
+  private async checkWhileAway() {
+    const { store, platform } = this.parts;
+    // Frees the person's memory, now that no pull is using it.
+    store.dispatch(cacheChanged(emptyCache));
+    if (this.mode !== 'away' || !this.isLeader) return;
+    this.lastPullAt = platform.clock.now();
+    await this.puller.checkReceipts();
+    void this.send();
+  }
 
   /** Goes on from the disk, where a restore may not have been noticed yet, unless it has no site. */
   private async takeOverDisk() {
@@ -157,8 +169,9 @@ export class SyncEngine {
     const isDown = link.status.link !== 'online';
     const isOverdue =
       Math.abs(platform.clock.now() - (this.lastPullAt ?? 0)) >= longestWithoutPullMs;
-    if (!this.isFollowing) {
+    if (this.mode !== 'following') {
       if (isDown) link.api.call(getMe, {}).catch((error: unknown) => link.noteFailure(error));
+      else if (isOverdue) void this.pull();
     } else if (isDown || isOverdue || !link.status.isLive) {
       void this.pull();
     }

@@ -6,6 +6,7 @@ import type { Storage } from '../platform/storage';
 import { statusChanged, type Status, type Store } from '../store/store';
 import { Api, Unreachable } from './api';
 import { Listeners } from './listeners';
+import { throttled } from './throttled';
 
 const linkAfterStatus: Record<number, Status['link']> = { 401: 'signed_out', 426: 'outdated' };
 
@@ -18,7 +19,7 @@ export class Link {
   readonly onWake = new Listeners();
   readonly onSignedOut = new Listeners();
   private lastStamp = 0;
-  private wakeGap?: { isWakeOwed: boolean };
+  private readonly wakeOnReturn: () => void;
 
   constructor(
     server: string,
@@ -29,6 +30,12 @@ export class Link {
       token: () => this.token,
       onReply: (response, sentAt) => this.noteReply(response, sentAt),
     });
+    // While one request fails and another succeeds, each wake would at once cause the next.
+    this.wakeOnReturn = throttled(
+      parts.platform.clock,
+      shortestWakeGapMs,
+      () => this.status.link === 'online' && this.onWake.tell(),
+    ).run;
   }
 
   get status() {
@@ -68,20 +75,6 @@ export class Link {
     this.parts.store.dispatch(statusChanged({ link }));
     if (link === 'online' && was !== 'connecting') this.wakeOnReturn();
     if (link === 'signed_out') void this.onSignedOut.tell();
-  }
-
-  /** While one request fails and another succeeds, each wake would at once cause the next. */
-  private wakeOnReturn() {
-    if (this.wakeGap) {
-      this.wakeGap.isWakeOwed = true;
-      return;
-    }
-    const gap = (this.wakeGap = { isWakeOwed: false });
-    this.parts.platform.clock.after(shortestWakeGapMs, () => {
-      this.wakeGap = undefined;
-      if (gap.isWakeOwed && this.status.link === 'online') this.wakeOnReturn();
-    });
-    void this.onWake.tell();
   }
 
   private noteReply(response: Response, sentAt: number) {

@@ -27,6 +27,8 @@ const queued = (item: OutboxItem): OutboxItem => ({
   waitsFor: undefined,
 });
 const resent = (item: OutboxItem): OutboxItem => ({ ...queued(item), isResent: true });
+const inOrderOfEffect = (a: OutboxItem, b: OutboxItem) =>
+  (a.version ?? 0) - (b.version ?? 0) || a.order - b.order;
 const byKey = (items: OutboxItem[]) => Object.fromEntries(items.map((item) => [item.key, item]));
 
 /** Every change of an outbox item's state. Only its author's `discard` ever drops unsent work. */
@@ -108,11 +110,15 @@ export class Outbox {
     );
   }
 
+  /** The commands that the server has taken and this device could send again, oldest first. */
+  async deliveredKeys() {
+    const accepted = selectAccepted(this.store.getState());
+    return [...(await this.readSent()), ...accepted].sort(inOrderOfEffect).map(({ key }) => key);
+  }
+
   /** After a restore: puts the past week's commands first, in the order in which they took effect. */
   async resendAll() {
-    const sent = (await this.readSent()).sort(
-      (a, b) => (a.version ?? 0) - (b.version ?? 0) || a.order - b.order,
-    );
+    const sent = (await this.readSent()).sort(inOrderOfEffect);
     const firstOrder = (this.items[0]?.order ?? 0) - sent.length;
     const again = [
       ...sent.map((item, index) => ({ ...item, order: firstOrder + index })),

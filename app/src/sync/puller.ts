@@ -1,9 +1,11 @@
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { Problem } from '@icm/domain/problems/problem';
+import { findLostCommands, mostCommandsChecked } from '@icm/domain/sync/lost-commands';
 import { pull, type PullPage } from '@icm/domain/sync/pull';
 import { withPage, type Cache } from '../store/cache';
 import type { CacheOnDisk } from '../store/cache-on-disk';
 import type { Shelves } from '../store/shelves';
-import { cacheChanged, type Store } from '../store/store';
+import { cacheChanged, statusChanged, type Store } from '../store/store';
 import { Unreachable } from './api';
 import type { Link } from './link';
 import { Listeners } from './listeners';
@@ -11,6 +13,7 @@ import type { Outbox } from './outbox';
 import { timeoutMsAfter } from './sender';
 
 interface Parts {
+  userId: string;
   store: Store;
   link: Link;
   outbox: Outbox;
@@ -29,7 +32,7 @@ const succeeds = (write: Promise<void>) =>
     () => false,
   );
 
-/** Brings the cache up to date with the site's change feed. */
+/** Brings the cache up to date with the site's change feed, and notices when that has gone back. */
 export class Puller {
   /** Told the names of the collections that changed. */
   readonly onChanged = new Listeners<string[]>();
@@ -67,6 +70,26 @@ export class Puller {
     }
   }
 
+  /** Someone who has stepped away from the device does not pull, so their receipts are asked after. */
+  async checkReceipts() {
+    const { link, outbox, userId } = this.parts;
+    const ask = (keys: string[]) =>
+      link.api.call(findLostCommands, { commands: keys.map((key) => ({ user_id: userId, key })) });
+
+    const { checked } = link.status;
+    const isUnchanged = checked && (await ask([])).epoch === checked.epoch;
+    let epoch = isUnchanged ? checked.epoch : undefined;
+    for (const keys of chunksOf(
+      isUnchanged ? [] : await outbox.deliveredKeys(),
+      mostCommandsChecked,
+    )) {
+      const answer = await ask(keys);
+      epoch ??= answer.epoch;
+      this.unhandled.restore ||= answer.lost.length > 0;
+    }
+    if (epoch) await this.resendWhatMayBeLost(epoch);
+  }
+
   private async pageAfter(position: Cache['position']): Promise<PullPage> {
     const expectsMuch = !position || position.more;
     const timeoutMs = timeoutMsAfter(expectsMuch ? Infinity : Math.min(this.failures, 2));
@@ -83,7 +106,9 @@ export class Puller {
   private async apply(page: PullPage) {
     const { store, outbox, disk, link, shelves } = this.parts;
     const isLeader = this.parts.isLeader();
-    const maySave = isLeader && (await succeeds(this.resendWhatMayBeLost(page)));
+    this.unhandled.restart ||= isLeader && page.epoch !== store.getState().cache.position?.epoch;
+    this.unhandled.restore ||= isLeader && page.reset === 'restored';
+    const maySave = isLeader && (await succeeds(this.resendWhatMayBeLost(page.epoch)));
 
     const cache = withPage(store.getState().cache, page);
     store.dispatch(cacheChanged(cache));
@@ -97,11 +122,8 @@ export class Puller {
     await succeeds(outbox.retryResentThatNeed(arrivedIds));
   }
 
-  private async resendWhatMayBeLost({ epoch, reset }: PullPage) {
-    const { store, outbox } = this.parts;
-    this.unhandled.restart ||= epoch !== store.getState().cache.position?.epoch;
-    this.unhandled.restore ||= reset === 'restored';
-
+  private async resendWhatMayBeLost(epoch: string) {
+    const { store, outbox, link } = this.parts;
     if (this.unhandled.restart) {
       await outbox.doubtAccepted();
       this.unhandled.restart = false;
@@ -113,5 +135,6 @@ export class Puller {
       this.unhandled.restore = false;
       this.epochsSeen++;
     }
+    store.dispatch(statusChanged({ checked: { epoch, at: link.status.lastContact ?? 0 } }));
   }
 }

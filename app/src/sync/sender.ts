@@ -1,4 +1,4 @@
-import { headers } from '@icm/domain/api/protocol';
+import { answerNotNeeded, headers } from '@icm/domain/api/protocol';
 import { Problem } from '@icm/domain/problems/problem';
 import type { Clock } from '@icm/domain/time/clock';
 import { minute, second } from '@icm/domain/time/durations';
@@ -74,7 +74,7 @@ export class Sender {
     const stamps = { [headers.idempotencyKey]: key, [headers.actionTime]: actedAt };
     return this.link.api.send(
       request,
-      { headers: stamps, timeoutMs: timeoutMsAfter(tries) },
+      { headers: { ...stamps, prefer: answerNotNeeded }, timeoutMs: timeoutMsAfter(tries) },
       async (reply) => {
         await reply.text();
         return {

@@ -15,4 +15,7 @@ export const headers = {
   renewedToken: 'icm-renewed-token',
 } as const;
 
+/** RFC 7240's `Prefer`. A receipt is kept for ever, and with this it holds no copy of the answer. */
+export const answerNotNeeded = 'return=minimal';
+
 export const socketPath = '/api/socket';

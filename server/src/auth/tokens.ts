@@ -4,8 +4,8 @@ import { day, second } from '@icm/domain/time/durations';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LruMap } from 'toad-cache';
 
-const lifetimeMs = 30 * day;
-const renewAfterMs = day;
+export const tokenLifetimeMs = 30 * day;
+export const renewAfterMs = day;
 const mostRemembered = 10_000;
 
 interface Claims {
@@ -38,7 +38,7 @@ export class Tokens {
       .setProtectedHeader({ alg: 'HS256' })
       .setSubject(sessionId)
       .setIssuedAt(new Date(now))
-      .setExpirationTime(new Date(now + lifetimeMs))
+      .setExpirationTime(new Date(now + tokenLifetimeMs))
       .sign(this.key);
   }
 

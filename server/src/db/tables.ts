@@ -48,6 +48,6 @@ export interface GlobalTables {
     site_id: string | null;
     created_at: string;
   };
-  sessions: { id: string; account_id: string; created_at: string };
+  sessions: { id: string; account_id: string; created_at: string; renewed_at: string };
   sweep_runs: { lane: string; finished_at: string };
 }

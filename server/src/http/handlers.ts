@@ -4,6 +4,7 @@ import { headers } from '@icm/domain/api/protocol';
 import { noSite, notSignedIn, wrongRole } from '@icm/domain/problems/general';
 import type { z } from 'zod';
 import { callerFinder, findCallers, isMember, type Caller, type Member } from '../auth/callers';
+import { renewSession } from '../auth/renewal';
 import type { SiteAccess } from '../db/database';
 import type { SiteReader } from '../db/site-reader';
 import type { SiteWriter } from '../db/site-writer';
@@ -31,7 +32,10 @@ async function admitAccount(endpoint: Endpoint, exchange: Exchange): Promise<Acc
   const caller = token && (await callerFinder(exchange.services)(token.sessionId));
   if (!token || !caller) throw notSignedIn();
   if (token.isDueForRenewal) {
-    exchange.reply.header(headers.renewedToken, await tokens.issue(caller.sessionId));
+    exchange.reply.header(
+      headers.renewedToken,
+      await renewSession(exchange.services, caller.sessionId),
+    );
   }
   const action = { userId: caller.account.id, action: endpoint.name };
   return {

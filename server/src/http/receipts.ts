@@ -1,5 +1,5 @@
 import { instant, text } from '@icm/domain/api/fields';
-import { headers } from '@icm/domain/api/protocol';
+import { answerNotNeeded, headers } from '@icm/domain/api/protocol';
 import { keyReused } from '@icm/domain/problems/general';
 import { toInstant } from '@icm/domain/time/durations';
 import type { FastifyRequest } from 'fastify';
@@ -55,7 +55,9 @@ export async function commitOnce<Result>(
     if (stored) return stored;
 
     const fresh = await perform(site, work);
-    const answer = JSON.stringify(fresh.answer ?? null);
+    const answer = JSON.stringify(
+      request.headers.prefer === answerNotNeeded ? {} : (fresh.answer ?? null),
+    );
     await site
       .insertInto('receipts')
       .values({

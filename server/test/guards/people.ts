@@ -12,6 +12,7 @@ export const lowestRank = {
   'POST /api/me/delete': 'account',
   'PATCH /api/me/settings': 'operator',
   'GET /api/sync': 'operator',
+  'POST /api/sync/lost': 'operator',
   ...reading('/api/sites', 'operator'),
   'POST /api/sites': 'account',
   'PATCH /api/sites/:id': 'admin',

@@ -55,6 +55,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
       throw new Error('You have work that is not sent yet. Let it sync first.');
     await session.api.call(deleteAccount, { password, delete_site: isAlone });
     await device.forget(session);
+    await device.forgetAbsentee(session.account.id);
   });
   return (
     <FormDialog

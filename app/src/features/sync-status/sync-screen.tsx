@@ -4,7 +4,12 @@ import { Screen } from '../../navigation/screen';
 import { useSession } from '../../session/context';
 import { useNow, useSiteTime } from '../../session/hooks';
 import { useStoreValue } from '../../store/hooks';
-import { selectQueued, selectRefused } from '../../store/outbox-items';
+import {
+  heldShelf,
+  selectQueued,
+  selectRefused,
+  selectUnsentCount,
+} from '../../store/outbox-items';
 import type { Status } from '../../store/store';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -13,6 +18,7 @@ import { Facts } from '../../ui/facts';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { RefusedItem } from './refused-item';
+import { StrandedWork } from './stranded-work';
 
 const explanations: Record<Status['link'], string> = {
   connecting: 'Connecting to the server.',
@@ -31,6 +37,7 @@ export function SyncScreen() {
   const siteTime = useSiteTime();
   const status = useStoreValue((state) => state.status);
   const [queued, refused] = [useStoreValue(selectQueued), useStoreValue(selectRefused)];
+  const [held, unsent] = [useStoreValue(heldShelf.select), useStoreValue(selectUnsentCount)];
   const isInContact = useNow() - (status.lastContact ?? 0) < 2 * minute;
   const stuck = isInContact && queued.find(({ tries }) => tries >= triesBeforeSettingAside);
 
@@ -45,6 +52,7 @@ export function SyncScreen() {
           ]}
         />
       </Card>
+      <StrandedWork />
       {refused.length > 0 && (
         <Section title="Not accepted">
           {refused.map((item) => (
@@ -72,8 +80,15 @@ export function SyncScreen() {
               subtitle={[siteTime(actedAt), tries > 0 && counted(tries, 'try', 'tries')]}
             />
           ))}
+          {Object.entries(held).map(([id, actedAt]) => (
+            <Row
+              key={id}
+              title="Accept handover"
+              subtitle={[siteTime(actedAt), 'waits for the handover to be sent']}
+            />
+          ))}
           {status.unsentFiles > 0 && <Row title={counted(status.unsentFiles, 'photo')} />}
-          {queued.length + status.unsentFiles === 0 && <Row title="Nothing is waiting." />}
+          {unsent === 0 && <Row title="Nothing is waiting." />}
         </RowCard>
       </Section>
     </Screen>

@@ -14,7 +14,8 @@ create table accounts (
 create table sessions (
   id uuid primary key,
   account_id uuid not null references accounts on delete cascade,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  renewed_at timestamptz not null
 );
 create index on sessions (account_id);
 

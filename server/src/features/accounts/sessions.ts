@@ -17,10 +17,10 @@ export async function startSession(
   { database, tokens, clock }: Services,
   accountId: string,
 ): Promise<Session> {
-  const id = randomUUID();
+  const [id, now] = [randomUUID(), toInstant(clock.now())];
   await database.global
     .insertInto('sessions')
-    .values({ id, account_id: accountId, created_at: toInstant(clock.now()) })
+    .values({ id, account_id: accountId, created_at: now, renewed_at: now })
     .execute();
   const [caller] = await findCallers(database, [id]);
   if (caller) return { token: await tokens.issue(id), user: caller.account };

@@ -2,13 +2,15 @@ import { randomInt } from 'node:crypto';
 import { createInvite, redeemInvite, revokeInvite } from '@icm/domain/invites/commands';
 import { inviteLifetimeMs, invites, isUsable } from '@icm/domain/invites/invite';
 import { alreadyInSite, inviteUnusable } from '@icm/domain/problems/accounts';
-import { toInstant } from '@icm/domain/time/durations';
+import { day, toInstant } from '@icm/domain/time/durations';
 import { users, type User } from '@icm/domain/users/user';
 import { sql } from 'kysely';
 import { observe } from '../../db/observer';
+import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 import type { FeatureFactory } from '../../feature';
 import { onAccountCall, onCommand, type AccountCall } from '../../http/handlers';
+import type { Sweep } from '../../jobs/sweeps';
 import { source } from '../../sync/source';
 import { limitGuesses } from '../accounts/guesses';
 import { addMember } from '../users/membership';
@@ -59,9 +61,26 @@ const revokeWithAdministrator = observe(users, async (site, changes) => {
   for (const { id } of await site.where(invites, sql`used_by is null`)) await revoke(site, id);
 });
 
+const keptAfterExpiryMs = 30 * day;
+
+/** The audit log goes on saying who invited whom. */
+const oldInvitesSweep: Sweep = {
+  name: 'old invites',
+  lane: 'upkeep',
+  async run(access, now) {
+    const findOld = (site: SiteReader) =>
+      site.where(invites, sql`expires_at < ${toInstant(now - keptAfterExpiryMs)}`, sql`limit 20`);
+    if ((await access.read(findOld)).length === 0) return;
+    await access.write(async (site) => {
+      for (const { id } of await findOld(site)) await revoke(site, id);
+    });
+  },
+};
+
 export const invitesFeature: FeatureFactory = (services) => ({
   sources: [source(invites)],
   observers: [revokeWithAdministrator],
+  sweeps: [oldInvitesSweep],
   routes: [
     onCommand(createInvite, async (site, input) => {
       const expires_at = toInstant(Date.parse(site.now) + inviteLifetimeMs);

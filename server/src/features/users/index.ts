@@ -6,11 +6,13 @@ import { onCommand, onMemberCall } from '../../http/handlers';
 import { source } from '../../sync/source';
 import { hashPassword, replacePassword } from '../accounts/passwords';
 import { accountDeletionRoute } from './account-deletion';
+import { expiredSessionsSweep } from './expired-sessions';
 import { accessObserver } from './membership';
 
 export const usersFeature: FeatureFactory = () => ({
   sources: [source(users, { enrich: (_site, found) => found.map(asShown) })],
   observers: [accessObserver],
+  sweeps: [expiredSessionsSweep],
   routes: [
     onCommand(updateUser, (site, edit) => site.edit(users, edit).then(asShown)),
 
