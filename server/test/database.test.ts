@@ -67,3 +67,15 @@ test('a shared read never answers a question that was asked after it began', asy
   finished.open();
   expect(await Promise.all([first, ...later])).toEqual(['failed', 'b,c', 'b,c', 'd']);
 });
+
+test("a sweep's lock holds no snapshot, which would keep old rows from being cleared", async ({
+  server,
+}) => {
+  let holders;
+  await server.running.services.database.unlessRunningElsewhere('a sweep', async () => {
+    holders = await server.sql(`select backend_xmin from pg_stat_activity
+      where datname = current_database() and state = 'idle in transaction'
+        and query like '%pg_try_advisory%'`);
+  });
+  expect(holders).toEqual([{ backend_xmin: null }]);
+});

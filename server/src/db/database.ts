@@ -59,8 +59,8 @@ export class Database {
     return {
       id,
       read: (work) =>
-        Transaction.run(this.pool, 'isolation level repeatable read, read only', ({ db }) =>
-          work(new SiteReader(db, id, now())),
+        Transaction.run(this.pool, 'isolation level repeatable read, read only', (transaction) =>
+          work(new SiteReader(transaction, id, now())),
         ),
       write: (work, author) => {
         const write = () => this.underLock(id, work, author);
@@ -111,8 +111,10 @@ export class Database {
    */
   unlessRunningElsewhere(name: string, work: () => Promise<void>): Promise<void> {
     return this.db.transaction().execute(async (transaction) => {
+      // A statement with parameters keeps its snapshot until the next one, and no row that is
+      // updated meanwhile, anywhere in the database, could have its space used again.
       const attempt = sql<{ locked: boolean }>`
-        select pg_try_advisory_xact_lock(hashtextextended(${name}, 1)) as locked`;
+        select pg_try_advisory_xact_lock(hashtextextended(${sql.lit(name)}, 1)) as locked`;
       if (!(await attempt.execute(transaction)).rows[0]?.locked) return;
       // A lost connection is reported by the commit.
       const showLife = () => void sql`select 1`.execute(transaction).catch(() => undefined);

@@ -5,13 +5,13 @@ import {
   sql,
   type DeleteQueryBuilder,
   type DeleteResult,
-  type Kysely,
   type RawBuilder,
   type SelectQueryBuilder,
   type UpdateQueryBuilder,
   type UpdateResult,
 } from 'kysely';
 import type { SiteTables } from './tables';
+import type { Transaction } from './transaction';
 
 export type SiteTable = keyof SiteTables;
 export type Select<Table extends SiteTable> = SelectQueryBuilder<SiteTables, Table, object>;
@@ -29,11 +29,15 @@ export const columnsOf = ({ name, fields }: Collection) =>
 /** Reads one site's rows. Joins and raw SQL have to match on `site_id` themselves. */
 export class SiteReader {
   constructor(
-    protected readonly db: Kysely<SiteTables>,
+    protected readonly transaction: Transaction,
     readonly id: string,
     /** When the transaction began, by the server's clock. */
     readonly now: string,
   ) {}
+
+  protected get db() {
+    return this.transaction.db;
+  }
 
   protected owns(table: string) {
     return sql<boolean>`${sql.id(table, 'site_id')} = ${this.id}`;
@@ -43,8 +47,8 @@ export class SiteReader {
     return (this.db.selectFrom(table) as unknown as Select<Table>).where(this.owns(table));
   }
 
-  async query<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
-    return (await statement.execute(this.db)).rows;
+  query<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
+    return this.transaction.rowsOf(statement);
   }
 
   /** The site's records that meet a condition. `tail` takes an ORDER BY or a LIMIT. */

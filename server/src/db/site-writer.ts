@@ -25,11 +25,11 @@ export type Patch<Row> = Partial<Row> & { id: string };
  */
 export class SiteWriter extends SiteReader {
   constructor(
-    private readonly transaction: Transaction,
+    transaction: Transaction,
     readonly journal: Journal,
     private readonly observers: Observer[],
   ) {
-    super(transaction.db, journal.siteId, journal.now);
+    super(transaction, journal.siteId, journal.now);
   }
 
   /** When the person acted, which for offline work is earlier than `now`. */

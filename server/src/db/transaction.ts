@@ -49,6 +49,12 @@ export class Transaction {
     this.post(sql, [...parameters]);
   }
 
+  /** The statement leaves at once, so PostgreSQL works on it until the caller needs the rows. */
+  async rowsOf<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
+    const { sql, parameters } = statement.compile(this.db);
+    return (await this.query(sql, [...parameters])).rows as Row[];
+  }
+
   private connection() {
     // By now the connection may be in another transaction, or in none.
     if (!this.isOpen) throw new Error('The transaction has ended.');
