@@ -41,6 +41,8 @@ create table sensors (
   channel text,
   point_id uuid not null,
   interval_s integer not null,
+  scale double precision,
+  "offset" double precision,
   deleted_at timestamptz,
   ${reference('point_id', 'points')}
 );

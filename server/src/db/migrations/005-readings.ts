@@ -1,8 +1,6 @@
 import { recordColumns, reference, siteColumn } from './columns';
 
 export default `
-alter table sensors add scale double precision, add "offset" double precision;
-
 -- Sensor readings until their day is packed. The partitions take turns by day of arrival, so
 -- there are three whatever the readings' ages. A foreign key would double the cost of a row.
 create table sensor_readings (
