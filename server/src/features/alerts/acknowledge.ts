@@ -31,7 +31,7 @@ async function acknowledge(site: SiteWriter, seen: SeenAlert[], user_id: string)
       .filter(({ type }) => type === 'acknowledged')
       .map(({ alert_id, at }) => ({ id: alert_id, acked_by: user_id, acked_at: at })),
   );
-  await addToTimelines(site, events);
+  addToTimelines(site, events);
 }
 
 export const acknowledgementRoutes = [

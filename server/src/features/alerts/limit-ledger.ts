@@ -81,9 +81,9 @@ export class LimitLedger {
     // Cleared alerts go first, to make way for their points' next ones.
     await site.updateMany(alerts, [...this.revised]);
     await insertAlerts(site, [...this.raised]);
-    await addToTimelines(site, this.events);
+    addToTimelines(site, this.events);
     if (watches.size === 0) return;
-    await site.query(sql`
+    site.send(sql`
       update alerts set watch = ${JSON.stringify(Object.fromEntries(watches))}::jsonb -> id::text
       where site_id = ${site.id} and id = any(${[...watches.keys()]}::uuid[])`);
   }

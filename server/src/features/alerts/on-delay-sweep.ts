@@ -38,6 +38,6 @@ export async function raiseOverdueBreaches(access: SiteAccess) {
       return point ? { ...reading, point, feed, newestBefore: reading.at } : [];
     });
     await judgeReadings(site, arrivals);
-    await feeds.save();
+    feeds.save();
   });
 }

@@ -48,7 +48,7 @@ async function unshelve(site: SiteWriter, shelved: Alert[]) {
     })),
   );
   const user_id = site.journal.author?.userId;
-  await addToTimelines(
+  addToTimelines(
     site,
     shelved.map(({ id }) => ({ alert_id: id, type: 'unshelved', user_id })),
   );
@@ -74,7 +74,7 @@ export const shelvingRoutes = [
       affected.map((alert) => ({ id: alert.id, ...shelving })),
     );
     const event = { at: site.actedAt, user_id: user.id, until, note: reason };
-    await addToTimelines(
+    addToTimelines(
       site,
       affected.map((alert) => ({ alert_id: alert.id, type: 'shelved', ...event })),
     );

@@ -41,7 +41,7 @@ export async function insertAlerts(site: SiteWriter, fresh: Alert[]) {
 export async function raiseAlerts(site: SiteWriter, fresh: Alert[]) {
   const raised = await insertAlerts(site, fresh);
   const events = raised.map((alert) => eventShowing('raised', alert));
-  await addToTimelines(site, events);
+  addToTimelines(site, events);
   return raised;
 }
 
@@ -76,7 +76,7 @@ export async function clearAlerts(site: SiteWriter, active: Alert[], { at, note 
       ...(user_id && !acked_at && { acked_by: user_id, acked_at: site.now }),
     })),
   );
-  await addToTimelines(
+  addToTimelines(
     site,
     active.map(({ id }) => ({ alert_id: id, type: 'cleared', user_id, note })),
   );

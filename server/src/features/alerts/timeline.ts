@@ -20,10 +20,10 @@ export function eventShowing(type: AlertEvent['type'], alert: Alert): NewEvent {
   return { alert_id: id, type, severity, value, limit, taken_at, note: message };
 }
 
-export async function addToTimelines(site: SiteWriter, events: NewEvent[]) {
+export function addToTimelines(site: SiteWriter, events: NewEvent[]) {
   if (events.length === 0) return;
   const rows = events.map((event, index) => ({ at: site.now, position: index + 1, ...event }));
-  await site.query(sql`
+  site.send(sql`
     insert into alert_events (site_id, alert_id, ${eventColumns}, position)
     select ${site.id}, alert_id, ${eventColumns}, position + (
       select coalesce(max(position), 0) from alert_events

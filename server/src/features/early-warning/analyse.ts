@@ -68,19 +68,19 @@ async function workOut(site: SiteReader, assetIds: string[]) {
   return { passes, readings };
 }
 
-async function saveCheckpoints(site: SiteWriter, passes: Pass[]) {
+function saveCheckpoints(site: SiteWriter, passes: Pass[]) {
   const dropped = passes.flatMap(({ assetId, droppedTimes = [] }) =>
     droppedTimes.map((at) => ({ assetId, at })),
   );
   const added = passes.flatMap(({ assetId, checkpoints = [] }) =>
     checkpoints.map((checkpoint) => ({ assetId, ...checkpoint })),
   );
-  await site.query(sql`
+  site.send(sql`
     delete from detector_checkpoints as stored
     using jsonb_to_recordset(${JSON.stringify(dropped)}::jsonb) as dropped ("assetId" uuid, at bigint)
     where site_id = ${site.id} and ${isOfAssets(dropped.map(({ assetId }) => assetId))}
       and asset_id = "assetId" and stored.at = dropped.at`);
-  await site.query(sql`
+  site.send(sql`
     insert into detector_checkpoints (site_id, asset_id, at, json)
     select ${site.id}, * from jsonb_to_recordset(${JSON.stringify(added)}::jsonb)
       as added ("assetId" uuid, at bigint, json text)`);
@@ -92,7 +92,7 @@ async function save(site: SiteWriter, all: Pass[]) {
     all.map(({ assetId }) => assetId),
   );
   const passes = all.filter(({ assetId, ticket }) => tickets.get(assetId)?.ticket === ticket);
-  await saveCheckpoints(site, passes);
+  saveCheckpoints(site, passes);
   await saveAlertChanges(
     site,
     passes.flatMap(({ alerts }) => alerts ?? []),

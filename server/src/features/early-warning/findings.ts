@@ -146,7 +146,7 @@ async function revise(site: SiteWriter, revised: AlertChanges['revised']) {
     const news = newsIn(alert, fields);
     return news ? eventShowing(news, { ...alert, ...fields }) : [];
   });
-  await addToTimelines(site, events);
+  addToTimelines(site, events);
 }
 
 export async function saveAlertChanges(site: SiteWriter, changes: AlertChanges[]) {

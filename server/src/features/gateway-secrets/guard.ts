@@ -19,30 +19,29 @@ export const secretRevoked = signal('secret-revoked', nothing);
 
 /** Spares each message a query. A secret is checked again in the write that stores its readings. */
 export const knownGateways = perServer(({ bus, database }) => {
-  const byHash = new Map<string, Promise<Gateway>>();
-  const forget = () => byHash.clear();
+  const bySecret = new Map<string, Promise<Gateway>>();
+  const forget = () => bySecret.clear();
   bus.on(secretRevoked, forget);
   bus.on(accessChanged, forget);
   bus.onLoss(forget);
   bus.onReconnect(forget);
 
-  async function lookUp(hash: string) {
+  async function lookUp(secret: string) {
     try {
       return await database.global
         .selectFrom('gateway_secret_hashes')
         .select(['site_id as siteId', 'secret_id as secretId'])
-        .where('hash', '=', hash)
+        .where('hash', '=', hashSecret(secret))
         .executeTakeFirstOrThrow(() => wrongGatewaySecret());
     } catch (error) {
-      byHash.delete(hash);
+      bySecret.delete(secret);
       throw error;
     }
   }
 
   function holderOf(secret: string) {
-    const hash = hashSecret(secret);
-    let gateway = byHash.get(hash);
-    if (!gateway) byHash.set(hash, (gateway = lookUp(hash)));
+    let gateway = bySecret.get(secret);
+    if (!gateway) bySecret.set(secret, (gateway = lookUp(secret)));
     return gateway;
   }
 

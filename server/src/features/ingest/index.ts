@@ -8,11 +8,14 @@ import {
   type IngestMessage,
   type SensorMessage,
 } from '@icm/domain/readings/ingest';
+import { z } from 'zod';
 import type { FeatureFactory } from '../../feature';
 import { validated } from '../../http/input';
 import { onGatewayCall, type GatewayCall } from '../gateway-secrets/guard';
 import { intakeOf } from './intake';
 import { correctionRoute } from './manual-readings';
+
+const messageSchema = z.compile(ingestMessageSchema, { strict: true });
 
 function asSensorMessage(sent: IngestMessage): SensorMessage {
   const { device_id, channel, ts, value, battery_pct, rssi } = sent;
@@ -20,7 +23,7 @@ function asSensorMessage(sent: IngestMessage): SensorMessage {
 }
 
 async function ingestOne(call: GatewayCall, sent: unknown) {
-  const message = asSensorMessage(validated(ingestMessageSchema, sent));
+  const message = asSensorMessage(validated(messageSchema, sent));
   const unknown = await intakeOf(call.services).submit(call, [message]);
   if (unknown.length > 0) throw unknownSensor();
   return { accepted: 1, rejected: [] };
@@ -32,7 +35,7 @@ async function ingestBatch(call: GatewayCall, batch: unknown[]) {
   const indexes: number[] = [];
   const rejected: { index: number; reason: string }[] = [];
   for (const [index, sent] of batch.entries()) {
-    const parsed = ingestMessageSchema.safeParse(sent);
+    const parsed = messageSchema.safeParse(sent);
     if (parsed.success) {
       messages.push(asSensorMessage(parsed.data));
       indexes.push(index);

@@ -15,9 +15,9 @@ export const intakeOf = perServer(({ database, bus, clock }) => {
   const intakes = new Map<string, SiteIntake>();
   const unregisteredListeners: Listener[] = [];
   // The database may have been restored meanwhile, and would then reuse its version numbers.
-  const forgetSetups = () => intakes.forEach((intake) => intake.forgetSetup());
-  bus.onLoss(forgetSetups);
-  bus.onReconnect(forgetSetups);
+  const forgetAll = () => intakes.forEach((intake) => intake.forget());
+  bus.onLoss(forgetAll);
+  bus.onReconnect(forgetAll);
 
   function intakeFor(siteId: string) {
     let intake = intakes.get(siteId);

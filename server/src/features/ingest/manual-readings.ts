@@ -46,7 +46,7 @@ async function store(site: SiteWriter, readings: NewManualReading[]): Promise<Ar
       const newestBefore = feeds.advance(feeds.open(point.id, manualSource), { at, value });
       return { point, at, value, feed: null, newestBefore };
     });
-  await feeds.save();
+  feeds.save();
   return arrivals.filter(({ point }) => isLive(point));
 }
 
@@ -72,7 +72,7 @@ async function takeOffFeed(site: SiteWriter, { point_id, taken_at }: ManualReadi
   feed.at = newest ? Date.parse(newest.taken_at) : null;
   feed.value = newest?.value ?? null;
   feeds.noteHistoryChange(point_id, Date.parse(taken_at));
-  await feeds.save();
+  feeds.save();
 }
 
 export const correctionRoute = onCommand(correctReading, async (site, input, user) => {

@@ -7,7 +7,8 @@ import type { SiteWriter } from '../../db/site-writer';
 import { judgeReadings, unclearedOn } from '../alerts/judge';
 import type { Arrival } from '../alerts/limit-ledger';
 import { clearAlerts } from '../alerts/store';
-import { Feeds } from '../readings/feeds';
+import type { Feeds } from '../readings/feeds';
+import { storeRecent } from '../readings/recent-store';
 import { withoutRetries } from '../readings/retries';
 import type { Feed } from '../readings/tables';
 import type { Wiring } from './site-setup';
@@ -64,15 +65,8 @@ async function clearStaleAlerts(site: SiteWriter, uncleared: Alert[], alive: Fee
   await clearAlerts(site, resumed);
 }
 
-/** Stores a group of messages, and raises and clears their alerts, in the caller's write. */
-export async function recordSensorReadings(site: SiteWriter, group: Heard[]) {
-  if (group.length === 0) return;
-  const pointIds = group.map(({ point }) => point.id);
-  const [feeds, uncleared] = await Promise.all([
-    Feeds.of(site, pointIds),
-    unclearedOn(site, pointIds),
-  ]);
-
+/** Returns the readings that were new, and the feeds of the sensors that gave a value. */
+async function store(site: SiteWriter, feeds: Feeds, group: Heard[]) {
   const alive: Feed[] = [];
   const readings: SensorArrival[] = [];
   for (const heard of group) {
@@ -86,8 +80,19 @@ export async function recordSensorReadings(site: SiteWriter, group: Heard[]) {
   }
 
   const fresh = await withoutRetries(site, feeds, readings);
-  for (const reading of fresh) reading.newestBefore = feeds.store(reading.feed, reading);
+  storeRecent(site, fresh);
+  for (const reading of fresh) reading.newestBefore = feeds.advanceUnpacked(reading.feed, reading);
+  return { fresh, alive };
+}
+
+/** Stores a group of messages, and raises and clears their alerts. The caller saves the feeds. */
+export async function recordSensorReadings(site: SiteWriter, feeds: Feeds, group: Heard[]) {
+  if (group.length === 0) return;
+  const pointIds = group.map(({ point }) => point.id);
+  const [uncleared, { fresh, alive }] = await Promise.all([
+    unclearedOn(site, pointIds),
+    feeds.load(pointIds).then(() => store(site, feeds, group)),
+  ]);
   await clearStaleAlerts(site, uncleared, alive);
   await judgeReadings(site, fresh, uncleared);
-  await feeds.save();
 }

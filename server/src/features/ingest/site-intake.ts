@@ -5,11 +5,12 @@ import type { SensorMessage } from '@icm/domain/readings/ingest';
 import type { SiteAccess } from '../../db/database';
 import { SharedReads } from '../../db/shared-reads';
 import type { SiteWriter } from '../../db/site-writer';
+import { Feeds, type KnownFeeds } from '../readings/feeds';
 import { recordSensorReadings, type Heard } from './sensor-readings';
 import { SiteSetup } from './site-setup';
 
-/** Keeps the site's lock, for which people's own writes wait, to a few milliseconds. */
-const groupSize = 500;
+/** Keeps the site's lock, for which people's own writes wait, to a few hundredths of a second. */
+const groupSize = 1000;
 export const mostWaiting = 100_000;
 
 /** Messages of one sender that are committed together. */
@@ -23,22 +24,28 @@ interface Parcel {
   reject(error: unknown): void;
 }
 
+/** What a group need not read again. Both parts are checked against the database under the lock. */
+interface Memory {
+  setup: SiteSetup;
+  feeds?: KnownFeeds;
+}
+
 /** One site's queue. What arrives during a commit goes into the next, in order of arrival. */
 export class SiteIntake {
-  private setup = new SiteSetup();
+  private memory: Memory = { setup: new SiteSetup() };
   private readonly queue: Parcel[] = [];
   private waiting = 0;
   private isCommitting = false;
   private readonly refreshes = new SharedReads<void, SiteSetup>(async () => {
-    const { setup } = this;
+    const { setup } = this.memory;
     await this.access.read((site) => setup.refresh(site));
     return setup;
   });
 
   constructor(private readonly access: SiteAccess) {}
 
-  forgetSetup() {
-    this.setup = new SiteSetup();
+  forget() {
+    this.memory = { setup: new SiteSetup() };
   }
 
   currentSetup() {
@@ -76,25 +83,29 @@ export class SiteIntake {
   private async commitAll() {
     this.isCommitting = true;
     while (this.queue.length > 0) {
+      const { memory } = this;
       let group: Parcel[] | undefined;
       try {
         // The first load is large, so it is kept outside the lock.
-        if (!this.setup.isLoaded) await this.currentSetup();
+        if (!memory.setup.isLoaded) await this.currentSetup();
         // Taken only once the lock is held, so that the wait for it makes the group larger.
-        const stored = await this.access.write((site) =>
-          this.store(site, () => (group = this.takeGroup())),
+        const { admitted, feeds } = await this.access.write((site) =>
+          this.store(site, memory, () => (group = this.takeGroup())),
         );
-        for (const parcel of stored) parcel.resolve(parcel.unknown);
+        memory.feeds = feeds;
+        for (const parcel of admitted) parcel.resolve(parcel.unknown);
       } catch (error) {
+        // They hold changes that may not have committed.
+        memory.feeds = undefined;
         for (const parcel of group ?? this.takeGroup()) parcel.reject(error);
       }
     }
     this.isCommitting = false;
   }
 
-  private async store(site: SiteWriter, takeGroup: () => Parcel[]) {
-    const { setup } = this;
-    await setup.refresh(site);
+  private async store(site: SiteWriter, memory: Memory, takeGroup: () => Parcel[]) {
+    const { setup } = memory;
+    const [feeds] = await Promise.all([Feeds.resume(site, memory.feeds), setup.refresh(site)]);
 
     const admitted: Parcel[] = [];
     const heard: Heard[] = [];
@@ -111,7 +122,7 @@ export class SiteIntake {
         else parcel.unknown.push(place);
       });
     }
-    await recordSensorReadings(site, heard);
-    return admitted;
+    await recordSensorReadings(site, feeds, heard);
+    return { admitted, feeds: feeds.save() };
   }
 }

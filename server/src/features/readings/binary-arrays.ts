@@ -10,7 +10,7 @@ interface ElementType<Value> {
   name: string;
   oid: number;
   bytes: number;
-  write: (buffer: Buffer, value: Value, offset: number) => unknown;
+  write: (view: DataView, offset: number, value: Value) => void;
 }
 
 function arrayOf<Value>({ name, oid, bytes, write }: ElementType<Value>) {
@@ -18,14 +18,15 @@ function arrayOf<Value>({ name, oid, bytes, write }: ElementType<Value>) {
   return (values: readonly (Value | null)[]) => {
     const buffer = Buffer.allocUnsafe(headerBytes + values.length * (4 + bytes));
     const [dimensions, mayHaveNulls, firstIndex] = [1, 1, 1];
-    let offset = 0;
-    for (const word of [dimensions, mayHaveNulls, oid, values.length, firstIndex]) {
-      offset = buffer.writeInt32BE(word, offset);
-    }
+    const header = [dimensions, mayHaveNulls, oid, values.length, firstIndex];
+    const view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
+    header.forEach((word, place) => view.setInt32(4 * place, word));
+    let offset = headerBytes;
     for (const value of values) {
-      offset = buffer.writeInt32BE(value === null ? nullLength : bytes, offset);
+      view.setInt32(offset, value === null ? nullLength : bytes);
+      offset += 4;
       if (value === null) continue;
-      write(buffer, value, offset);
+      write(view, offset, value);
       offset += bytes;
     }
     return sql`${buffer.subarray(0, offset)}::${cast}`;
@@ -42,29 +43,32 @@ export const timestamps = arrayOf<number>({
   name: 'timestamptz',
   oid: 1184,
   bytes: 8,
-  write: (buffer, ms, offset) => buffer.writeBigInt64BE(BigInt(ms - postgresEpoch) * 1000n, offset),
+  write: (view, offset, ms) => view.setBigInt64(offset, BigInt(ms - postgresEpoch) * 1000n),
 });
 
 export const doubles = arrayOf<number>({
   name: 'float8',
   oid: 701,
   bytes: 8,
-  write: (buffer, value, offset) => buffer.writeDoubleBE(value, offset),
+  write: (view, offset, value) => view.setFloat64(offset, value),
 });
 
 /** Where each byte's two digits begin in a UUID's text. */
 const uuidPlaces = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
 
 /** Letters of either case have bit 6 set, and "a" has 1 in its low bits. */
-const hexDigit = (code: number) => (code & 15) + 9 * (code >> 6);
+function hexDigit(text: string, place: number) {
+  const code = text.charCodeAt(place);
+  return (code & 15) + 9 * (code >> 6);
+}
 
 export const uuids = arrayOf<string>({
   name: 'uuid',
   oid: 2950,
   bytes: 16,
-  write(buffer, id, offset) {
+  write(view, offset, id) {
     for (const place of uuidPlaces) {
-      buffer[offset++] = 16 * hexDigit(id.charCodeAt(place)) + hexDigit(id.charCodeAt(place + 1));
+      view.setUint8(offset++, 16 * hexDigit(id, place) + hexDigit(id, place + 1));
     }
   },
 });

@@ -17,6 +17,11 @@ export async function currentSerial(site: SiteReader): Promise<number> {
   return row?.serial ?? 0;
 }
 
+/** Part of every write that changes a feed, so that processes which remember feeds read them again. */
+export const serialMove = (site: SiteReader) => sql`
+  insert into reading_serials values (${site.id}, 1)
+  on conflict (site_id) do update set serial = reading_serials.serial + 1`;
+
 /** The points whose readings may have changed after a serial, and the serial to pass next time. */
 export async function readingChanges(site: SiteReader, afterSerial: number) {
   const serial = await currentSerial(site);

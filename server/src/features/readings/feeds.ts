@@ -1,11 +1,10 @@
 import { groupBy } from '@icm/domain/lists/group-by';
-import type { PointSample, Sample } from '@icm/domain/readings/reading';
+import type { Sample } from '@icm/domain/readings/reading';
 import { signal } from '@icm/domain/sync/signals';
-import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { SiteWriter } from '../../db/site-writer';
-import { doubles, uuids } from './binary-arrays';
-import { insertionOf } from './recent-store';
+import { currentSerial } from './changes';
+import { emptyFeed, feedSaving, readFeeds } from './feed-store';
 import type { Feed } from './tables';
 
 /** A sensor's feed has the sensor's id as its source. These are the other two sources. */
@@ -14,60 +13,40 @@ export const importSource = '00000000-0000-0000-0000-000000000002';
 
 export const feedsMoved = signal('feeds-moved', z.object({ serial: z.int() }));
 
-const emptyFeed = (point_id: string, source_id: string): Feed => ({
-  point_id,
-  source_id,
-  last_error: null,
-  at: null,
-  value: null,
-  unpacked_from: null,
-  last_seen: null,
-  breach_since: null,
-  breach_heard_at: null,
-  wrong_at: null,
-  wrong_value: null,
-  restamped_at: null,
-  battery_pct: null,
-  rssi: null,
-});
-
-type NumberField = Exclude<keyof Feed, 'point_id' | 'source_id' | 'last_error'>;
-const fields = Object.keys(emptyFeed('', ''));
-const stateFields = fields.filter((field) => !field.endsWith('_id'));
-const numberFields = stateFields.filter((field) => field !== 'last_error') as NumberField[];
-const columns = sql.raw(fields.join());
-const assignments = sql.raw(stateFields.map((field) => `${field} = excluded.${field}`).join());
-
-/** One field of the feeds, for a select list. Several are nearly always null. */
-function columnOf<Field extends keyof Feed>(
-  feeds: Feed[],
-  field: Field,
-  asArray: (values: Feed[Field][]) => RawBuilder<unknown>,
-) {
-  const values = feeds.map((feed) => feed[field]);
-  return values.some((value) => value !== null) ? sql`unnest(${asArray(values)})` : sql`null`;
+/** Feeds as they stood at a serial. No feed changes unless the site's serial moves. */
+export interface KnownFeeds {
+  serial: number;
+  byPoint: Map<string, Feed[]>;
 }
 
 /** The feeds of some points, read under the site's lock, changed in memory and saved together. */
 export class Feeds {
   private readonly changed = new Set<Feed>();
-  private readonly unstored: PointSample[] = [];
   private readonly historyChangedFrom = new Map<string, number>();
 
   private constructor(
     private readonly site: SiteWriter,
-    private readonly byPoint: Map<string, Feed[]>,
+    private readonly serial: number,
+    private readonly byPoint = new Map<string, Feed[]>(),
   ) {}
 
-  static async of(site: SiteWriter, pointIds: Iterable<string>) {
-    const rows = await site.query(sql<Feed>`
-      select ${columns} from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
-        select ${columns} from feeds where site_id = ${site.id} and point_id = id offset 0
-      ) as feed`);
-    return new Feeds(
-      site,
-      groupBy(rows, (feed) => feed.point_id),
-    );
+  /** Takes over what is `known`, if that still holds. It is changed in place, so pass it once. */
+  static async resume(site: SiteWriter, known?: KnownFeeds) {
+    const serial = await currentSerial(site);
+    return new Feeds(site, serial, known?.serial === serial ? known.byPoint : undefined);
+  }
+
+  static async of(site: SiteWriter, pointIds: string[]) {
+    const feeds = await Feeds.resume(site);
+    await feeds.load(pointIds);
+    return feeds;
+  }
+
+  async load(pointIds: string[]) {
+    const unread = [...new Set(pointIds.filter((id) => !this.byPoint.has(id)))];
+    if (unread.length === 0) return;
+    const found = groupBy(await readFeeds(this.site, unread), (feed) => feed.point_id);
+    for (const id of unread) this.byPoint.set(id, found.get(id) ?? []);
   }
 
   /** A feed for the caller to change. */
@@ -98,9 +77,8 @@ export class Feeds {
     return newestBefore;
   }
 
-  /** `advance` for a sensor reading that `save` is to store. */
-  store(feed: Feed, sample: PointSample): number {
-    this.unstored.push(sample);
+  /** `advance` for a reading that waits to be packed. */
+  advanceUnpacked(feed: Feed, sample: Sample): number {
     feed.unpacked_from = Math.min(feed.unpacked_from ?? sample.at, sample.at);
     return this.advance(feed, sample);
   }
@@ -109,34 +87,13 @@ export class Feeds {
     this.historyChangedFrom.set(pointId, Math.min(this.historyChangedFrom.get(pointId) ?? at, at));
   }
 
-  async save() {
-    const { site, historyChangedFrom } = this;
-    const feeds = [...this.changed];
-    if (feeds.length === 0) return;
-    // PostgreSQL stores the readings while the feeds are being encoded.
-    if (this.unstored.length > 0) site.send(insertionOf(site, this.unstored));
-    const values = [
-      columnOf(feeds, 'point_id', uuids),
-      columnOf(feeds, 'source_id', uuids),
-      columnOf(feeds, 'last_error', (errors) => sql`${errors}::text[]`),
-      ...numberFields.map((field) => columnOf(feeds, field, doubles)),
-    ];
-    const moves = await site.query(sql<{ serial: number }>`
-      with moved as (
-        insert into reading_serials values (${site.id}, 1)
-        on conflict (site_id) do update set serial = reading_serials.serial + 1 returning serial
-      ), saved as (
-        insert into feeds (site_id, serial, ${columns})
-        select ${site.id}, serial, ${sql.join(values)} from moved
-        on conflict (site_id, point_id, source_id)
-        do update set serial = excluded.serial, ${assignments}
-      ), logged as (
-        insert into history_changes (site_id, serial, point_id, changed_from)
-        select ${site.id}, serial, unnest(${uuids([...historyChangedFrom.keys()])}),
-          unnest(${doubles([...historyChangedFrom.values()])})
-        from moved
-      )
-      select serial from moved`);
-    for (const move of moves) site.journal.signal(feedsMoved, move);
+  /** Returns the feeds as they will stand once the write has committed. */
+  save(): KnownFeeds {
+    const { site, byPoint, changed } = this;
+    if (changed.size === 0) return { serial: this.serial, byPoint };
+    const serial = this.serial + 1;
+    site.send(feedSaving(site, [...changed], this.historyChangedFrom));
+    site.journal.signal(feedsMoved, { serial });
+    return { serial, byPoint };
   }
 }

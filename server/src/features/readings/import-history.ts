@@ -7,7 +7,7 @@ import type { SiteWriter } from '../../db/site-writer';
 import { Feeds, importSource } from './feeds';
 import { packingCost } from './pack-sweep';
 import { addToPacked, byDay, runsByPoint, type DayRun } from './packed-store';
-import { takeRecent } from './recent-store';
+import { storeRecent, takeRecent } from './recent-store';
 import { withoutRetries } from './retries';
 
 /** Fewer readings of a day are stored like live ones: rewriting a packed row would cost more. */
@@ -32,7 +32,8 @@ async function storeUnpacked(site: SiteWriter, feeds: Feeds, days: DayRun[]) {
     samples.map(({ at, value }) => ({ pointId, at, value })),
   );
   const fresh = await withoutRetries(site, feeds, readings);
-  for (const sample of fresh) feeds.store(feeds.open(sample.pointId, importSource), sample);
+  storeRecent(site, fresh);
+  for (const one of fresh) feeds.advanceUnpacked(feeds.open(one.pointId, importSource), one);
   return fresh.length;
 }
 
@@ -57,7 +58,7 @@ export async function importHistory(access: SiteAccess, samples: PointSample[]):
         const pointIds = chunk.map(({ pointId }) => pointId);
         const feeds = await Feeds.of(site, pointIds);
         const count = await (isDense ? storePacked : storeUnpacked)(site, feeds, chunk);
-        if (count > 0) await feeds.save();
+        if (count > 0) feeds.save();
         return count;
       });
     }

@@ -47,5 +47,5 @@ export const followSensorEdits = observe(sensors, async (site, changes) => {
     const kept = before.device_id === after.device_id && { battery_pct, rssi };
     Object.assign(feeds.open(after.point_id, after.id), { last_seen, ...kept });
   }
-  await feeds.save();
+  feeds.save();
 });

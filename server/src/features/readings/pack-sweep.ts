@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { SiteAccess } from '../../db/database';
 import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
+import { serialMove } from './changes';
 import { addToPacked, byDay } from './packed-store';
 import { dayOf, inMs, type Span } from './ranges';
 import { takeRecent } from './recent-store';
@@ -44,6 +45,7 @@ async function plan(site: SiteReader, before: number) {
 
 const noteWhatRemains = (site: SiteWriter, pointIds: string[]) =>
   site.query(sql`
+    with moved as (${serialMove(site)})
     update feeds set unpacked_from = (
       select ${inMs(sql`min(taken_at)`)} from sensor_readings
       where site_id = ${site.id} and point_id = feeds.point_id

@@ -33,10 +33,14 @@ export async function runsOf(site: SiteReader, rows: RawBuilder<unknown>): Promi
 const pointIdsOf = (items: { pointId: string }[]) => uuids(items.map(({ pointId }) => pointId));
 const timesOf = (samples: Sample[]) => timestamps(samples.map(({ at }) => at));
 
-export const insertionOf = (site: SiteWriter, samples: PointSample[]) => sql`
-  insert into sensor_readings (site_id, turn, point_id, taken_at, value)
-  select ${site.id}, ${turnOn(Date.parse(site.now))}, unnest(${pointIdsOf(samples)}),
-    unnest(${timesOf(samples)}), unnest(${doubles(samples.map(({ value }) => value))})`;
+/** PostgreSQL stores them while the caller goes on. */
+export function storeRecent(site: SiteWriter, samples: PointSample[]) {
+  if (samples.length === 0) return;
+  site.send(sql`
+    insert into sensor_readings (site_id, turn, point_id, taken_at, value)
+    select ${site.id}, ${turnOn(Date.parse(site.now))}, unnest(${pointIdsOf(samples)}),
+      unnest(${timesOf(samples)}), unnest(${doubles(samples.map(({ value }) => value))})`);
+}
 
 /**
  * The rows that `condition` picks for each row of `wanted`, through the index.
