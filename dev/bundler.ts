@@ -65,7 +65,7 @@ const proxyTo =
   (upstream: string, ready: Promise<void>): FastifyPluginAsync =>
   async (http) => {
     for (const path of ['/hot', '/message']) {
-      http.get(path, { websocket: true }, (socket) => relay(socket, upstream + path));
+      http.webSockets.route(path, (socket) => relay(socket, upstream + path));
     }
     http.addHook('onRequest', async (request) => {
       if (isApiAddress(request)) throw notFound('address');

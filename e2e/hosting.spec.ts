@@ -1,4 +1,6 @@
 import pg from 'pg';
+import { startProductionServer } from '../bench/support/production-server';
+import { runSql, throwawayDatabase } from '../dev/databases';
 import { see } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -20,5 +22,20 @@ test('the page has a strict policy, and says when the sweeps have stopped', asyn
     await see(page, 'background checks have stopped');
   } finally {
     await stuck.end();
+  }
+});
+
+test('the built server runs its slow sweeps in their thread, and stops cleanly', async () => {
+  const database = await throwawayDatabase();
+  const server = await startProductionServer(database.url);
+  try {
+    const slowLanes = "select lane from sweep_runs where lane <> 'watch' order by lane";
+    await expect
+      .poll(() => runSql(database.url, slowLanes))
+      .toEqual([{ lane: 'analysis' }, { lane: 'upkeep' }]);
+    expect(await server.stop()).toEqual([0, null]);
+  } finally {
+    await server.stop();
+    await database.drop();
   }
 });

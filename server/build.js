@@ -5,6 +5,7 @@ await build({
   entryPoints: [
     'src/main.ts',
     'src/reset-password.ts',
+    'src/sweep-worker.ts',
     'src/files/pdf-worker.js',
     'src/tables/workbook-worker.js',
   ],

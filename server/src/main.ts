@@ -21,6 +21,7 @@ async function main() {
       clock: systemClock,
       logger: { level: settings.LOG_LEVEL },
       webApp: builtWebApp(webFolder),
+      sweepWorker: new URL('sweep-worker.js', import.meta.url),
     }),
   );
 }

@@ -20,7 +20,7 @@ function refusalFor(rank, lowest) {
 
 test('every route that the server answers has its access listed', ({ server }) => {
   const answered = server.registeredRoutes.filter((route) => !route.startsWith('HEAD'));
-  expect(answered.sort()).toEqual([...Object.keys(expected), 'GET /api/socket'].sort());
+  expect(answered.sort()).toEqual(Object.keys(expected).sort());
 });
 
 test('every route admits exactly the callers that it should', async ({ server, plant }) => {

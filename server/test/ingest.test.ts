@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { day, hour, minute, second } from '@icm/domain/time/durations';
 import { intakeOf } from '../src/features/ingest/intake';
 import { mostWaiting } from '../src/features/ingest/site-intake';
@@ -46,6 +48,18 @@ describe('a message', () => {
       { taken_at: '2024-05-01T06:15:30.000Z' },
       { taken_at: '2024-05-01T13:46:00.000Z' },
     ]);
+  });
+
+  test("is taken from a client that offers HTTP/2, as Java's does", async ({ server, pump }) => {
+    const headers = {
+      authorization: `Bearer ${pump.gateway.token}`,
+      connection: 'Upgrade, HTTP2-Settings',
+      upgrade: 'h2c',
+    };
+    const sent = request(`${server.address}/ingest`, { method: 'POST', headers, agent: false });
+    const [answer] = await once(sent.end(JSON.stringify(pump.message(85))), 'response');
+    expect(answer.resume().statusCode).toBe(202);
+    expect(await pump.alerts()).toMatchObject([{ severity: 'alarm' }]);
   });
 
   test('keeps its value when its battery or signal is senseless', async ({ server, pump }) => {

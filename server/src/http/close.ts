@@ -7,11 +7,12 @@ const idleCheckEveryMs = 50;
 
 /** Stops listening and lets requests in hand finish, but does not wait for a phone out of range. */
 export async function closeHttp(http: FastifyInstance, clock: Clock) {
+  http.webSockets.close();
   // Node closes only the connections that are idle now, not those that fall idle afterwards.
   const idleCheck = setInterval(() => http.server.closeIdleConnections(), idleCheckEveryMs);
   const cancelDeadline = clock.after(graceMs, () => {
     http.server.closeAllConnections();
-    http.websocketServer.clients.forEach((socket) => socket.terminate());
+    http.webSockets.terminate();
   });
   try {
     await http.close();

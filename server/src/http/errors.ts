@@ -53,8 +53,10 @@ export function sendProblem(reply: FastifyReply, { document }: Problem) {
 export function errorHandler(constraints: ConstraintProblems) {
   return (error: Error, request: FastifyRequest, reply: FastifyReply) => {
     const problem = problemFor(error, request, constraints);
-    // The stack only: a database error also carries the values of the row that it refused.
-    if (problem.status >= 500 && problem !== error) {
+    // A server that is stopping does not keep its database open for a caller who has left.
+    const wasAbandoned = request.socket.destroyed && !request.server.server.listening;
+    if (problem.status >= 500 && problem !== error && !wasAbandoned) {
+      // The stack only: a database error also carries the values of the row that it refused.
       request.log.error(
         { route: request.routeOptions.url, stack: error.stack },
         'A request failed',

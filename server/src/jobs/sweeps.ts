@@ -12,7 +12,9 @@ export const laneIntervals = {
   upkeep: minute,
 };
 export type Lane = keyof typeof laneIntervals;
-const lanes = Object.keys(laneIntervals) as Lane[];
+export const lanes = Object.keys(laneIntervals) as Lane[];
+/** These can compute for seconds on end. */
+export const slowLanes: Lane[] = ['analysis', 'upkeep'];
 
 /** An idempotent function of a site and the time. It reads first, and writes only if it must. */
 export interface Sweep {
@@ -33,15 +35,18 @@ export class Sweeper {
     private readonly services: Services,
   ) {}
 
-  start() {
-    const { clock, log } = this.services;
+  start(timed: Lane[]) {
     sweepingSince(this.services);
-    this.cancelTimers = [...this.turns].map(([lane, turn]) =>
-      repeat(clock, laneIntervals[lane], () => {
-        if (turn.isLocked()) return;
-        this.run(lane).catch((error: unknown) => log.error({ err: error, lane }, 'Sweeps failed'));
-      }),
+    this.cancelTimers = timed.map((lane) =>
+      repeat(this.services.clock, laneIntervals[lane], () => this.wake(lane)),
     );
+  }
+
+  /** Sets a lane going, unless it is under way. */
+  wake(lane: Lane) {
+    if (this.turns.get(lane)?.isLocked()) return;
+    const { log } = this.services;
+    this.run(lane).catch((error: unknown) => log.error({ err: error, lane }, 'Sweeps failed'));
   }
 
   /** Runs one lane, or all of them, now. */

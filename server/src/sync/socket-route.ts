@@ -69,7 +69,7 @@ function serve(socket: WebSocket, services: Services) {
 
 export function registerSocketRoute(http: FastifyInstance, services: Services) {
   const { bus, sockets } = services;
-  http.get(socketPath, { websocket: true }, (socket) => serve(socket, services));
+  http.webSockets.route(socketPath, (socket) => serve(socket, services));
 
   announceVersions(services);
   bus.on(accessChanged, (_data, siteId) => void closeOutdated(sockets.of(siteId), services));
