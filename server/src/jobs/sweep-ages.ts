@@ -3,7 +3,7 @@ import type { Services } from '../services';
 import { sweepingSince, type Lane } from './sweeps';
 
 /** How long a lane may go without finishing before it counts as stopped. */
-const patienceMs: Record<Lane, number> = { watch: 2 * minute, analysis: hour, upkeep: 24 * hour };
+const patienceMs: Record<Lane, number> = { watch: 2 * minute, analysis: hour, upkeep: hour };
 
 /** The time since any process last finished each lane, or since this one started if that is less. */
 export async function sweepAges(services: Services) {

@@ -126,6 +126,8 @@ create unique index on alerts (site_id, asset_id)
 create index on alerts (site_id, point_id) where cleared_at is null;
 create index on alerts (site_id, point_id, ended_at);
 create index on alerts (site_id, asset_id);
+create index on alerts (site_id, sensor_id) where sensor_id is not null;
+create index on alerts (site_id) where acked_at is null;
 create index on alerts (site_id, raised_at, id);
 create index on alerts (site_id, began_at, id);
 create index on alerts (site_id, shelved_until) where shelved_until is not null;

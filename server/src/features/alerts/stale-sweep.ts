@@ -10,7 +10,7 @@ import type { Services } from '../../services';
 import { inMs } from '../readings/ranges';
 import { newAlert, raiseAlerts } from './store';
 
-const mostRaisedPerWrite = 1000;
+const mostRaisedPerWrite = 500;
 /** A shorter pause between two sweeps does not show that no server was running. */
 const shortestOutage = 2 * laneIntervals.watch;
 

@@ -14,8 +14,8 @@ const settlingTime = 15 * minute;
 const readingsPerWrite = 5000;
 /** Other upkeep waits for this sweep, so a backlog is spread over several. */
 const readingsPerSweep = 1_000_000;
-const pointsPerPlan = 20;
-const readingsPerPlannedPoint = 50_000;
+const pointsPerPlan = 100;
+const readingsPerPlannedPoint = 20_000;
 
 /** The work of packing a day's readings, counted in readings. The row itself costs some. */
 export const packingCost = (readings: number) => readings + 50;
