@@ -79,3 +79,15 @@ test("a sweep's lock holds no snapshot, which would keep old rows from being cle
   });
   expect(holders).toEqual([{ backend_xmin: null }]);
 });
+
+test('times come from the database as the API writes them', async ({ access }) => {
+  const times = [
+    '2027-01-08T07:00:01-05:00',
+    '2027-01-08T12:00:01.5Z',
+    '0001-01-01T00:00:00.123456Z',
+  ];
+  const rows = await access.read((site) =>
+    site.query(sql`select unnest(${times}::timestamptz[]) as at`),
+  );
+  expect(rows).toEqual(times.map((time) => ({ at: new Date(time).toISOString() })));
+});

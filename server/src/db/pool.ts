@@ -3,9 +3,16 @@ import pg from 'pg';
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
+/** `2027-01-08 12:00:01.5+00` needs only rearranging, which is several times quicker than a Date. */
+function instantFrom(text: string) {
+  if (text[4] !== '-' || !text.endsWith('+00')) return parseTimestamp(text).toISOString();
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Rows leave the driver in the shape that the API sends, so nothing has to map them.
 const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, instantFrom);
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
@@ -17,7 +24,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
     connectionString: url,
     types,
     // Compiling takes longer than our queries do, and stale statistics can set it off.
-    options: '-c jit=off',
+    options: '-c jit=off -c timezone=UTC',
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 30_000,
