@@ -90,6 +90,23 @@ test('exports give an empty site the same records, and change nothing in their o
   expect(String(await admin.get('/api/exports/assets'))).toContain(`"'=1+1`);
 });
 
+test('long and short histories are exported whole', async ({ plant }) => {
+  const { id, tag } = await plant.addAsset();
+  const lines = [];
+  for (const [name, length] of Object.entries({ Long: 700, Short: 3 })) {
+    await plant.addPoint({ asset_id: id, name });
+    for (let index = 0; index < length; index++)
+      lines.push(
+        `${new Date(Date.UTC(2026, 0, 1, index)).toISOString()},${tag},${name},${index},°C`,
+      );
+  }
+  await upload(plant.admin, 'readings', ['time,asset,point,value,unit', ...lines]);
+  const exported = String(await plant.admin.get('/api/exports/readings'))
+    .trim()
+    .split('\r\n');
+  expect(exported.slice(1).sort()).toEqual(lines.sort());
+});
+
 test('the site archive has its records and photos, and nothing that lets anyone in', async ({
   server,
   plant,
@@ -98,6 +115,16 @@ test('the site archive has its records and photos, and nothing that lets anyone 
   const photo = await addPhoto(plant.operator);
   const { token: secret } = await plant.addGateway();
   const { code } = await plant.admin.post('/api/invites', { role: 'admin' });
+  const off = { name: 'Outlet', enabled: false };
+  const broker = { url: server.address.replace('http', 'mqtt'), topic: '#', format: 'json' };
+  await plant.admin.post('/api/brokers', {
+    ...off,
+    ...broker,
+    username: 'plant',
+    password: 'broker-password',
+  });
+  const webhook = { kind: 'webhook', address: `${server.address}/hidden-path` };
+  await plant.admin.post('/api/notification-channels', { ...off, ...webhook });
   const stranger = await (await createPlant(server)).addAsset();
 
   const files = await filesIn(await plant.admin.get('/api/exports/site'));
@@ -108,6 +135,7 @@ test('the site archive has its records and photos, and nothing that lets anyone 
   );
   expect(String(files['records/audit_log.jsonl'])).toContain('imports.assets');
   const everything = Object.values(files).join('\n');
-  for (const hidden of [secret, code, 'argon2', 'hash', stranger.id])
+  const ofOutlets = ['broker-password', 'whsec_', 'hidden-path'];
+  for (const hidden of [secret, code, 'argon2', 'hash', stranger.id, ...ofOutlets])
     expect(everything).not.toContain(hidden);
 });

@@ -1,5 +1,5 @@
-import { pipeline, Readable } from 'node:stream';
-import { stringify as stringifier, type Options } from 'csv-stringify';
+import { Readable } from 'node:stream';
+import type { Options } from 'csv-stringify';
 import { stringify } from 'csv-stringify/sync';
 import { FileAnswer } from '../http/route';
 
@@ -30,15 +30,26 @@ const forSpreadsheets: Options = {
 export const csvFile = (name: string, header: CsvRow, rows: readonly CsvRow[]) =>
   new FileAnswer(name, mediaType, stringify([header, ...rows], forSpreadsheets));
 
-/** The same for any number of rows, which are asked for only as fast as the caller reads. */
+/** Compressing row by row would cost a trip to the thread pool for each. */
+const rowsPerPiece = 500;
+
+/**
+ * The same for any number of rows, which are asked for only as fast as the caller reads. A failure
+ * breaks off the answer, so a cut file never looks whole.
+ */
 export function csvStream(
   name: string,
   header: CsvRow,
   rows: AsyncIterable<CsvRow> | Iterable<CsvRow>,
 ) {
-  const csv = stringifier(forSpreadsheets);
-  csv.write(header);
-  // A failure destroys `csv`, which breaks off the answer, so a cut file never looks whole.
-  pipeline(Readable.from(rows), csv, () => undefined);
-  return new FileAnswer(name, mediaType, csv);
+  const continuing = { ...forSpreadsheets, bom: false };
+  async function* pieces() {
+    yield stringify([header], forSpreadsheets);
+    const held: CsvRow[] = [];
+    for await (const row of rows) {
+      if (held.push(row) === rowsPerPiece) yield stringify(held.splice(0), continuing);
+    }
+    yield stringify(held, continuing);
+  }
+  return new FileAnswer(name, mediaType, Readable.from(pieces(), { objectMode: false }));
 }

@@ -6,16 +6,14 @@ import { invites } from '@icm/domain/invites/invite';
 import { sql } from 'kysely';
 import { ZipFile } from 'yazl';
 import type { SiteAccess } from '../../db/database';
-import { columnsOf, type SiteTable } from '../../db/site-reader';
+import type { SiteTable } from '../../db/site-reader';
 import type { PhotoRow } from '../photos/tables';
-import { pagesOf, type Listing } from './pages';
-import { deletedPointsFile, spreadsheetOf } from './spreadsheets';
+import { jsonLines, type Records } from './json-lines';
+import { pagesOf } from './pages';
+import { deletedPointsFile } from './readings';
+import { spreadsheetOf } from './spreadsheets';
 
-const log = (table: SiteTable, ...orderedBy: string[]): Listing => ({
-  table,
-  columns: sql`*`,
-  orderedBy,
-});
+const log = (table: SiteTable, ...orderedBy: string[]): Records => ({ table, orderedBy });
 
 /** Only tables that are named here or are collections leave the server, so no secret can. */
 const logs = [
@@ -26,26 +24,7 @@ const logs = [
   { ...log('audit_log', 'at', 'id'), where: sql`collection is distinct from ${invites.name}` },
 ];
 
-const photos = { ...log('photos', 'id'), rowsPerPage: 10 };
-
-async function* jsonLines(pages: AsyncIterable<object[]>) {
-  for await (const rows of pages) yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
-}
-
-const bytesPerPiece = 2 ** 16;
-
-/** Compressing line by line would cost a trip to the thread pool for each. */
-async function* inLargePieces(content: AsyncIterable<string | Buffer>) {
-  const held: Buffer[] = [];
-  let bytes = 0;
-  for await (const piece of content) {
-    held.push(Buffer.from(piece));
-    if ((bytes += piece.length) < bytesPerPiece) continue;
-    yield Buffer.concat(held.splice(0));
-    bytes = 0;
-  }
-  yield Buffer.concat(held);
-}
+const photos = { ...log('photos', 'id'), columns: sql`id, bytes`, rowsPerPage: 10 };
 
 async function* filesOf(access: SiteAccess, collections: Collection[]) {
   for (const kind of importKindNames) {
@@ -55,13 +34,9 @@ async function* filesOf(access: SiteAccess, collections: Collection[]) {
   // An invite's code lets its holder in.
   const records = collections
     .filter((collection) => collection !== invites)
-    .map((collection) => ({
-      table: collection.name,
-      columns: columnsOf(collection),
-      orderedBy: ['id'],
-    }));
+    .map(({ name, fields }) => ({ table: name, fields, orderedBy: ['id'] }));
   for (const listing of [...records, ...logs]) {
-    yield { path: `records/${listing.table}.jsonl`, content: jsonLines(pagesOf(access, listing)) };
+    yield { path: `records/${listing.table}.jsonl`, content: jsonLines(access, listing) };
   }
   const { name, content } = await deletedPointsFile(access);
   yield { path: `records/${name}`, content };
@@ -79,7 +54,7 @@ export function siteArchive(access: SiteAccess, collections: Collection[], mtime
 
   async function fill() {
     for await (const { path, content } of filesOf(access, collections)) {
-      const stream = Readable.from(inLargePieces(Readable.from(content)), { objectMode: false });
+      const stream = Readable.from(content, { objectMode: false });
       zip.addReadStream(stream, path, {
         mtime,
         compressionLevel: Buffer.isBuffer(content) ? 0 : 1,
