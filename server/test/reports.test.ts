@@ -58,6 +58,19 @@ test('a log that covers none of the range gives way to calendar hours up to now'
   ]);
 });
 
+test('MTBF lists an area or a unit only if it has failed itself', async ({ plant }) => {
+  const add = (tag, parent?, type?) => plant.addAsset({ tag, type, parent_id: parent?.id });
+  const intake = await add('INTAKE');
+  const station = await add('STATION', intake);
+  const pump = await add('PUMP', station);
+  await plant.addPoint({ asset_id: pump.id });
+  await add('MOTOR', pump);
+  await add('YARD', null, 'Area');
+  await fail(plant, station);
+  const { rows } = await report(plant, 'mtbf');
+  expect(rows.map(({ tag }) => tag)).toEqual(['STATION', 'MOTOR', 'PUMP']);
+});
+
 test("an order opened in December and closed on 2 February is in January's backlog", async ({
   plant,
   server,

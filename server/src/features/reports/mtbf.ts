@@ -63,7 +63,7 @@ export const mtbfRoutes = [
     const stops = await stopsOfAssets(site, span);
     const stopsOf = new Map(stops.map((its) => [its.asset_id, its]));
     const rows = (await hoursOfAssets(site, span))
-      .filter(({ id, is_live }) => is_live || stopsOf.get(id)?.failures)
+      .filter(({ id, is_machine }) => is_machine || stopsOf.get(id)?.failures)
       .map((asset) => rowOf(asset, stopsOf.get(asset.id) ?? noStops, spanHours));
     const failed = stops.filter(({ failures }) => failures > 0);
     return {
