@@ -1,7 +1,7 @@
 import { day, hour, minute } from '@icm/domain/time/durations';
 import { expect, test } from './support/fixtures';
 import { password } from './support/plant';
-import { raiseAlarm } from './support/work';
+import { addOrder, raiseAlarm } from './support/work';
 
 const searcher = (admin) => (query) => admin.list(`/api/audit-log?${new URLSearchParams(query)}`);
 
@@ -63,11 +63,14 @@ test('an entry is found by a person or an asset that its run does not name', asy
 }) => {
   const asset = await plant.addAsset({ name: 'Blower' });
   await bury(server, plant);
-  const point = await plant.addPoint({ asset_id: asset.id });
+  const order = await addOrder(plant, { asset_id: asset.id });
   await bury(server, plant);
-  expect(await searcher(plant.admin)({ search: 'okafor blower bearing' })).toMatchObject([
-    { record_id: point.id },
-  ]);
+  const search = searcher(plant.admin);
+  expect(await search({ search: 'kowalski blower' })).toMatchObject([{ record_id: order.id }]);
+
+  const fan = await plant.addAsset({ name: 'Fan' });
+  await plant.admin.patch(`/api/work-orders/${order.id}`, { asset_id: fan.id });
+  expect(await search({ search: 'kowalski fan' })).toMatchObject([{ record_id: order.id }]);
 });
 
 test('the audit log pages from the newest entry back', async ({ server, plant }) => {

@@ -20,6 +20,8 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
 const isTable = (value: unknown): value is object[] =>
   Array.isArray(value) && value.every(isRecord);
 
+const labelOf = (field: string) => inWords(field.replace(/^acked_/, 'acknowledged_'));
+
 const asText = (value: unknown) => JSON.stringify(value ?? null).replace(/^(\[]|{})$/, 'null');
 
 /** Only what differs: one quantity, say, and not every line of the order before and after. */
@@ -42,10 +44,10 @@ export function actsIn(entries: AuditEntry[]): AuditedAct[] {
     ...(parts.find(({ record_name }) => record_name) ?? (parts[0] as AuditEntry)),
     changes: parts
       .flatMap(({ changes }) => Object.entries(changes))
-      .flatMap(([field, { from, to }]) => differences(inWords(field), from, to)),
+      .flatMap(([field, { from, to }]) => differences(labelOf(field), from, to)),
     overruled: parts
       .flatMap(({ overruled }) => Object.entries(overruled ?? {}))
-      .map(([field, to]) => ({ label: inWords(field), to })),
+      .map(([field, to]) => ({ label: labelOf(field), to })),
   }));
 }
 

@@ -1,6 +1,7 @@
 import { actionInWords, actsIn, type AuditedAct } from '@icm/domain/audit/acts';
 import { searchAuditLog, type AuditEntry } from '@icm/domain/audit/audit-log';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { DateBox } from '../../forms/date-boxes';
 import { Screen } from '../../navigation/screen';
 import { useSiteTime } from '../../session/hooks';
@@ -12,7 +13,7 @@ import { Dialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
 import { Facts } from '../../ui/facts';
 import { SearchBox } from '../../ui/inputs/text-box';
-import { Columns } from '../../ui/layout';
+import { Columns, Inline } from '../../ui/layout';
 import { Hint } from '../../ui/text';
 import { TwoLines } from '../../ui/two-lines';
 import { PersonPicker, useUserName } from '../users/people';
@@ -79,6 +80,8 @@ function Entries({ entries, onEndReached }: { entries: AuditEntry[]; onEndReache
   );
 }
 
+const half = { flexBasis: 320, flexGrow: 1, flexShrink: 1 };
+
 export function AuditScreen() {
   const [filter, setFilter] = useState<{ search?: string; user_id?: string; until?: string }>({});
   const pages = useServerPages(searchAuditLog, {
@@ -88,26 +91,32 @@ export function AuditScreen() {
 
   return (
     <Screen title="Settings" scroll={false}>
-      <SearchBox
-        label="Search names, fields and values"
-        maxLength={100}
-        value={filter.search}
-        onChange={(search) => setFilter({ ...filter, search })}
-      />
-      <Columns>
-        <PersonPicker
-          label="Person"
-          noneLabel="Anyone"
-          value={filter.user_id}
-          onChange={(id) => setFilter({ ...filter, user_id: id ?? undefined })}
-        />
-        <DateBox
-          label="Up to"
-          noneLabel="Now"
-          value={filter.until}
-          onChange={(date) => setFilter({ ...filter, until: date ?? undefined })}
-        />
-      </Columns>
+      <Inline wrap gap="md" align="flex-end">
+        <View style={half}>
+          <SearchBox
+            label="Search the log"
+            maxLength={100}
+            value={filter.search}
+            onChange={(search) => setFilter({ ...filter, search })}
+          />
+        </View>
+        <View style={half}>
+          <Columns>
+            <PersonPicker
+              label="Person"
+              noneLabel="Anyone"
+              value={filter.user_id}
+              onChange={(id) => setFilter({ ...filter, user_id: id ?? undefined })}
+            />
+            <DateBox
+              label="Up to"
+              noneLabel="Now"
+              value={filter.until}
+              onChange={(date) => setFilter({ ...filter, until: date ?? undefined })}
+            />
+          </Columns>
+        </View>
+      </Inline>
       <ServerData query={pages}>
         {(entries) => <Entries entries={entries} onEndReached={pages.loadMore} />}
       </ServerData>

@@ -1,4 +1,4 @@
-import { instant } from '@icm/domain/api/fields';
+import { id as idSchema, instant } from '@icm/domain/api/fields';
 import type { AuditedAct } from '@icm/domain/audit/acts';
 import { inWords } from '@icm/domain/text/in-words';
 import { useSiteTime } from '../../session/hooks';
@@ -28,13 +28,21 @@ export function useEntryWords() {
     return record?.name ?? record?.title ?? record?.display_name;
   }
 
+  function ownerOf(id: string | null) {
+    const record = recordWith(id);
+    return nameOf(record?.asset_id ?? record?.route_id);
+  }
+
+  function textInWords(text: string) {
+    if (instant.safeParse(text).success) return siteTime(text, 'dateAndTime');
+    if (!idSchema.safeParse(text).success) return text;
+    return nameOf(text) ?? ownerOf(text) ?? `#${text.slice(-8)}`;
+  }
+
   function valueInWords(value: unknown): string {
     if (typeof value === 'boolean') return value ? 'yes' : 'no';
     if (typeof value === 'number') return String(value);
-    if (typeof value === 'string')
-      return instant.safeParse(value).success
-        ? siteTime(value, 'dateAndTime')
-        : (nameOf(value) ?? value);
+    if (typeof value === 'string') return textInWords(value);
     if (Array.isArray(value)) return value.map(valueInWords).join('; ') || 'none';
     const fields = Object.entries(value ?? {}).filter(
       ([field, inner]) => field !== 'id' && inner !== null,
@@ -47,9 +55,8 @@ export function useEntryWords() {
 
   return {
     subjectOf({ record_id, record_name, collection }: AuditedAct) {
-      const record = recordWith(record_id);
       const own = record_name ?? nameOf(record_id) ?? inWords(collection?.replace(/s$/, '') ?? '');
-      return [nameOf(record?.asset_id ?? record?.route_id), own].filter(Boolean).join(' · ');
+      return [ownerOf(record_id), own].filter(Boolean).join(' · ');
     },
     changesOf: ({ changes, overruled }: AuditedAct) => [
       ...changes.map(({ label, from, to }): [string, string] => [

@@ -2,6 +2,7 @@ import { siteColumn } from './columns';
 
 export default `
 -- What a run of consecutive audit entries mentions, so that a search can pass over most runs.
+-- Its related ids are of people and assets. Every search reads the words, so they are not compressed.
 create table audit_digests (
   ${siteColumn},
   first_at timestamptz not null,

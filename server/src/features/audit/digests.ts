@@ -1,8 +1,12 @@
+import { alerts } from '@icm/domain/alerts/alert';
+import type { SiteRecord } from '@icm/domain/api/collection';
 import { points } from '@icm/domain/points/point';
+import { programs } from '@icm/domain/programs/program';
 import { users } from '@icm/domain/users/user';
+import { workOrders } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
 import type { SiteAccess } from '../../db/database';
-import { observe } from '../../db/observer';
+import { observe, type RecordChange } from '../../db/observer';
 import type { SiteReader } from '../../db/site-reader';
 import type { SiteWriter } from '../../db/site-writer';
 
@@ -13,6 +17,15 @@ const entriesPerDigest = 100;
 const digestsPerWrite = 10;
 
 export const entryText = sql`lower(concat_ws(' ', action, record_name, changes, overruled))`;
+
+/** The asset that an entry's record belongs to, under whose name the app shows it. */
+export function assetOfEntry(site: SiteReader) {
+  const lookUps = [points, alerts, workOrders, programs].map(
+    ({ name }) => sql`when ${name} then (
+      select asset_id from ${sql.table(name)} where site_id = ${site.id} and id = record_id)`,
+  );
+  return sql`case collection ${sql.join(lookUps, sql` `)} end`;
+}
 
 /** The condition that an entry comes after the last digest. */
 export async function undigested(site: SiteReader) {
@@ -39,7 +52,7 @@ const addDigests = async (site: SiteWriter) =>
     from (
       select min(at) as first_at, max(at) as last_at, count(*) as entry_count,
         (array_agg(id order by place desc))[1] as last_id,
-        array_agg(user_id) || array_agg(record_id) filter (where collection = ${points.name}) as related_ids,
+        array_agg(user_id) || array_remove(array_agg(${assetOfEntry(site)}), null) as related_ids,
         string_agg(${entryText}, ' ') as text
       from (
         select *, row_number() over (order by at, id) - 1 as place
@@ -59,12 +72,26 @@ export function dropDigestsAhead(site: SiteWriter) {
   site.send(sql`delete from audit_digests where site_id = ${site.id} and last_at >= ${site.now}`);
 }
 
-/** A deleted account's names are erased from the log. A run without words is always searched. */
-export const erasedWithAccount = observe(users, async (site, changes) => {
-  for (const { after } of changes.filter((change) => change.after.deleted_at)) {
-    await site.query(sql`
-      update audit_digests set words = null from audit_log
-      where audit_digests.site_id = ${site.id} and audit_log.site_id = ${site.id}
-        and record_id = ${after.id} and at between first_at and last_at`);
-  }
-});
+/** Empties the digests that cover these records. A run without words is always searched. */
+async function forgetWords(site: SiteWriter, changes: RecordChange<SiteRecord>[]) {
+  if (changes.length === 0) return;
+  await site.query(sql`
+    update audit_digests set words = null from audit_log
+    where audit_digests.site_id = ${site.id} and audit_log.site_id = ${site.id}
+      and record_id = any(${changes.map(({ after }) => after.id)}::uuid[])
+      and at between first_at and last_at`);
+}
+
+export const erasedWithAccount = observe(users, (site, changes) =>
+  forgetWords(
+    site,
+    changes.filter(({ after }) => after.deleted_at),
+  ),
+);
+
+export const outdatedByMovedOrder = observe(workOrders, (site, changes) =>
+  forgetWords(
+    site,
+    changes.filter(({ before, after }) => before && before.asset_id !== after.asset_id),
+  ),
+);

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import type { SiteReader } from '../../db/site-reader';
 import { pagePosition } from '../../sync/collection-routes';
 import { newestFirst } from '../../sync/newest-first';
-import { entryText, undigested } from './digests';
+import { assetOfEntry, entryText, undigested } from './digests';
 
 type Sql = RawBuilder<unknown>;
 type Search = z.output<typeof searchAuditLog.input>;
@@ -17,22 +17,22 @@ type Condition = Record<'entry' | 'digest', Sql>;
 
 const contains = (text: Sql, word: string) => sql`strpos(${text}, lower(${word})) > 0`;
 
-/** The people with this word in their name, and the points of assets with it in their name or tag. */
+/** The people with this word in their name, and the assets with it in their name or tag. */
 const idsKnownAs = (site: SiteReader, word: string) => sql`
   select id from users where site_id = ${site.id} and ${contains(sql`lower(display_name)`, word)}
   union all
-  select id from points where site_id = ${site.id} and asset_id = any(array(
-    select id from assets
-    where site_id = ${site.id} and ${contains(sql`lower(name || ' ' || tag)`, word)}))`;
+  select id from assets
+  where site_id = ${site.id} and ${contains(sql`lower(name || ' ' || tag)`, word)}`;
 
-function mentioning(word: string, knownIds: Sql): Condition {
+function mentioning(site: SiteReader, word: string, knownIds: Sql): Condition {
   const actions = Object.entries(actionNames).flatMap(([action, name]) =>
     name.toLowerCase().includes(word.toLowerCase()) ? action : [],
   );
   const inDigest = [word, ...actions].map((each) => contains(sql`words`, each));
   return {
     entry: sql`${contains(entryText, word)} or action = any(${actions}::text[])
-      or user_id in (table ${knownIds}) or record_id in (table ${knownIds})`,
+      or user_id in (table ${knownIds}) or record_id in (table ${knownIds})
+      or ${assetOfEntry(site)} in (table ${knownIds})`,
     digest: sql`words is null or ${sql.join(inDigest, sql` or `)}
       or (select bool_or(id in (table ${knownIds})) from unnest(related_ids) as id)`,
   };
@@ -61,7 +61,7 @@ export async function searchEntries(site: SiteReader, search: Search) {
   }));
   const conditions = [
     ...(await filtersOf(site, search)),
-    ...words.map(({ word, knownIds }) => mentioning(word, knownIds)),
+    ...words.map(({ word, knownIds }) => mentioning(site, word, knownIds)),
   ];
   const fits = (level: keyof Condition) =>
     sql.join(
