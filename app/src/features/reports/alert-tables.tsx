@@ -14,7 +14,9 @@ import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { useSiteTime } from '../../session/hooks';
 import { ConditionBadge, ConditionMark } from '../../ui/badge';
+import { Picker } from '../../ui/inputs/picker';
 import { Inline } from '../../ui/layout';
+import { useIsWide } from '../../ui/room';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { useServerPages } from '../../session/server-pages';
 import type { TableProps } from './report-screen';
@@ -64,7 +66,11 @@ function Points({
         {...table}
         row={(row) => ({
           title: row.asset,
-          subtitle: [row.point, counted(row.alarm, 'alarm'), row.chattering > 0 && 'Chattering'],
+          subtitle: [
+            row.point,
+            row.alarm > 0 && counted(row.alarm, 'alarm'),
+            row.chattering > 0 && 'Chattering',
+          ],
           trailing: <Headline>{figure(row.total)}</Headline>,
         })}
         columns={[
@@ -150,12 +156,22 @@ const views = optionsFrom({
 
 export function AlertTables(props: Props) {
   const { data, range } = props;
+  const isWide = useIsWide();
   const [view, setView] = useState('worst');
   return (
     <>
-      <Inline>
-        <Segmented label="List" options={views} value={view} onChange={setView} />
-      </Inline>
+      {isWide ? (
+        <Inline>
+          <Segmented label="List" options={views} value={view} onChange={setView} />
+        </Inline>
+      ) : (
+        <Picker
+          label="List"
+          options={views}
+          value={view}
+          onChange={(name) => name && setView(name)}
+        />
+      )}
       {(view === 'worst' || view === 'all') && (
         <Points
           rows={view === 'all' ? data.rows : data.worst_points}

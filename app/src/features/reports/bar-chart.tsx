@@ -67,12 +67,7 @@ function Axis({ bars }: Pick<Chart, 'bars'>) {
   );
 }
 
-const tick = {
-  variant: 'tiny',
-  color: 'muted',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: 1.2,
-} as const;
+const tick = { variant: 'tiny', color: 'muted', numberOfLines: 1 } as const;
 
 export function BarChart({ title, series, bars, whenEmpty }: Chart) {
   const [styles, colors] = [useStyles(), useColors()];

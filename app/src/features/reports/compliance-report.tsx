@@ -47,7 +47,7 @@ function RoundsOfRoute({ row, range, onClose }: BehindRow<ComplianceRow>) {
         trailing: <Badge label={outcomeNames[round.outcome]} tone={tones[round.outcome]} />,
       })}
       addressOf={({ id, submission_id }) =>
-        submission_id ? `/submissions/${submission_id}` : addresses.round(id)
+        submission_id ? addresses.submission(submission_id) : addresses.round(id)
       }
       onClose={onClose}
     >

@@ -9,6 +9,7 @@ import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
 import { useSiteTime } from '../../session/hooks';
 import { Stack } from '../../ui/layout';
+import { useIsCramped } from '../../ui/room';
 import { Hint } from '../../ui/text';
 import { useServerPages } from '../../session/server-pages';
 import { reportScreen, type TableProps } from './report-screen';
@@ -46,7 +47,7 @@ function FailuresOfAsset({ row, range, onClose }: BehindRow<MtbfRow>) {
 }
 
 function Table({ data, range }: TableProps<OutputOf<typeof mtbf>>) {
-  const go = useGo();
+  const [go, isCramped] = [useGo(), useIsCramped()];
   const [open, setOpen] = useState<MtbfRow>();
   return (
     <>
@@ -56,7 +57,7 @@ function Table({ data, range }: TableProps<OutputOf<typeof mtbf>>) {
           title: row.asset,
           subtitle: `${counted(row.failures, 'failure')} in ${figure(row.operating_hours)} ${hoursBasisNames[row.hours_basis].toLowerCase()}`,
           trailing: (
-            <Stack gap="none" align="flex-end">
+            <Stack gap="none" align={isCramped ? 'flex-start' : 'flex-end'}>
               <Headline>{hours(row.mtbf_hours)}</Headline>
               {row.failures > 0 && <Hint>MTTR {hours(row.mttr_hours)}</Hint>}
             </Stack>

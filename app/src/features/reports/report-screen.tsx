@@ -10,8 +10,9 @@ import { ServerData, useServerData, useShareFile } from '../../session/server-da
 import { Button } from '../../ui/button';
 import { Stat } from '../../ui/facts';
 import { Columns, Inline, Stack } from '../../ui/layout';
+import { MostTextScale, useIsWide } from '../../ui/room';
 import { optionsFrom, Segmented } from '../../ui/segmented';
-import { useIsWide } from '../../ui/theme';
+import { textScales } from '../../ui/tokens';
 import { BarChart, type Chart } from './bar-chart';
 import { RangePicker } from './range-picker';
 import { useRange } from './use-range';
@@ -33,24 +34,30 @@ interface ReportView<Output extends z.ZodType> {
 const halves = optionsFrom({ summary: 'Summary', table: 'Table' });
 const heightForBothHalves = 760;
 
+/** A card must be wide enough that a figure such as "112,480 h" is never broken. */
+const widthFor = ({ value }: { value: string }) => Math.max(140, 34 + 17 * value.length);
+
 /** Makes a report's screen: its range, its figures and chart, and its table. */
 export function reportScreen<Output extends z.ZodType>(view: ReportView<Output>) {
   const { report, follows, Table } = view;
 
   function Summary({ data }: { data: z.output<Output> }) {
     const isWide = useIsWide();
+    const figures = view.figures(data);
     const Frame = isWide ? Inline : Stack;
     return (
       <Frame gap="md" align="stretch">
         <View style={isWide && { flex: 2, maxWidth: 440 }}>
-          <Columns>
-            {view.figures(data).map((figure) => (
+          <Columns minWidth={Math.max(...figures.map(widthFor))}>
+            {figures.map((figure) => (
               <Stat key={figure.label} {...figure} />
             ))}
           </Columns>
         </View>
         <View style={isWide && { flex: 2 }}>
-          <BarChart {...view.chart(data)} />
+          <MostTextScale value={textScales.bar}>
+            <BarChart {...view.chart(data)} />
+          </MostTextScale>
         </View>
       </Frame>
     );

@@ -7,7 +7,8 @@ const oneDecimal = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 export const figure = (value: number | null, unit = '') =>
   value === null ? noFigure : oneDecimal.format(value) + unit;
 
-export const hours = (value: number | null) => figure(value, ' h');
+export const hours = (value: number | null) =>
+  figure(value !== null && value >= 1000 ? Math.round(value) : value, ' h');
 export const percent = (value: number | null) => figure(value, '%');
 
 /** A chart's bars for a report's periods, with these fields stacked. */
