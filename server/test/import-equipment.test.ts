@@ -57,8 +57,8 @@ test('a later file changes what it says, and a blank cell erases nothing', async
 }) => {
   await upload(planner, 'assets', register, mapped);
   const answer = await upload(planner, 'assets', [
-    'tag,name,parent,criticality,Model',
-    'M1,Motor,F1,,M3BP',
+    'tag,name,parent,criticality,Model,MAKER',
+    'M1,Motor,F1,,M3BP,ABB',
   ]);
   expect(answer.examples[0].changes).toEqual([
     { field: 'Model', from: '', to: 'M3BP' },

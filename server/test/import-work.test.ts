@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { createPlant } from './support/plant';
 import { faultsIn, recordsBy, upload } from './support/spreadsheets';
+import { addProgram, orderPath } from './support/work';
 
 const adding = { create_assets: true };
 
@@ -60,6 +62,61 @@ test('a row with an id changes its order, but never reopens what was closed in t
   expect(await recordsBy('title', planner, 'work-orders')).toMatchObject({
     Belt: { status: 'done' },
     Oil: { status: 'done' },
+  });
+});
+
+test('exported orders keep their numbers, notes, ticks and programs on another site', async ({
+  server,
+  plant,
+}) => {
+  const { planner, operator } = plant;
+  const last_done_at = '2026-01-01T00:00:00Z';
+  const program = await addProgram(plant, { interval_days: 30, last_done_at, steps: ['A', 'B'] });
+  await planner.post('/api/programs/generate', {});
+  const [order] = await planner.list('/api/work-orders');
+  await operator.post(orderPath(order, 'tick'), { step_id: order.steps[0].id });
+  const text = 'Nipple is blocked.\n\n[2026-01-01T00:00:00.000Z Not a heading]\n  Indented';
+  const { created_at } = await operator.post('/api/work-notes', { work_order_id: order.id, text });
+  await upload(planner, 'work-orders', [
+    'our_number,asset,title,status',
+    `WO-2040,${order.asset_id},Paint,open`,
+  ]);
+  await operator.post('/api/work-orders', { asset_id: order.asset_id, title: 'Leak' });
+
+  const { admin } = await createPlant(server);
+  for (const kind of ['assets', 'programs', 'work-orders', 'work-orders']) {
+    expect((await upload(admin, kind, await planner.get(`/api/exports/${kind}`))).status).toBe(200);
+  }
+  expect(String(await admin.get('/api/exports/work-orders'))).toBe(
+    String(await planner.get('/api/exports/work-orders')),
+  );
+  expect(await recordsBy('number', admin, 'work-orders')).toMatchObject({
+    1001: { program_id: program.id, steps: [{ done_at: expect.any(String) }, { done_at: null }] },
+    2040: { title: 'Paint' },
+    2041: { title: 'Leak', is_request: true },
+  });
+  expect(await admin.list('/api/work-notes')).toMatchObject([
+    { work_order_id: order.id, text, created_at, author_id: null, author_name: 'Alex Moreno' },
+  ]);
+  expect((await admin.post('/api/programs/generate', {})).created).toBe(0);
+});
+
+test('an imported order gives way to the number and the program of one that is there', async ({
+  server,
+  plant,
+}) => {
+  await addProgram(plant, { interval_days: 30, last_done_at: '2026-01-01T00:00:00Z' });
+  await plant.planner.post('/api/programs/generate', {});
+  const { admin } = await createPlant(server);
+  const move = async (kind) => upload(admin, kind, await plant.admin.get(`/api/exports/${kind}`));
+  await move('assets');
+  await move('programs');
+  await admin.post('/api/programs/generate', {});
+
+  expect(await move('work-orders')).toMatchObject({ created: 1, updated: 0, notes: { length: 2 } });
+  expect(await recordsBy('number', admin, 'work-orders')).toMatchObject({
+    1001: { program_id: expect.any(String) },
+    1002: { program_id: null },
   });
 });
 

@@ -57,6 +57,14 @@ export const liveRecords = <Row extends SiteRecord>(
   collection: Collection<Row>,
 ) => site.where(collection, sql`deleted_at is null`, sql`order by created_at, id`);
 
+/** A site has more points than anything else, so only what names them is read. */
+const knownPoints = (site: SiteReader): Promise<KnownPoint[]> =>
+  site
+    .selectFrom('points')
+    .select(['id', 'asset_id', 'name', 'unit'])
+    .where('deleted_at', 'is', null)
+    .execute();
+
 /** A file's records share their time of creation, so it is their ids that keep them in its order. */
 export const nextId = () => risingUuid();
 
@@ -80,7 +88,8 @@ export class Directory {
       add: (row: Row) => unknown,
     ) => wanted.includes(collection) && inTurns(await liveRecords(site, collection), add);
     await load(assets, (asset) => directory.assets.add(asset));
-    await load(points, (point) => directory.addPoint(point));
+    if (wanted.includes(points))
+      await inTurns(await knownPoints(site), (point) => directory.addPoint(point));
     await load(parts, (part) => directory.parts.add(part));
     await load(users, (user) => user.active && directory.people.add(user));
     return directory;

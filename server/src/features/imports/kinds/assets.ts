@@ -1,9 +1,20 @@
-import { assets } from '@icm/domain/assets/asset';
+import { assets, type Asset } from '@icm/domain/assets/asset';
 import { createAsset } from '@icm/domain/assets/commands';
+import { nameKey } from '../directory';
 import { criticality, number, text } from '../field';
 import { recordKind } from '../record-kind';
 import { tagOf } from '../references';
 import { linkParents } from './asset-parents';
+
+/** Headings ignore case, so "MAKER" sets the "Maker" that an asset has. */
+function merged(stored: Asset['attributes'] = {}, given: Asset['attributes'] = {}) {
+  const spellings = new Map(Object.keys(stored).map((name) => [nameKey(name), name]));
+  const respelled = Object.entries(given).map(
+    ([name, value]) =>
+      [name in stored ? name : (spellings.get(nameKey(name)) ?? name), value] as const,
+  );
+  return { ...stored, ...Object.fromEntries(respelled) };
+}
 
 export const assetKind = recordKind({
   collection: assets,
@@ -55,7 +66,7 @@ export const assetKind = recordKind({
   nameOf: ({ tag, name }) => [tag, name],
   async reconcile(each, pass, all) {
     await each(({ values, existing }) => {
-      values.attributes = { ...existing?.attributes, ...values.attributes };
+      values.attributes = merged(existing?.attributes, values.attributes);
     });
     await linkParents(each, pass, all);
   },

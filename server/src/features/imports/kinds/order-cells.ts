@@ -13,7 +13,7 @@ export const orderNumber: Codec<number> = {
   write: (number) => workOrderCode({ number }),
 };
 
-const tickedStep = /^\[done (\d\S+Z)\] (.+)$/;
+const tickedStep = /^\[done\s(\d\S+Z)\]\s(.+)$/;
 
 /** A line for each step. A ticked one begins like "[done 2027-01-08T14:10:00.000Z]". */
 export const stepLines: Codec<Pick<Step, 'text' | 'done_at'>[]> = {
@@ -28,7 +28,7 @@ export const stepLines: Codec<Pick<Step, 'text' | 'done_at'>[]> = {
 
 export type WrittenNote = Partial<Pick<WorkNote, 'created_at' | 'author_name'>> & { text: string };
 
-const noteHeading = /^\[(\d\S+Z)(?: (.+))?\]$/;
+const noteHeading = /^\[(\d\S+Z)(?:\s(.+))?\]$/;
 
 /**
  * Each note stands under a line like "[2027-01-08T14:10:00.000Z Alex Moreno]". Its own lines are
@@ -41,7 +41,7 @@ export const noteLines: Codec<WrittenNote[]> = {
     for (const line of textOf(cell).split('\n')) {
       const [, created_at, author_name] = noteHeading.exec(line) ?? [];
       if (created_at) notes.push((note = { created_at, author_name, text: '' }));
-      else note.text += `${line.replace(/^ {2}/, '')}\n`;
+      else note.text += `${line.replace(/^\s{2}/, '')}\n`;
     }
     return notes.filter(({ text }) => text.trim());
   },
