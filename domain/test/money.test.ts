@@ -9,6 +9,7 @@ import {
   toMajorUnits,
   toMinorUnits,
   totalOf,
+  writeAmount,
 } from '../src/money/money';
 import { quantity, sumOfQuantities } from '../src/money/quantity';
 
@@ -46,6 +47,11 @@ test('an amount finer than its currency is refused, not rounded', () => {
   expect(toMinorUnits(19.99, 'USD')).toBe(1999);
   expect(toMinorUnits(12.505, 'USD')).toBeNaN();
   expect(toMinorUnits(12.5, 'JPY')).toBeNaN();
+});
+
+test('a price is edited with all its decimals, and is never rounded for show', () => {
+  const written = [216.5, 12.505, -3].map((value) => writeAmount(value, 'USD'));
+  expect(written).toEqual(['216.50', '12.505', '-3']);
 });
 
 test.each([0, -1, 0.0004, 1.0005, 1e10, NaN])('%d is no quantity', (value) => {

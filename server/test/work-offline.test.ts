@@ -151,6 +151,8 @@ test('parts leave the stock once, on closing, and come back on reopening', async
   expect(await stock()).toBe(8);
   await send(planner, 'reopen', {});
   expect(await stock()).toBe(10);
+  await send(planner, 'close', asSeen);
+  expect(await stock()).toBe(8);
 });
 
 test('a problem reported offline is kept though its asset was deleted', async ({ plant }) => {

@@ -11,7 +11,7 @@ import { LongList } from '../../ui/data-list';
 import { EmptyState } from '../../ui/empty-state';
 import { CheckBox } from '../../ui/inputs/check-box';
 import { SearchBox } from '../../ui/inputs/text-box';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline } from '../../ui/layout';
 import { Hint } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { useAssetTree } from '../assets/asset-tree';
@@ -69,16 +69,16 @@ export function LabelsScreen() {
         onChange={setPlaceId}
       />
       <SearchBox label="Search assets and tags" value={search} onChange={setSearch} />
-      <Inline gap="xs">
-        <Stack grow>
-          <Hint color={count > mostLabels ? 'alarm' : 'muted'}>
-            {count > mostLabels
-              ? `Print at most ${counted(mostLabels, 'label')} at a time.`
-              : counted(shown.length, 'asset')}
-          </Hint>
-        </Stack>
-        <Button kind="quiet" label="Tick all" onPress={() => mark(shown, true)} />
-        <Button kind="quiet" label="Untick all" onPress={() => mark(shown, false)} />
+      <Inline wrap gap="none" justify="space-between">
+        <Hint color={count > mostLabels ? 'alarm' : 'muted'}>
+          {count > mostLabels
+            ? `Print at most ${counted(mostLabels, 'label')} at a time.`
+            : counted(shown.length, 'asset')}
+        </Hint>
+        <Inline gap="xs">
+          <Button kind="quiet" label="Tick all" onPress={() => mark(shown, true)} />
+          <Button kind="quiet" label="Untick all" onPress={() => mark(shown, false)} />
+        </Inline>
       </Inline>
       <Card pad="none" style={{ flexShrink: 1 }}>
         <LongList

@@ -9,6 +9,7 @@ import { NumberField } from '../../forms/fields';
 import type { CommandForm } from '../../forms/use-command-form';
 import { IconButton } from '../../ui/button';
 import { Columns, Inline, Stack } from '../../ui/layout';
+import { useTextScale } from '../../ui/room';
 import { space, textStyles } from '../../ui/tokens';
 import { MoneyField } from '../parts/money-boxes';
 import { PartPicker } from '../parts/part-picker';
@@ -24,12 +25,11 @@ interface Props {
   onRemove?: () => void;
 }
 
-const belowLabel = { marginTop: textStyles.label.lineHeight + space.xs };
-
 export function LineFields({ form, index, currency, onPick, onRemove }: Props) {
   const line = `lines.${index}` as const;
   const { field, fieldState } = useController({ control: form.control, name: `${line}.part` });
   useShowsErrors(form.control, `${line}.part`);
+  const belowLabel = { marginTop: textStyles.label.lineHeight * useTextScale() + space.xs };
   const number = index + 1;
   return (
     <Stack pad="lg">
@@ -47,16 +47,16 @@ export function LineFields({ form, index, currency, onPick, onRemove }: Props) {
         />
         <Inline align="flex-start">
           <Stack grow>
-            <NumberField form={form} name={`${line}.qty`} label={`Quantity ${number}`} />
-          </Stack>
-          <Stack grow>
-            <MoneyField
-              form={form}
-              name={`${line}.unit_price_minor`}
-              label={`Unit price ${number}`}
-              placeholder={currency}
-              currency={currency}
-            />
+            <Columns minWidth={90} gap="sm">
+              <NumberField form={form} name={`${line}.qty`} label={`Quantity ${number}`} />
+              <MoneyField
+                form={form}
+                name={`${line}.unit_price_minor`}
+                label={`Unit price ${number}`}
+                placeholder={currency}
+                currency={currency}
+              />
+            </Columns>
           </Stack>
           {onRemove && (
             <View style={belowLabel}>

@@ -1,5 +1,5 @@
 import { usualCurrency } from '@icm/domain/money/currency';
-import { formatQuantity, parts, type Part, type PartUse } from '@icm/domain/parts/part';
+import { formatQuantity, isLow, parts, type Part, type PartUse } from '@icm/domain/parts/part';
 import { createPurchaseOrder } from '@icm/domain/purchase-orders/commands';
 import {
   draftsFor,
@@ -65,10 +65,13 @@ export function LowStock() {
   const [catalogue, orders] = [useRecords(parts), useRecords(purchaseOrders)];
   const needs = useMemo(() => lowStockNeeds(catalogue, orders), [catalogue, orders]);
   if (needs.length === 0) return null;
+  const coming = catalogue.filter(isLow).length - needs.length;
+  const others =
+    coming > 0 ? ` ${counted(coming, 'other low part is', 'other low parts are')} on order.` : '';
   return (
     <Banner
       tone="warning"
-      message={`${counted(needs.length, 'part needs', 'parts need')} ordering.`}
+      message={`${counted(needs.length, 'part needs', 'parts need')} ordering.${others}`}
     >
       <OrderButton label="Order low stock" needs={needs} />
     </Banner>

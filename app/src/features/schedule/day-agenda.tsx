@@ -1,8 +1,9 @@
 import { formatSiteDate } from '@icm/domain/time/site-time';
 import { Inline } from '../../ui/layout';
+import { MostTextScale } from '../../ui/room';
 import { Heading, Hint, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
-import { radius, space, touch } from '../../ui/tokens';
+import { radius, space, textScales, touch } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useToday } from '../work-orders/orders';
 import { Cell, WithoutDay, type Person } from './cell';
@@ -32,10 +33,10 @@ function DayStrip({ dates, date: chosen, onPick }: Props) {
               onPress={() => onPick(date)}
               style={[styles.day, date === chosen && styles.chosen]}
             >
-              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.6}>
+              <Text variant="tiny" color={color}>
                 {weekday}
               </Text>
-              <Text variant="heading" color={color} maxFontSizeMultiplier={1.6}>
+              <Text variant="heading" color={color}>
                 {dayOfMonth}
               </Text>
             </Touchable>
@@ -52,7 +53,7 @@ export function DayAgenda(props: Props) {
   const { date, people, entries } = props;
   const card = ({ item: person }: { item: Person }) => (
     <Cell person={person} date={date} entriesAt={entries.at} style={styles.person}>
-      <Inline justify="space-between" pad="xs">
+      <Inline wrap justify="space-between" pad="xs">
         <Heading variant="strong">{person.display_name}</Heading>
         {entries.at({ assignee_id: person.id, date }).length === 0 && <Hint>Nothing planned</Hint>}
       </Inline>
@@ -60,7 +61,9 @@ export function DayAgenda(props: Props) {
   );
   return (
     <>
-      <DayStrip {...props} />
+      <MostTextScale value={textScales.bar}>
+        <DayStrip {...props} />
+      </MostTextScale>
       <DragScroller
         data={people}
         renderItem={card}

@@ -13,10 +13,10 @@ import { useCan, useTimezone } from '../../session/hooks';
 import { useStoreValue } from '../../store/hooks';
 import { Button, IconButton } from '../../ui/button';
 import { Inline } from '../../ui/layout';
+import { MostTextScale, useIsWide } from '../../ui/room';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { Heading, Hint } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
-import { space, touch } from '../../ui/tokens';
+import { space, textScales, touch } from '../../ui/tokens';
 import { ReportFailure } from '../../ui/use-action';
 import { selectPeople } from '../users/people';
 import { useToday } from '../work-orders/orders';
@@ -109,7 +109,9 @@ export function ScheduleScreen() {
       <BoardContext value={board}>
         <View ref={drag.board} collapsable={false} style={{ flex: 1, gap: space.sm }}>
           <Inline justify="space-between">
-            <WeekPicker date={date} onPick={setDate} />
+            <MostTextScale value={textScales.bar}>
+              <WeekPicker date={date} onPick={setDate} />
+            </MostTextScale>
             {isWide && (
               <Segmented
                 label="Show"

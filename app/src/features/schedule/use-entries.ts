@@ -22,6 +22,9 @@ export type Shown = keyof typeof shownNames;
 type Spot = Pick<Entry, 'assignee_id' | 'date'>;
 const keyOf = ({ assignee_id, date }: Spot) => (date ? `${date} ${assignee_id}` : null);
 
+const byDueTime = ({ due_at: a }: Entry, { due_at: b }: Entry) =>
+  a === b ? 0 : (a ?? '') < (b ?? '') ? -1 : 1;
+
 export function useEntries(week: Week, shown: Shown) {
   const [now, today] = [useNow(minute), useToday()];
   const [unfinished, done] = [useUnfinishedOrders(), useRecordsWhere(workOrders, 'status', 'done')];
@@ -30,9 +33,7 @@ export function useEntries(week: Week, shown: Shown) {
   return useMemo(() => {
     const entries = [
       ...orderEntries(week, unfinished, now),
-      ...roundEntries(week, allRounds, now).sort(
-        (a, b) => Date.parse(a.due_at ?? '') - Date.parse(b.due_at ?? ''),
-      ),
+      ...roundEntries(week, allRounds, now).sort(byDueTime),
       ...comingEntries(week, standings, unfinished, today),
       ...orderEntries(week, done, now),
     ]

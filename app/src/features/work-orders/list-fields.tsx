@@ -10,6 +10,7 @@ import { FieldError, type InputProps } from '../../ui/inputs/labelled';
 import { NumberBox } from '../../ui/inputs/number-box';
 import { TextBox } from '../../ui/inputs/text-box';
 import { Inline, Stack } from '../../ui/layout';
+import { useTextScale } from '../../ui/room';
 import { PartPicker } from '../parts/part-picker';
 
 type Line = Omit<PartLine, 'id'> & { id?: string };
@@ -26,16 +27,24 @@ const raising = <Item,>(items: Item[], index: number) => [
   ...items.slice(index + 1),
 ];
 
+/** A box that takes the spare room of its row, or a row of its own if less than `width` is left. */
+const useFlexible = (width: number) => ({
+  flexGrow: width,
+  flexShrink: 1,
+  flexBasis: width * useTextScale(),
+});
+
 function StepsBox({ label, value, error, onChange }: InputProps<WrittenStep[]>) {
   const { randomId } = usePlatform();
+  const textBox = useFlexible(150);
   const steps = value ?? [];
   const add = () => onChange([...steps, { id: randomId(), text: '' }]);
   const isBlank = ({ text }: WrittenStep) => text.trim() === '';
   return (
     <Stack>
       {steps.map((step, index) => (
-        <Inline key={index} align="flex-end" gap="none">
-          <Stack grow>
+        <Inline key={index} wrap align="flex-end" justify="flex-end" gap="none">
+          <Stack style={textBox}>
             <TextBox
               label={`${label} ${index + 1}`}
               value={step.text}
@@ -75,9 +84,10 @@ const StepTextsBox = ({ value, onChange, ...labels }: InputProps<string[]>) => (
 /** The error is the part's while none is chosen, and after that the quantity's. */
 function PartLineBox({ label, value, error, onChange }: InputProps<Line>) {
   const line = value ?? blankPart;
+  const [partBox, quantityBox] = [useFlexible(160), useFlexible(70)];
   return (
-    <Inline align="flex-start">
-      <Stack style={{ flex: 2.5 }}>
+    <Inline wrap align="flex-start">
+      <Stack style={partBox}>
         <PartPicker
           label={label}
           value={line}
@@ -85,7 +95,7 @@ function PartLineBox({ label, value, error, onChange }: InputProps<Line>) {
           onChange={(choice) => onChange({ ...line, ...choice })}
         />
       </Stack>
-      <Stack grow>
+      <Stack style={quantityBox}>
         <NumberBox
           label="Quantity"
           value={line.qty}

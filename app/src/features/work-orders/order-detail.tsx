@@ -17,6 +17,7 @@ import { useCan, useMe } from '../../session/hooks';
 import { useShareFile } from '../../session/server-data';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/layout';
+import { useIsWide } from '../../ui/room';
 import { CloseDialog } from './close-dialog';
 import { HistoryDialog } from './history-dialog';
 import { OrderAlert } from './order-alert';
@@ -70,9 +71,10 @@ function useMainActions(order: WorkOrder, open: OpenDialog) {
 
 function OtherActions({ order, open }: { order: WorkOrder; open: OpenDialog }) {
   const [go, share, isPlanner] = [useGo(), useShareFile(), useCan(updateWorkOrder)];
+  const isWide = useIsWide();
   const { id } = order;
   return (
-    <Columns gap="sm">
+    <Columns gap="sm" minWidth={isWide ? 200 : 160}>
       <Button label="Job card" icon={Printer} onPress={() => share(printJobCard, { id })} />
       <Button label="History" icon={History} onPress={() => open('history')} />
       {isPlanner && (

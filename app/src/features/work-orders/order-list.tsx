@@ -17,6 +17,7 @@ import { Unreachable } from '../../sync/api';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchBox } from '../../ui/inputs/text-box';
 import { Columns, Inline, Stack } from '../../ui/layout';
+import { useTextScale } from '../../ui/room';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { Hint } from '../../ui/text';
 import { FilterButton, setFiltersOf, type OrderFilters } from './order-filters';
@@ -100,6 +101,7 @@ export function OrderList(picking: Picking) {
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed.trim());
 
+  const searchWidth = 140 * useTextScale();
   const isNarrowed = search !== '' || setFiltersOf(filters).length > 0;
   const empty = <EmptyState icon={Wrench} {...whenEmpty[isNarrowed ? 'narrowed' : view]} />;
   const list = { ...picking, search, filters, empty };
@@ -107,8 +109,8 @@ export function OrderList(picking: Picking) {
     <>
       <Columns minWidth={340} gap="sm">
         <Segmented label="Show" options={views} value={view} onChange={setView} />
-        <Inline>
-          <Stack grow>
+        <Inline wrap>
+          <Stack style={{ flexGrow: 1, flexBasis: searchWidth }}>
             <SearchBox label="Search work" value={typed} onChange={setTyped} maxLength={200} />
           </Stack>
           <FilterButton filters={filters} onChange={setFilters} />

@@ -9,7 +9,6 @@ import { useCan, useMe, useTimezone } from '../../session/hooks';
 import { Button } from '../../ui/button';
 import { RowCard, Section } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Columns } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { inboxAddress } from './inbox-screen';
 import { newOrderAddress } from './order-form';
@@ -61,21 +60,18 @@ export function AssetWork({ asset }: { asset: Asset }) {
     title: hasMore ? 'All work on this asset' : 'Finished work',
     address: ordersAddress(hasMore ? 'open' : 'finished', asset.id),
   };
+  const isLive = asset.deleted_at === null;
+  const add = () => go.to(`${newOrderAddress}?asset=${asset.id}`);
   return (
-    <Section title={`Open work orders · ${open.length}`}>
+    <Section
+      title={`Open work orders · ${open.length}`}
+      action={
+        isLive &&
+        isPlanner && <Button label="New work order" kind="quiet" icon={Plus} onPress={add} />
+      }
+    >
       <OrderRows orders={open.slice(0, mostListed)} rest={rest} />
-      {asset.deleted_at === null && (
-        <Columns gap="sm">
-          <ReportProblemButton assetId={asset.id} />
-          {isPlanner && (
-            <Button
-              label="New work order"
-              icon={Plus}
-              onPress={() => go.to(`${newOrderAddress}?asset=${asset.id}`)}
-            />
-          )}
-        </Columns>
-      )}
+      {isLive && <ReportProblemButton assetId={asset.id} />}
     </Section>
   );
 }
