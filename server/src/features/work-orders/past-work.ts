@@ -41,6 +41,8 @@ export const pastWorkRoutes = [
     items: await eventsOf(site, (await getOrder(site, id)).id)
       .select(['acted_at as at', 'user_id', 'action', 'changes', 'overruled'])
       .orderBy('acted_at', 'desc')
+      // Of things that were done at one moment, closing came last.
+      .orderBy(sql`changes ? 'closed_at'`, 'desc')
       .limit(mostEvents)
       .execute(),
   })),
