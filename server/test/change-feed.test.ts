@@ -195,6 +195,11 @@ test('a device is told to drop finished records once they are old', async ({ ser
   ).get;
   await device.pull();
   expect(device.idsOf('work_orders')).toEqual([open.id]);
+
+  const current = (await person.get('/api/sync')).changes.flatMap(({ records }) => records);
+  expect(current.map(({ id }) => id)).not.toContain(done.id);
+  const { more } = await person.get(`/api/sync?limit=${current.length + 1}`);
+  expect(more, "history takes no room in a new device's pages").toBe(false);
 });
 
 test('devices that pull together each get the page of their own site, role and place', async ({

@@ -24,7 +24,20 @@ export interface PageWanted {
   pruneSince: number | null;
 }
 
-function changesAfter(site: SiteReader, sources: Source[], { after, limit }: PageWanted) {
+/** Skips a new device past the site's history, which would otherwise fill most of its pages. */
+function isWanted(site: SiteReader, sources: Source[], joinedAt: number) {
+  if (joinedAt === 0) return sql<boolean>`true`;
+  const cases = sources.flatMap((offered) => {
+    if (!offered.isCurrent) return [];
+    const { name } = offered.collection;
+    return sql`when collection = ${name} then exists (
+      select from ${sql.table(name)} where site_id = ${site.id} and id = changes.record_id
+        and (${offered.isCurrent(Date.parse(site.now))}))`;
+  });
+  return sql<boolean>`case when version > ${joinedAt} then true ${sql.join(cases, sql` `)} else true end`;
+}
+
+function changesAfter(site: SiteReader, sources: Source[], { after, limit, joinedAt }: PageWanted) {
   const isLater =
     typeof after === 'number'
       ? sql<boolean>`version > ${after}`
@@ -35,6 +48,7 @@ function changesAfter(site: SiteReader, sources: Source[], { after, limit }: Pag
     .select(['version', 'collection', 'record_id'])
     .where(isLater)
     .where('collection', 'in', readable)
+    .where(isWanted(site, sources, joinedAt))
     .orderBy('version')
     .orderBy('collection')
     .orderBy('record_id')
@@ -43,17 +57,14 @@ function changesAfter(site: SiteReader, sources: Source[], { after, limit }: Pag
 }
 
 async function recordsFor(site: SiteReader, offered: Source, changes: Change[], joinedAt: number) {
-  const ids = changes.map(({ record_id }) => record_id);
-  const recentIds = changes
-    .filter(({ version }) => version > joinedAt)
-    .map(({ record_id }) => record_id);
-  const isCurrent = offered.isCurrent?.(Date.parse(site.now)) ?? sql`true`;
-  const records = await site.where(
+  const records = await site.findMany(
     offered.collection,
-    sql`id = any(${ids}::uuid[]) and ((${isCurrent}) or id = any(${recentIds}::uuid[]))`,
+    changes.map(({ record_id }) => record_id),
   );
   const found = new Set(records.map((record) => record.id));
-  const removed = recentIds.filter((recentId) => !found.has(recentId));
+  const removed = changes
+    .filter(({ version, record_id }) => version > joinedAt && !found.has(record_id))
+    .map(({ record_id }) => record_id);
   return { collection: offered.collection.name, records, removed };
 }
 

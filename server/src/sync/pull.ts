@@ -41,7 +41,7 @@ interface Question extends PageWanted {
   held: Pick<Cursor, 'epoch' | 'seen' | 'role'> | null;
 }
 
-const fromTheStart = { after: 0, joinedAt: Infinity, pruneSince: null, held: null };
+const fromTheStart = { after: 0, joinedAt: Number.MAX_SAFE_INTEGER, pruneSince: null, held: null };
 
 /** Leaves out what cannot change the page, so that devices which are up to date ask alike. */
 const resumingAt = ({ epoch, role, seen, within, joinedAt, prunedAt }: Cursor, now: number) => ({
