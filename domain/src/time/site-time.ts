@@ -1,6 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { day, minute } from './durations';
+import { day, minute, toInstant } from './durations';
 
 const patterns = {
   time: 'HH:mm',
@@ -18,9 +18,14 @@ export function formatSiteTime(at: string | number, timezone: string, style: Tim
   return format(new TZDate(new Date(at).getTime(), timezone), patterns[style]);
 }
 
-/** The day on the site's calendar, as `2027-03-14`. */
-export const siteDateOf = (at: string | number, timezone: string) =>
-  formatSiteTime(at, timezone, 'isoDate');
+const offsetMs = (ms: number, timezone: string) =>
+  Math.round(tzOffset(timezone, new Date(ms)) * minute);
+
+/** The day on the site's calendar, as `2027-03-14`. Long lists ask this, and `format` is slow. */
+export function siteDateOf(at: string | number, timezone: string) {
+  const ms = new Date(at).getTime();
+  return toInstant(ms + offsetMs(ms, timezone)).slice(0, 10);
+}
 
 export const formatSiteDate = (date: string, style: TimeStyle) =>
   formatSiteTime(date, 'UTC', style);
@@ -38,7 +43,7 @@ export const mondayOf = (date: string) => addDays(date, -((new Date(date).getUTC
  */
 export function siteMoment(date: string, time: string, timezone: string): number {
   const wallClock = Date.parse(`${date}T${time}Z`);
-  const offsetAt = (ms: number) => Math.round(tzOffset(timezone, new Date(ms)) * minute);
+  const offsetAt = (ms: number) => offsetMs(ms, timezone);
   const byEarlierOffset = wallClock - offsetAt(wallClock - day);
   const byLaterOffset = wallClock - offsetAt(wallClock + day);
   const showsIt = (ms: number) => ms + offsetAt(ms) === wallClock;
