@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, type QueryFilters } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { ConfirmProvider } from '../ui/confirm';
@@ -13,6 +13,18 @@ export const useDevice = () => useProvided(DeviceContext);
 export const usePlatform = () => useDevice().platform;
 export const useSession = () => useProvided(SessionContext);
 
+async function refreshFollowers(queries: QueryClient, changed: string[]) {
+  const followers: QueryFilters = {
+    predicate: ({ meta }) =>
+      changed.some((name) => (meta?.follows as string[] | undefined)?.includes(name)),
+  };
+  // Never two at once, or a burst of changes would pile slow reports up on the server.
+  const refresh = () => queries.invalidateQueries(followers, { cancelRefetch: false });
+  // An answer on its way may be from before the change, so another is asked for after it.
+  if (queries.isFetching(followers)) await refresh();
+  await refresh();
+}
+
 /** Give it the user's id as its key, so that nothing of one person is left for the next. */
 export function SessionProvider({ session, children }: { session: Session; children: ReactNode }) {
   // The sync engine knows best whether the server answers, so queries neither wait nor retry.
@@ -23,12 +35,7 @@ export function SessionProvider({ session, children }: { session: Session; child
   useEffect(() => {
     const stops = [
       session.link.onWake.add(() => queries.invalidateQueries(undefined, { cancelRefetch: false })),
-      session.sync.puller.onChanged.add((changed) =>
-        queries.invalidateQueries({
-          predicate: ({ meta }) =>
-            changed.some((name) => (meta?.follows as string[] | undefined)?.includes(name)),
-        }),
-      ),
+      session.sync.puller.onChanged.add((changed) => refreshFollowers(queries, changed)),
     ];
     return () => {
       stops.forEach((stop) => stop());
