@@ -13,6 +13,7 @@ interface Props<Values extends FieldValues> {
   form: CommandForm<Values>;
   title: string;
   saveLabel?: string;
+  isDestructive?: boolean;
   children: ReactNode;
 }
 
@@ -29,11 +30,12 @@ function useUnsaved<Values extends FieldValues>(form: CommandForm<Values>, onSav
 function SaveButton<Values extends FieldValues>({
   form,
   saveLabel = 'Save',
-}: Pick<Props<Values>, 'form' | 'saveLabel'>) {
+  isDestructive,
+}: Pick<Props<Values>, 'form' | 'saveLabel' | 'isDestructive'>) {
   return (
     <>
       <FormError form={form} />
-      <Button kind="primary" label={saveLabel} onPress={form.submit} />
+      <Button kind={isDestructive ? 'danger' : 'primary'} label={saveLabel} onPress={form.submit} />
     </>
   );
 }

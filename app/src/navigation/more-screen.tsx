@@ -9,7 +9,7 @@ export function MoreScreen() {
   const go = useGo();
   const others = useSections().filter(({ isTab }) => !isTab);
   return (
-    <Screen>
+    <Screen narrow>
       <RowCard>
         {others.map(({ name, label, icon, address }) => (
           <Row

@@ -60,6 +60,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   return (
     <FormDialog
       form={form}
+      isDestructive
       title="Delete your account?"
       saveLabel={isAlone ? 'Delete account and site' : 'Delete account'}
       onClose={onClose}

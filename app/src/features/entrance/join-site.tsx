@@ -52,6 +52,7 @@ function InviteForm({ code = '' }) {
         label="Invite code"
         autoCapitalize="characters"
         autoCorrect={false}
+        onSubmitEditing={() => void form.submit()}
       />
       <FormError form={form} />
       <Button kind="primary" label="Join site" onPress={form.submit} />

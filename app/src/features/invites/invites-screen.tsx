@@ -2,6 +2,7 @@ import { roleNames, type Role } from '@icm/domain/api/access';
 import { createInvite, revokeInvite } from '@icm/domain/invites/commands';
 import { invites, isUsable, type Invite } from '@icm/domain/invites/invite';
 import { useState } from 'react';
+import { Copyable } from '../../forms/copyable';
 import { Screen } from '../../navigation/screen';
 import { useSession } from '../../session/context';
 import { useNow, useSiteTime } from '../../session/hooks';
@@ -31,6 +32,7 @@ function InviteDialog({
   onClose: () => void;
 }) {
   const { api, sync } = useSession();
+  const link = inviteLink({ server: api.server, code });
   // Not queued: an administrator has to know that the code has stopped working.
   const revoke = () =>
     api
@@ -40,14 +42,15 @@ function InviteDialog({
   return (
     <Dialog title={`${roleNames[role]} invite`} onClose={onClose}>
       <Stack align="center">
-        <QrCode label="The invite as a QR code" text={inviteLink({ server: api.server, code })} />
+        <QrCode label="The invite as a QR code" text={link} />
         <Text selectable variant="figure" testID="invite-code">
           {code}
         </Text>
         <Text color="muted" align="center">
-          One person can scan this, or make an account and enter the code.
+          One person can scan this, open the link, or make an account and enter the code.
         </Text>
       </Stack>
+      <Copyable label="Invite link" text={link} />
       <Button kind="danger" label="Revoke invite" onPress={revoke} />
     </Dialog>
   );
