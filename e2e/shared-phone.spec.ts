@@ -8,6 +8,8 @@ import {
   goOnline,
   press,
   see,
+  seeNo,
+  signIn,
   synced,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -23,6 +25,31 @@ async function switchTo(page, name, pin) {
   await press(page, name);
   await enterPin(page, pin, 'Switch');
 }
+
+test('after a restore, a device names who has to sign in to send lost work', async ({
+  open,
+  plant,
+  server,
+}) => {
+  const page = await open(plant.planner, '/assets/new');
+  await fill(page, { Name: 'Mixer', Tag: 'M1' });
+  await press(page, 'Save');
+  await see(page, 'Edit asset');
+  await press(page, /^Signed in as/);
+  const signedOut = page.waitForResponse('**/api/sign-out');
+  await press(page, 'Sign out');
+  await signedOut;
+  // This server is shared with other tests, so it loses only the proof that the work arrived.
+  await server.sql('delete from receipts where site_id = $1', [plant.site.id]);
+
+  await signIn(page, plant.operator);
+  await follow(page, 'Home');
+  await see(page, 'This device holds work by Jo Kowalski that the server lost');
+  await inspect(page, 'stranded-work');
+  await press(page, 'Dismiss');
+  await press(dialog(page), 'Dismiss');
+  await seeNo(page, 'This device holds work');
+});
 
 test('people share a phone by PIN, offline too, and five wrong tries need the password', async ({
   open,

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { Linking } from 'react-native';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import { screenPaths } from '../../../bench/scale/screen-paths';
 import { createApp } from '../../src/create-app';
 import { features } from '../../src/features/index';
 import { testPlatform } from '../support/test-platform';
@@ -52,6 +53,10 @@ beforeAll(async () => {
 });
 
 afterAll(() => screen.unmount());
+
+test('the benchmark opens every screen', () => {
+  expect([...screenPaths].sort()).toEqual(screens.map(({ path }) => path).sort());
+});
 
 const paths = screens.flatMap(({ path }) =>
   path.endsWith('?') ? [path.replace(/\/:\w+\?$/, ''), path] : path,
