@@ -1,5 +1,5 @@
-import { press, see } from './support/actions';
-import { desk, expect, test } from './support/fixtures';
+import { fill, press, see, textBox } from './support/actions';
+import { desk, expect, phone, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
 test('at 200% zoom a list scrolls with its controls, and every row can be reached', async ({
@@ -10,6 +10,14 @@ test('at 200% zoom a list scrolls with its controls, and every row can be reache
   const viewport = { width: desk.width / 2, height: desk.height / 2 };
   const page = await open(plant.planner, '/assets', { viewport });
   await inspect(page, 'zoomed-list');
+
+  await press(page, 'Scan tag');
+  await fill(page, { Tag: 'Typed' });
+  await page.setViewportSize(phone);
+  await inspect(page, 'turned-dialog');
+  await expect(textBox(page, 'Tag'), 'a dialog outlasts a change of size').toHaveValue('Typed');
+  await page.setViewportSize(viewport);
+  await press(page, 'Close');
 
   await press(page, 'Show more');
   await expect(page.getByRole('searchbox')).not.toBeInViewport();

@@ -1,4 +1,4 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 import { textScales, widths } from './tokens';
 import { watched } from './watched';
@@ -9,11 +9,26 @@ const shortBelow = 600;
 const leastWideRoom = 700;
 
 const size = watched(Dimensions.get('window'));
-Dimensions.addEventListener('change', ({ window }) => {
-  const { width, fontScale } = size.get();
+let holds = 0;
+
+function followWindow() {
+  const [now, before] = [Dimensions.get('window'), size.get()];
   // A keyboard changes only the height, and a new layout would take the focus from its field.
-  if (window.width !== width || window.fontScale !== fontScale) size.set(window);
-});
+  if (holds === 0 && (now.width !== before.width || now.fontScale !== before.fontScale))
+    size.set(now);
+}
+Dimensions.addEventListener('change', followWindow);
+
+/** For a dialog, which would close with what was typed in it if turning the phone moved its button. */
+export function useHeldLayout() {
+  useEffect(() => {
+    holds++;
+    return () => {
+      holds--;
+      followWindow();
+    };
+  }, []);
+}
 
 const useSize = () => useSyncExternalStore(size.subscribe, size.get);
 

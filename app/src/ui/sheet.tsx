@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Inline, Stack } from './layout';
 import { ScrollsWithScreen } from './long-list';
+import { useHeldLayout } from './room';
 import { Heading } from './text';
 import { themedStyles, useIsWide } from './theme';
 import { radius, space, widths } from './tokens';
@@ -23,6 +24,7 @@ export interface SheetProps {
 /** The frame that dialogs and questions share. Screens use `Dialog`. */
 export function Sheet({ title, onClose, scroll = true, footer, above, children }: SheetProps) {
   const styles = useStyles();
+  useHeldLayout();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -63,7 +65,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  modal: { width: widths.dialog, borderRadius: radius.lg },
+  modal: { width: widths.dialog, maxWidth: '100%', borderRadius: radius.lg },
   header: { padding: space.sm, paddingLeft: space.lg },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));
