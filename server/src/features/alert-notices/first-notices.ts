@@ -11,7 +11,7 @@ import { namedAlerts } from './named-alerts';
 /** After this many notices of one severity in a minute, its alerts wait for the next sweep. */
 const floodPerMinute = 10;
 
-/** Notes these alerts for following up, and answers with those that no flood holds back. */
+/** Answers with the alerts that no flood holds back. Alarms and held alerts are noted to follow up. */
 const noteNews = (site: SiteWriter, ids: string[]) =>
   site.query(sql<NamedAlert>`
     with floods as (
@@ -25,6 +25,8 @@ const noteNews = (site: SiteWriter, ids: string[]) =>
     ), noted as (
       insert into alert_notices (site_id, alert_id, is_held, reminded_after_min)
       select site_id, id, is_held, 0 from news
+      where is_held or severity = 'alarm'
+        or exists (select from alert_notices where site_id = ${site.id} and alert_id = news.id)
       on conflict (site_id, alert_id) do update
       set is_held = excluded.is_held, reminded_after_min = 0
     )

@@ -15,25 +15,27 @@ import { queueNotices, type NewNotice } from '../notifications/queue-notices';
 import { activeUsers } from '../users/membership';
 import { namedAlerts } from './named-alerts';
 
-type Followed = Alert &
+type Followed = Pick<Alert, 'acked_at' | 'shelved_until'> &
   NamedAlert & { is_held: boolean; reminded_after_min: number; open_min: number };
 
 const openMinutes = ({ now }: SiteReader) =>
   sql`floor(extract(epoch from ${now} - alerts.revised_at) / 60)`;
 
+const isNoOpenAlarm = sql`(severity <> 'alarm' or acked_at is not null or cleared_at is not null)`;
+
 /** The alerts that are held, have reached a step, or no longer need following. */
-async function findDue(site: SiteReader) {
+async function findDue(site: SiteReader, tail = sql`order by asset_name`) {
   const steps = await site.where(escalationSteps, sql`true`, sql`order by after_min`);
   const minutes = [reminderAfterMin, ...steps.map(({ after_min }) => after_min)];
   const due = await site.query(sql<Followed>`
     select alerts.*, is_held, reminded_after_min, ${openMinutes(site)} as open_min
     from ${namedAlerts(site.id)}
     join alert_notices on alert_notices.site_id = alerts.site_id and alert_id = alerts.id
-    where is_held or severity <> 'alarm' or acked_at is not null or cleared_at is not null
+    where is_held or ${isNoOpenAlarm}
       or exists (
         select from unnest(${minutes}::integer[]) as step
         where step > reminded_after_min and step <= ${openMinutes(site)})
-    order by asset_name`);
+    ${tail}`);
   return { steps, due };
 }
 
@@ -63,6 +65,11 @@ async function reminders(site: SiteReader, alarms: Followed[], steps: Escalation
 }
 
 async function followUp(site: SiteWriter) {
+  // First, so that a flood which has been acknowledged is not read only to be forgotten.
+  site.send(sql`
+    delete from alert_notices using alerts
+    where alert_notices.site_id = ${site.id} and not is_held and ${isNoOpenAlarm}
+      and alerts.site_id = alert_notices.site_id and alerts.id = alert_id`);
   const { steps, due } = await findDue(site);
   const now = Date.parse(site.now);
   const unseen = due.filter((alert) => alert.acked_at === null && !isShelved(alert, now));
@@ -86,6 +93,7 @@ export const followUpSweep: Sweep = {
   name: 'held notices and escalation',
   lane: 'watch',
   async run(access) {
-    if ((await access.read(findDue)).due.length > 0) await access.write(followUp);
+    const { due } = await access.read((site) => findDue(site, sql`limit 1`));
+    if (due.length > 0) await access.write(followUp);
   },
 };
