@@ -25,7 +25,7 @@ test('a planner reads an early warning and its time to limit, and declares it no
   plant,
 }) => {
   const pump = await wearingPump(server, plant);
-  const [{ id }] = await pump.warnings();
+  const [{ id, details }] = await pump.warnings();
   const page = await open(plant.planner, '/alerts');
 
   await follow(page, 'Heading for a limit');
@@ -36,7 +36,8 @@ test('a planner reads an early warning and its time to limit, and declares it no
   await inspect(page, 'trend-outlook');
 
   await page.goto(`/alerts/${id}`);
-  await see(page, /Drive-end vibration is \d\d% above its normal/);
+  const latestRise = Math.round(100 * (wearing.at(-1).value / details.points[0].normal - 1));
+  await see(page, `Drive-end vibration is ${latestRise}% above its normal of 2 mm/s`);
   await see(page, /reaches the high warning limit of 4.5 mm\/s in/);
   await expect(button(page, /Motor current.*above normal/)).toBeVisible();
   await expect(drawn(page, 'normal-band')).toHaveCount(1);

@@ -13,9 +13,9 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchBox } from '../../ui/inputs/text-box';
 import { Columns, Inline } from '../../ui/layout';
+import { useIsCramped, useIsWide } from '../../ui/room';
 import { optionsFrom, Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { usePointLookup } from '../points/point-picker';
 import { AcknowledgeDialog } from './acknowledge-dialog';
@@ -97,6 +97,7 @@ export function AlertList({ selectedId }: { selectedId?: string }) {
   const inView = useAlertViews()[view];
   const found = useSearch(inView, search);
   const unacknowledged = found.filter(({ acked_at }) => acked_at === null);
+  const isCramped = useIsCramped();
   const hasSearch = useIsWide() || inView.length > mostWithoutSearch || search !== '';
   const views = <Segmented label="Show" options={viewOptions} value={view} onChange={choose} />;
 
@@ -131,7 +132,7 @@ export function AlertList({ selectedId }: { selectedId?: string }) {
           <Button
             kind="quiet"
             label="Acknowledge several"
-            icon={CheckCheck}
+            icon={isCramped ? undefined : CheckCheck}
             onPress={() => setAcknowledging(true)}
           />
         </Inline>

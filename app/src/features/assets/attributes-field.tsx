@@ -5,7 +5,7 @@ import { asField } from '../../forms/fields';
 import { Button, IconButton } from '../../ui/button';
 import { FieldError, type InputProps } from '../../ui/inputs/labelled';
 import { TextBox } from '../../ui/inputs/text-box';
-import { Inline, Stack } from '../../ui/layout';
+import { Columns, Inline, Stack } from '../../ui/layout';
 
 type Pair = [name: string, value: string];
 
@@ -32,21 +32,21 @@ function AttributesBox({ label, value, error, onChange }: InputProps<Record<stri
       {pairs.map(([name, text], index) => (
         <Inline key={index} align="flex-end">
           <Stack grow>
-            <TextBox
-              label={`${label} ${index + 1}`}
-              placeholder="Make"
-              maxLength={200}
-              value={name}
-              onChange={(typed) => replace(index, [typed, text])}
-            />
-          </Stack>
-          <Stack grow>
-            <TextBox
-              label={`Value ${index + 1}`}
-              maxLength={2000}
-              value={text}
-              onChange={(typed) => replace(index, [name, typed])}
-            />
+            <Columns minWidth={100} gap="sm">
+              <TextBox
+                label={`${label} ${index + 1}`}
+                placeholder="Make"
+                maxLength={200}
+                value={name}
+                onChange={(typed) => replace(index, [typed, text])}
+              />
+              <TextBox
+                label={`Value ${index + 1}`}
+                maxLength={2000}
+                value={text}
+                onChange={(typed) => replace(index, [name, typed])}
+              />
+            </Columns>
           </Stack>
           <IconButton label={`Remove ${name || label}`} icon={X} onPress={() => replace(index)} />
         </Inline>

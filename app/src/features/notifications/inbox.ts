@@ -9,7 +9,7 @@ import { Mutex } from 'async-mutex';
 import { perSession, type Session } from '../../session/session';
 import { shelf } from '../../store/shelves';
 import type { State } from '../../store/store';
-import { Watched } from './watched';
+import { watched } from '../../ui/watched';
 
 export const shownShelf = shelf<string[]>('shown-notices');
 export const soundShelf = shelf<boolean>('notice-sound');
@@ -27,7 +27,7 @@ const newestOfEach = (notices: Notice[]) =>
 
 /** Shows each notice once, though it can come by the socket, by push, and again after a restart. */
 class Inbox {
-  readonly onScreen = new Watched<Notice[]>([]);
+  readonly onScreen = watched<Notice[]>([]);
   private readonly turn = new Mutex();
 
   constructor(private readonly session: Session) {}

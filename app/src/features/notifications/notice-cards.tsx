@@ -2,7 +2,7 @@ import { isUrgent, type Notice, type NoticeCategory } from '@icm/domain/notifica
 import { formatAge, minute, second } from '@icm/domain/time/durations';
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addresses } from '../../navigation/addresses';
@@ -17,7 +17,6 @@ import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { TwoLines } from '../../ui/two-lines';
 import { inboxOf } from './inbox';
-import { useWatched } from './watched';
 
 const shownForMs = 8 * second;
 
@@ -64,7 +63,7 @@ function NoticeCard({ notice, onOpen }: { notice: Notice; onOpen: () => void }) 
 export function NoticeCards() {
   const [session, go, styles] = [useSession(), useGo(), useStyles()];
   const inbox = inboxOf(session);
-  const notices = useWatched(inbox.onScreen);
+  const notices = useSyncExternalStore(inbox.onScreen.subscribe, inbox.onScreen.get);
   const top = useSafeAreaInsets().top + space.sm;
 
   function open(notice: Notice) {

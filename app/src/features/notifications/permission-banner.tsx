@@ -1,8 +1,8 @@
+import { useSyncExternalStore } from 'react';
 import { useSession } from '../../session/context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { registrationOf } from './registration';
-import { useWatched } from './watched';
 
 const consequence = 'Notifications are off, so alerts are shown in the app only.';
 
@@ -10,7 +10,8 @@ const consequence = 'Notifications are off, so alerts are shown in the app only.
 export function PermissionBanner() {
   const session = useSession();
   const registration = registrationOf(session);
-  const permission = useWatched(registration.permission);
+  const { subscribe, get } = registration.permission;
+  const permission = useSyncExternalStore(subscribe, get);
   if (permission === null || permission === 'granted') return null;
 
   const turnOn =

@@ -3,14 +3,14 @@ import { welcome } from '@icm/domain/sync/signals';
 import type { Permission } from '../../platform/notifications';
 import { perSession, type Session } from '../../session/session';
 import { oneAtATime } from '../../sync/one-at-a-time';
-import { Watched } from './watched';
+import { watched } from '../../ui/watched';
 
 // It is done again at each connection, and whenever the app comes to the front.
 const tryLater = () => undefined;
 
 /** Follows the permission to notify, and keeps the server told of the phone's push token. */
 class Registration {
-  readonly permission = new Watched<Permission | null>(null);
+  readonly permission = watched<Permission | null>(null);
   private registered?: string | null;
 
   constructor(private readonly session: Session) {}

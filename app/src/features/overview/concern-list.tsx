@@ -89,7 +89,9 @@ interface Props {
 export function ConcernList({ concerns, isTable, selectedId, onPress }: Props) {
   const [extra, setExtra] = useState(0);
   const alertCount = concerns.slice(0, shown.mostAlerts).filter(({ alert }) => alert).length;
-  const most = Math.max(shown.least, alertCount) + extra;
+  const wanted = Math.max(shown.least, alertCount) + extra;
+  // One last row takes no more room than the button that would show it.
+  const most = concerns.length === wanted + 1 ? concerns.length : wanted;
   const alertRow = useAlertRow();
 
   function rowOf(concern: Concern) {

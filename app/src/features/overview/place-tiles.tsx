@@ -44,7 +44,7 @@ export function PlaceTiles({ place, onEnter }: Props) {
     rollup.total > 1 ? onEnter(asset.id) : go.to(addresses.asset(asset.id));
 
   return (
-    <Columns minWidth={165}>
+    <Columns minWidth={158}>
       {tiles.slice(0, mostTiles).map((tile) => (
         <Card key={tile.asset.id} pad="none" style={{ flexGrow: 1 }}>
           <Touchable onPress={() => open(tile)} style={padding}>

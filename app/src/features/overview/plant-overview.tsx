@@ -2,13 +2,13 @@ import { assets } from '@icm/domain/assets/asset';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useGo } from '../../navigation/go';
-import { useRoom } from '../../navigation/room';
 import { Screen } from '../../navigation/screen';
 import { useSiteTime } from '../../session/hooks';
 import { useRecord, useStoreValue } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
+import { useRoom, useTextScale } from '../../ui/room';
 import { Heading } from '../../ui/text';
 import { widths } from '../../ui/tokens';
 import { useAssetTree } from '../assets/asset-tree';
@@ -33,7 +33,7 @@ function OutOfDate() {
 
 export function PlantOverview({ today }: { today?: ReactNode }) {
   const [go, tree, plant] = [useGo(), useAssetTree(), usePlantCondition()];
-  const room = useRoom();
+  const [room, scale] = [useRoom(), useTextScale()];
   const [placeId, setPlaceId] = useState<string>();
   const [selectedId, setSelectedId] = useState<string>();
   const place = useRecord(assets, placeId);
@@ -55,7 +55,7 @@ export function PlantOverview({ today }: { today?: ReactNode }) {
     <>
       <OutOfDate />
       <Inline wrap gap="md" align="stretch">
-        <statSlot.Fills style={{ flexGrow: 1, flexBasis: 165 }} />
+        <statSlot.Fills style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale }} />
       </Inline>
       {place && (
         <Inline wrap>

@@ -16,9 +16,8 @@ import { Touchable } from '../../ui/touchable';
 import { useAssetTree } from '../assets/asset-tree';
 
 const title = 'Search assets, tags and work';
-
-/** It narrows when the sync badge needs more of the header, so that the header keeps to one line. */
-const givesWay = { flexGrow: 1, flexBasis: 110, justifyContent: 'center' } as const;
+/** Narrow, so that the header keeps to one line when the sync badge has trouble to tell. */
+const narrow = { minWidth: 150, justifyContent: 'center' } as const;
 
 function SearchDialog({ onClose }: { onClose: () => void }) {
   const [go, tree, orders] = [useGo(), useAssetTree(), useRecords(workOrders)];
@@ -56,12 +55,14 @@ export function PlantSearch() {
   if (!useIsWide()) return null;
   return (
     <>
-      <Touchable onPress={() => setOpen(true)} style={[box, givesWay, { borderColor: line }]}>
+      <Touchable
+        aria-label={title}
+        onPress={() => setOpen(true)}
+        style={[box, narrow, { borderColor: line }]}
+      >
         <Inline>
           <Icon shape={Search} size={18} />
-          <Text color="muted" numberOfLines={1}>
-            {title}
-          </Text>
+          <Text color="muted">Search</Text>
         </Inline>
       </Touchable>
       {isOpen && <SearchDialog onClose={() => setOpen(false)} />}

@@ -3,7 +3,6 @@ import { compareText, matcherFor } from '@icm/domain/text/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
-import { useIsCramped } from '../../navigation/room';
 import { useNow } from '../../session/hooks';
 import { useRecords } from '../../store/hooks';
 import { DataList, type Column } from '../../ui/data-list';
@@ -13,7 +12,7 @@ import { Text } from '../../ui/text';
 import { TwoLines } from '../../ui/two-lines';
 import { usePointLookup } from '../points/point-picker';
 import { useSensorStatuses, type SensorStatus } from './health';
-import { hasTrouble, healthInWords, TroubleBadges, troubleRank, worstTroubleOf } from './troubles';
+import { hasTrouble, healthInWords, TroubleBadges, troubleRank } from './troubles';
 
 function useWorstFirst(search: string) {
   const [all, lookUp] = [useRecords(sensors), usePointLookup()];
@@ -35,7 +34,6 @@ function useWorstFirst(search: string) {
 
 export function SensorList({ selectedId }: { selectedId?: string }) {
   const [go, lookUp, now] = [useGo(), usePointLookup(), useNow()];
-  const isCramped = useIsCramped();
   const [search, setSearch] = useState('');
   const assetName = (sensor: SensorStatus) => lookUp(sensor.point_id).asset?.name ?? '';
   const pointName = (sensor: SensorStatus) => lookUp(sensor.point_id).point?.name;
@@ -96,11 +94,8 @@ export function SensorList({ selectedId }: { selectedId?: string }) {
           const health = [`Seen ${lastSeen}`, battery, signal].filter(Boolean).join(' · ');
           return {
             title: `${sensor.device_id} · ${assetName(sensor)}`,
-            subtitle: [
-              isCramped && worstTroubleOf(sensor),
-              `${pointName(sensor) ?? ''}\n${health}`,
-            ],
-            trailing: !isCramped && <TroubleBadges sensor={sensor} most={1} />,
+            subtitle: `${pointName(sensor) ?? ''}\n${health}`,
+            trailing: <TroubleBadges sensor={sensor} most={1} />,
           };
         }}
         selectedId={selectedId}

@@ -39,8 +39,6 @@ export function troubleRank(sensor: SensorStatus) {
 
 export const hasTrouble = (sensor: SensorStatus) => troubleRank(sensor) < troubles.length;
 
-export const worstTroubleOf = (sensor: SensorStatus) => troubles[troubleRank(sensor)]?.badge.label;
-
 export const TroubleBadges = ({ sensor, most }: { sensor: SensorStatus; most?: number }) =>
   troubles
     .filter(({ affects }) => affects(sensor))

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ConditionMark, conditions } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
+import { MostTextScale } from '../../ui/room';
 import { Hint } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import type { ChartMark } from './chart-additions';
@@ -29,7 +30,9 @@ export const ChartMarks = memo(function ChartMarks({ model }: { model: ChartMode
       testID={`mark-${kind}`}
       style={{ position: 'absolute', left: x(at) - size / 2, top: plot.bottom - size - 2 }}
     >
-      <MarkShape kind={kind} />
+      <MostTextScale value={1}>
+        <MarkShape kind={kind} />
+      </MostTextScale>
     </View>
   ));
 });

@@ -9,9 +9,9 @@ import { useSiteTime, useUnits } from '../../session/hooks';
 import { Unreachable } from '../../sync/api';
 import { EmptyState } from '../../ui/empty-state';
 import { Loading } from '../../ui/progress';
+import { MostTextScale, useIsWide } from '../../ui/room';
 import { Hint } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
-import { touch } from '../../ui/tokens';
+import { textScales, touch } from '../../ui/tokens';
 import { useLatest } from '../readings/latest';
 import { AddToChart, useAdditions } from './chart-additions';
 import { chartFrame } from './chart-frame';
@@ -103,12 +103,14 @@ export function TrendChart({ point, range, height = 240, sharedCursor }: TrendCh
       style={{ minHeight: height + touch.normal, justifyContent: 'center' }}
     >
       {model && (
-        <ChartReader model={model} cursor={sharedCursor}>
-          <AddToChart value={additions.add}>
-            <ChartPlot model={model} width={width} height={height} />
-          </AddToChart>
-          <ChartMarks model={model} />
-        </ChartReader>
+        <MostTextScale value={textScales.bar}>
+          <ChartReader model={model} cursor={sharedCursor}>
+            <AddToChart value={additions.add}>
+              <ChartPlot model={model} width={width} height={height} />
+            </AddToChart>
+            <ChartMarks model={model} />
+          </ChartReader>
+        </MostTextScale>
       )}
       {!series?.slices.length && <NoChart point={point} loaded={loaded} />}
       <KeptNote {...loaded} />
