@@ -138,7 +138,9 @@ test('a round is walked offline, killed, resumed and submitted, and raises its a
     await see(page, '1 / 3');
     await press(page, 'Continue round');
     await atStop(page, 'Pump P-103');
+    await keyIn(page, 0);
     await press(page, 'Not running');
+    await see(page, 'What you had entered is still sent');
     await expect(card(page, 'Bearing temperature')).toBeHidden();
     await choose(page, 'No');
   });
@@ -186,7 +188,11 @@ test('a round is walked offline, killed, resumed and submitted, and raises its a
       },
     },
     { presence: 'typed', skip_reason: 'No access' },
-    { presence: 'unconfirmed', not_running: true, answers: { leak: { value: false } } },
+    {
+      presence: 'unconfirmed',
+      not_running: true,
+      answers: { pressure: { value: 0 }, leak: { value: false } },
+    },
   ]);
   expect(await plant.planner.list('/api/work-orders')).toMatchObject([
     { title: 'Will not start', asset_id: stops[2].asset_id },

@@ -1,5 +1,6 @@
 import type { Answer, StopEntry } from '@icm/domain/forms/answer';
 import { pickableAnswers, type FormField } from '@icm/domain/forms/field';
+import { isWaivedWhileStopped } from '@icm/domain/forms/rules';
 import { breachOf } from '@icm/domain/points/limits';
 import { toInstant } from '@icm/domain/time/durations';
 import type { Machine } from './equipment';
@@ -56,13 +57,15 @@ export function entryAt(fields: FormField[], visit: Visit): Omit<StopEntry, 'sto
   const luck = chance(machine.tag, 'visit', time);
   if (luck < 0.012 && !visit.findsFault && !visit.misreadBy)
     return { skip_reason: 'Area barriered off', answers: {} };
-  const answers = fields.map((field): [string, Answer] => [
+  const not_running = standbyTags.includes(machine.tag);
+  const asked = fields.filter((field) => !isWaivedWhileStopped(field, { not_running }));
+  const answers = asked.map((field): [string, Answer] => [
     field.key,
     { ...answerTo(field, visit), entered_at: toInstant(time) },
   ]);
   return {
     presence: luck > 0.93 ? 'typed' : 'scanned',
-    not_running: standbyTags.includes(machine.tag),
+    not_running,
     answers: Object.fromEntries(answers),
   };
 }

@@ -94,7 +94,12 @@ describe('which fields are shown', () => {
   });
 
   test('"not running" leaves the fields that are asked regardless, and their follow-ups', () => {
-    expect(shown({ temp: 85, leak: true }, { not_running: true })).toEqual(['leak', 'where']);
+    expect(shown({ leak: true }, { not_running: true })).toEqual(['leak', 'where']);
+  });
+
+  test('"not running" keeps a value that was typed, and a breach still needs its comment', () => {
+    expect(shown({ temp: 85 }, { not_running: true })).toEqual(['temp', 'noise', 'leak']);
+    expect(reasons(fields, entered({ temp: 85 }, { not_running: true }))).toEqual(['temp comment']);
   });
 });
 

@@ -132,24 +132,33 @@ describe('Quick', () => {
     expect(quick([a, c], { c: 50 }, typed('41', c)).answers.c.value).toBe(41);
   });
 
-  test('a skipped stop sends what was typed and nothing that was prefilled', () => {
+  const passedOver = [
+    ['skipped', { skip_reason: 'Unsafe' }],
+    ['not_running', { not_running: true }],
+  ];
+
+  test.each(passedOver)('a %s stop sends what was typed and nothing prefilled', (status, mark) => {
     const entry = typed('55', b, 'metric', quick([a, b, c], { c: 50 }));
-    const skipped = step({ ...entry, skip_reason: 'Unsafe' }, [a, b, c]);
-    expect(statusOf(skipped)).toBe('skipped');
-    expect(submissionOf({ round: {}, stops: [] }, [skipped]).stops[0].answers).toEqual({
+    const passed = step({ ...entry, ...mark }, [a, b, c]);
+    expect(statusOf(passed)).toBe(status);
+    expect(submissionOf({ round: {}, stops: [] }, [passed]).stops[0].answers).toEqual({
       b: { value: 55, point_id: 'b', limits },
     });
   });
 
-  test('a skipped stop keeps a typed follow-up to a prefilled answer', () => {
+  test.each(passedOver)('a %s stop keeps a typed follow-up to a prefilled answer', (_, mark) => {
     const shown_when = { key: 'running', test: 'is', value: true };
     const followUp = field('temp', 'number', { required: true, shown_when });
     const fields = [field('running', 'checkbox'), followUp];
     const entry = typed('55', followUp, 'metric', quick(fields, { running: true }));
-    const skipped = step({ ...entry, skip_reason: 'Unsafe' }, fields);
-    const [sent] = submissionOf({ round: {}, stops: [] }, [skipped]).stops;
+    const passed = step({ ...entry, ...mark }, fields);
+    const [sent] = submissionOf({ round: {}, stops: [] }, [passed]).stops;
     expect(visibleFields(fields, sent)).toContain(followUp);
   });
+});
+
+test('a required value can be cleared once its machine is marked as not running', () => {
+  expect(statusOf(step({ ...typed(''), not_running: true }))).toBe('not_running');
 });
 
 test('Next passes over optional notes and photos, but not a question', () => {

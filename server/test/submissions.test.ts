@@ -74,6 +74,15 @@ describe('answers', () => {
     expect(await readingsOf(plant, points[0])).toEqual([]);
   });
 
+  test('a value entered before "not running" is recorded, and raises its alarm', async ({
+    plant,
+  }) => {
+    const { path, answering } = await addRound(plant);
+    const stops = answering(hot).stops.map((stop) => ({ ...stop, not_running: true }));
+    await plant.operator.post(`${path}/submissions`, { stops });
+    expect(await alertsOf(plant)).toMatchObject([{ severity: 'alarm', value: 85 }]);
+  });
+
   test('a carried value is no reading, and clears no alarm', async ({ plant }) => {
     const { rounds, points, answering } = await addRound(plant, {
       fields: [{ ...temperature, required: false }],

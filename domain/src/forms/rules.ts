@@ -29,15 +29,31 @@ function isMet({ test, value }: Condition, source: StopField, answer: Answer | u
   return test === 'abnormal' ? findingOf(source, answer) !== null : !isBlank(answer?.value);
 }
 
-/** The fields that apply at a stop. An answer to any other is neither checked nor recorded. */
+/** The fields in which the operator has entered anything, and those that these follow from. */
+export function touchedFields(fields: readonly StopField[], { answers }: Entered) {
+  return fields.reduceRight<StopField[]>((later, field) => {
+    const answer = answers[field.key];
+    const isSource = later.some(({ shown_when }) => shown_when?.key === field.key);
+    return isSource || (answer && !answer.carried_from) ? [field, ...later] : later;
+  }, []);
+}
+
+export const isWaivedWhileStopped = (field: FormField, { not_running }: Partial<Entered>) =>
+  Boolean(not_running) && !field.asked_when_stopped && !field.shown_when;
+
+/**
+ * The fields that apply at a stop. An answer to any other is neither checked nor recorded, so
+ * "Not running" leaves the touched ones: one stray tap must not take a reading or its alarm away.
+ */
 export function visibleFields(fields: readonly StopField[], entry: Entered): StopField[] {
+  const touched = entry.not_running ? touchedFields(fields, entry) : [];
   const visible = new Map<string, StopField>();
   for (const field of fields) {
     const condition = field.shown_when;
     const source = condition && visible.get(condition.key);
     const applies = condition
       ? source && isMet(condition, source, entry.answers[source.key])
-      : !entry.not_running || field.asked_when_stopped;
+      : !isWaivedWhileStopped(field, entry) || touched.includes(field);
     if (applies) visible.set(field.key, field);
   }
   return [...visible.values()];
@@ -60,7 +76,8 @@ export interface Blocker {
 function blockerAt(field: StopField, entry: Entered): Omit<Blocker, 'key'> | null {
   const answer = entry.answers[field.key];
   const isMissing = isBlank(answer?.value) || Boolean(answer?.carried_from);
-  if (isMissing && field.required && !entry.skip_reason) {
+  const isWaived = Boolean(entry.skip_reason) || isWaivedWhileStopped(field, entry);
+  if (isMissing && field.required && !isWaived) {
     return { reason: 'required', message: 'This is required.' };
   }
   if (!answer || isBlank(answer.value)) return null;

@@ -1,19 +1,12 @@
 import type { Answer, StopEntry } from '../forms/answer';
 import { namesPoint } from '../forms/field';
 import type { StopField } from '../forms/resolve';
-import { visibleFields } from '../forms/rules';
+import { touchedFields, visibleFields } from '../forms/rules';
 import { limitsSchema } from '../points/limits';
 import type { PlannedStop } from '../rounds/plan';
 import type { Round } from '../rounds/round';
 import type { SubmissionInput } from '../submissions/commands';
-import {
-  findingsOf,
-  hasOwnAnswers,
-  isOwn,
-  obstaclesOf,
-  type DraftEntry,
-  type FormMode,
-} from './entry';
+import { findingsOf, hasOwnAnswers, obstaclesOf, type DraftEntry, type FormMode } from './entry';
 import type { History } from './quick';
 
 export interface DraftStop {
@@ -78,19 +71,12 @@ function pointSeen(field: StopField): Partial<Answer> {
   return namesPoint(field) ? { limits } : {};
 }
 
-/** Nobody vouches for a skipped stop's prefilled answers, but a typed follow-up needs its source. */
-function behindOwnAnswers(fields: StopField[], { answers }: DraftEntry) {
-  return fields.reduceRight<StopField[]>((later, field) => {
-    const isSource = later.some(({ shown_when }) => shown_when?.key === field.key);
-    return isSource || isOwn(answers[field.key]) ? [field, ...later] : later;
-  }, []);
-}
-
 function entryToSend({ stop, entry }: Step): StopEntry {
   const { presence = 'unconfirmed', skip_reason, not_running } = entry;
   const visible = visibleFields(stop.fields, entry);
   const answers: Record<string, Answer> = {};
-  for (const field of skip_reason ? behindOwnAnswers(visible, entry) : visible) {
+  // Nobody vouches for a skipped stop's prefilled answers.
+  for (const field of skip_reason ? touchedFields(visible, entry) : visible) {
     const answer = entry.answers[field.key];
     if (!answer) continue;
     const { typed, is_doubted, ...sent } = answer;

@@ -1,4 +1,4 @@
-import { visibleFields } from '@icm/domain/forms/rules';
+import { isWaivedWhileStopped, visibleFields } from '@icm/domain/forms/rules';
 import type { Step } from '@icm/domain/round-run/draft';
 import { isOwn } from '@icm/domain/round-run/entry';
 import { counted } from '@icm/domain/text/count';
@@ -11,12 +11,11 @@ import { space, touch } from '../../ui/tokens';
 export function PassedOverNote({ step: { stop, entry } }: { step: Step }) {
   if (entry.skip_reason) return <Banner message={`Skipped: ${entry.skip_reason}`} />;
   if (!entry.not_running) return null;
-  const asked = visibleFields(stop.fields, entry);
-  const { length } = stop.fields.filter(
-    (field) => !asked.includes(field) && isOwn(entry.answers[field.key]),
+  const hasReadings = stop.fields.some(
+    (field) => isWaivedWhileStopped(field, entry) && isOwn(entry.answers[field.key]),
   );
-  const loss = length > 0 ? ` ${counted(length, 'answer')} that you entered will not be sent.` : '';
-  return <Banner message={`Not running, so it needs no running readings.${loss}`} />;
+  const kept = hasReadings ? ' What you had entered is still sent, unless you clear it.' : '';
+  return <Banner message={`Not running, so it needs no running readings.${kept}`} />;
 }
 
 export function QuickNote({
