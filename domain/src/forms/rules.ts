@@ -41,6 +41,9 @@ export function touchedFields(fields: readonly StopField[], { answers }: Entered
 export const isWaivedWhileStopped = (field: FormField, { not_running }: Partial<Entered>) =>
   Boolean(not_running) && !field.asked_when_stopped && !field.shown_when;
 
+export const isRequired = (field: FormField, entry: Entered) =>
+  field.required && !entry.skip_reason && !isWaivedWhileStopped(field, entry);
+
 /**
  * The fields that apply at a stop. An answer to any other is neither checked nor recorded, so
  * "Not running" leaves the touched ones: one stray tap must not take a reading or its alarm away.
@@ -76,8 +79,7 @@ export interface Blocker {
 function blockerAt(field: StopField, entry: Entered): Omit<Blocker, 'key'> | null {
   const answer = entry.answers[field.key];
   const isMissing = isBlank(answer?.value) || Boolean(answer?.carried_from);
-  const isWaived = Boolean(entry.skip_reason) || isWaivedWhileStopped(field, entry);
-  if (isMissing && field.required && !isWaived) {
+  if (isMissing && isRequired(field, entry)) {
     return { reason: 'required', message: 'This is required.' };
   }
   if (!answer || isBlank(answer.value)) return null;

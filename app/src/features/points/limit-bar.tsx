@@ -2,6 +2,7 @@ import { formatExactly } from '@icm/domain/numbers/format-number';
 import type { Limits } from '@icm/domain/points/limits';
 import type { DisplayUnit } from '@icm/domain/units/units';
 import { scaleLinear } from 'd3-scale';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/text';
 import { themedStyles, useColors } from '../../ui/theme';
@@ -35,26 +36,27 @@ function labelPlace(at: number, before = -Infinity, after = Infinity) {
   return { left: at - labelWidth / 2, textAlign: 'center' } as const;
 }
 
-interface Props {
-  limits: Limits;
-  unit: DisplayUnit;
-  /** In the point's own unit. */
-  value?: number | null;
-  /** An earlier value, drawn as a small dot. */
-  last?: number | null;
-}
-
-/** Where a value stands between its limits. With no limits it draws nothing. */
-export function LimitBar({ limits, unit, value = null, last = null }: Props) {
-  const [styles, colors] = [useStyles(), useColors()];
+function barFor(limits: Limits, unit: DisplayUnit) {
   const zones = limitZones(limits).filter(({ limit, end }) => limit !== end);
   const [lowest, highest] = [zones[0], zones.at(-1)];
   if (!lowest || !highest) return null;
-  const percent = percentScale(lowest, highest);
-  const places = zones.map(({ limit }) => percent(limit));
+  return {
+    zones,
+    unit,
+    percent: percentScale(lowest, highest),
+    label: describeLimits(limits, unit),
+  };
+}
 
+const Zones = memo(function Zones({
+  zones,
+  unit,
+  percent,
+}: NonNullable<ReturnType<typeof barFor>>) {
+  const [styles, colors] = [useStyles(), useColors()];
+  const places = zones.map(({ limit }) => percent(limit));
   return (
-    <View accessible role="img" aria-label={describeLimits(limits, unit)} style={styles.frame}>
+    <>
       <View style={styles.track}>
         {zones.map(({ name, limit, end, severity }) => {
           const [left, right] = [percent(Math.min(limit, end)), percent(Math.max(limit, end))];
@@ -64,15 +66,6 @@ export function LimitBar({ limits, unit, value = null, last = null }: Props) {
           );
         })}
       </View>
-      {last !== null && <View style={[styles.last, { left: `${percent(last)}%` }]} />}
-      {value !== null && (
-        <View
-          style={[
-            styles.needle,
-            { left: `${percent(value)}%`, backgroundColor: colors[colorOfValue(value, limits)] },
-          ]}
-        />
-      )}
       {zones.map(({ name, limit }, index) => {
         const { left, textAlign } = labelPlace(
           percent(limit),
@@ -92,6 +85,45 @@ export function LimitBar({ limits, unit, value = null, last = null }: Props) {
           </Text>
         );
       })}
+    </>
+  );
+});
+
+interface Props {
+  limits: Limits;
+  unit: DisplayUnit;
+  /** In the point's own unit. */
+  value?: number | null;
+  /** An earlier value, drawn as a small dot. */
+  last?: number | null;
+}
+
+/** Where a value stands between its limits. With no limits it draws nothing. */
+export function LimitBar({ limits, unit, value = null, last = null }: Props) {
+  const [styles, colors] = [useStyles(), useColors()];
+  const { low_alarm, low_warn, high_warn, high_alarm } = limits;
+  // Neither a digit nor the next pump of the same kind then draws the zones again.
+  const bar = useMemo(
+    () => barFor({ low_alarm, low_warn, high_warn, high_alarm }, unit),
+    [low_alarm, low_warn, high_warn, high_alarm, unit],
+  );
+  if (!bar) return null;
+
+  return (
+    <View accessible role="img" aria-label={bar.label} style={styles.frame}>
+      <Zones {...bar} />
+      {last !== null && <View style={[styles.last, { left: `${bar.percent(last)}%` }]} />}
+      {value !== null && (
+        <View
+          style={[
+            styles.needle,
+            {
+              left: `${bar.percent(value)}%`,
+              backgroundColor: colors[colorOfValue(value, limits)],
+            },
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -1,67 +1,42 @@
-import { isSettled, type Step } from '@icm/domain/round-run/draft';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { Draft, DraftStop } from '@icm/domain/round-run/draft';
 import { View } from 'react-native';
 import { Card } from '../../ui/card';
-import { LongList } from '../../ui/data-list';
-import { ProgressBar } from '../../ui/progress';
 import { themedStyles, useIsWide } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { FieldInputs } from '../forms/field-input/field-input';
 import { Keypad } from '../forms/field-input/keypad';
 import { RevealingScroll } from '../forms/field-input/revealing-scroll';
-import type { Run } from '../rounds/drafts';
 import { ScanStop } from '../rounds/scan-stop';
 import { SkipDialog } from '../rounds/skip-dialog';
-import { StepRow } from '../rounds/step-row';
+import { StopList, StopsDone } from './round-progress';
 import { StopBar } from './stop-bar';
 import { StopLinks } from './stop-links';
 import { PassedOverNote, QuickNote } from './stop-notes';
 import { useStop } from './use-stop';
 
-// A key press then checks one stop's answers, not those of the whole round.
-const isStillSettled = weakMapMemoize(isSettled);
-
 /** The form with its keypad below it, or on a desk between the list of stops and the keypad. */
-export function OpenStop({ run, step }: { run: Run; step: Step }) {
-  const { draft, steps } = run;
-  const { index, stop, entry } = step;
-  const { filling, dialog, closeDialog, ...does } = useStop(run, step);
+export function OpenStop({ draft, stop }: { draft: Draft; stop: DraftStop }) {
+  const { entry, filling, dialog, closeDialog, ...does } = useStop(draft, stop);
   const [styles, isWide] = [useStyles(), useIsWide()];
-  const done = steps.filter((each) => isStillSettled(each)).length;
+  const roundId = draft.round.id;
   const links = (
-    <StopLinks
-      roundId={draft.round.id}
-      onReport={does.report}
-      onPrevious={index > 0 ? does.openPrevious : undefined}
-    />
+    <StopLinks roundId={roundId} onReport={does.report} onPrevious={does.openPrevious} />
   );
 
   return (
     <View style={isWide ? styles.onDesk : styles.onPhone}>
       {isWide && (
         <Card pad="none" style={styles.stops}>
-          <LongList
-            data={steps}
-            keyExtractor={(item) => item.stop.planned.id}
-            renderItem={({ item }) => (
-              <StepRow step={item} isSelected={item === step} onOpen={does.open} />
-            )}
-          />
+          <StopList roundId={roundId} onOpen={does.open} />
         </Card>
       )}
       <View style={styles.form}>
-        <ProgressBar label="Stops done" fraction={done / steps.length} />
-        <StopBar
-          tag={stop.tag}
-          presence={entry.presence}
-          isStopped={Boolean(entry.not_running)}
-          isSkipped={Boolean(entry.skip_reason)}
-          onAction={does.act}
-        />
+        <StopsDone roundId={roundId} />
+        <StopBar tag={stop.tag} entry={entry} onAction={does.act} />
         <RevealingScroll>
-          <PassedOverNote step={step} />
+          <PassedOverNote fields={stop.fields} entry={entry} />
           <FieldInputs filling={filling} />
-          <QuickNote step={step} onShowAll={does.showAll} />
+          <QuickNote fields={stop.fields} entry={entry} />
           {!isWide && links}
         </RevealingScroll>
       </View>
@@ -71,8 +46,8 @@ export function OpenStop({ run, step }: { run: Run; step: Step }) {
       </View>
       {dialog === 'scan' && (
         <ScanStop
-          steps={steps}
-          expected={step}
+          draft={draft}
+          expected={stop}
           onFound={(found, presence) => does.open(found, { presence })}
           onClose={closeDialog}
         />

@@ -1,8 +1,8 @@
-import { hasOwnAnswers, type DraftEntry } from '@icm/domain/round-run/entry';
+import { hasOwnAnswers } from '@icm/domain/round-run/entry';
 import { createSelector } from '@reduxjs/toolkit';
-import { useSyncExternalStore } from 'react';
-import { useSession } from '../../session/context';
+import type { Session } from '../../session/session';
 import { entriesOf, entryShelf, writeAlone } from '../rounds/entries';
+import { useLiveEntry } from '../rounds/hooks';
 
 const prefix = 'reading/';
 
@@ -13,12 +13,10 @@ export const selectDraftedPoints = createSelector([entryShelf.select], (entries)
   ),
 );
 
-export function useReadingDraft(pointId: string) {
-  const session = useSession();
-  const [entries, key] = [entriesOf(session), prefix + pointId];
-  return {
-    entry: useSyncExternalStore(entries.subscribe, () => entries.get(key)),
-    onChange: (change: (entry: DraftEntry) => DraftEntry) => entries.change(key, change),
-    remove: (write = writeAlone(session)) => entries.remove([key], write),
-  };
-}
+export const useReadingDraft = (pointId: string) => useLiveEntry(prefix + pointId);
+
+export const removeReadingDraft = (
+  session: Session,
+  pointId: string,
+  write = writeAlone(session),
+) => entriesOf(session).remove([prefix + pointId], write);

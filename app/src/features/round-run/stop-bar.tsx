@@ -1,34 +1,38 @@
-import type { Presence } from '@icm/domain/forms/answer';
 import Check from 'lucide-react-native/icons/check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
+import { Icon, type IconShape } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
 import { Hint } from '../../ui/text';
 import { space, touch } from '../../ui/tokens';
+import { useEntryValue, type LiveEntry } from '../forms/field-input/live-entry';
 
 export type StopAction = 'scan' | 'skip' | 'unskip' | 'toggle_running';
 
-interface Props {
-  tag: string;
-  presence: Presence | undefined;
-  isStopped: boolean;
-  isSkipped: boolean;
+interface ButtonProps {
+  label: string;
+  icon?: IconShape;
+  action: StopAction;
   onAction: (action: StopAction) => void;
 }
 
+const BarButton = memo(function BarButton({ action, onAction, ...look }: ButtonProps) {
+  return <Button kind="quiet" style={styles.button} onPress={() => onAction(action)} {...look} />;
+});
+
+interface Props extends Pick<ButtonProps, 'onAction'> {
+  tag: string;
+  entry: LiveEntry;
+}
+
 /** Whether the tag is confirmed, and the two ways of passing a stop without its readings. */
-export const StopBar = memo(function StopBar({
-  tag,
-  presence,
-  isStopped,
-  isSkipped,
-  onAction,
-}: Props) {
-  const does = (action: StopAction) =>
-    ({ kind: 'quiet', style: styles.button, onPress: () => onAction(action) }) as const;
+export const StopBar = memo(function StopBar({ tag, entry, onAction }: Props) {
+  const presence = useEntryValue(entry, (current) => current.presence);
+  const isStopped = useEntryValue(entry, ({ not_running }) => Boolean(not_running));
+  const isSkipped = useEntryValue(entry, ({ skip_reason }) => Boolean(skip_reason));
+  const does = (action: StopAction) => ({ action, onAction });
   return (
     <Inline wrap gap="none" style={styles.bar}>
       <Inline gap="xs" style={styles.presence}>
@@ -38,11 +42,14 @@ export const StopBar = memo(function StopBar({
             <Hint>{`Tag ${tag} ${presence}`}</Hint>
           </Inline>
         ) : (
-          <Button label={`Scan ${tag}`} icon={ScanLine} {...does('scan')} />
+          <BarButton label={`Scan ${tag}`} icon={ScanLine} {...does('scan')} />
         )}
       </Inline>
-      <Button label={isStopped ? 'Is running' : 'Not running'} {...does('toggle_running')} />
-      <Button label={isSkipped ? 'Undo skip' : 'Skip'} {...does(isSkipped ? 'unskip' : 'skip')} />
+      <BarButton label={isStopped ? 'Is running' : 'Not running'} {...does('toggle_running')} />
+      <BarButton
+        label={isSkipped ? 'Undo skip' : 'Skip'}
+        {...does(isSkipped ? 'unskip' : 'skip')}
+      />
     </Inline>
   );
 });

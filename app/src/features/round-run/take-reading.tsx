@@ -20,11 +20,12 @@ import { useAction } from '../../ui/use-action';
 import { FieldInputs } from '../forms/field-input/field-input';
 import { findingLooks } from '../forms/field-input/finding-note';
 import { Keypad } from '../forms/field-input/keypad';
+import { useEntryValue } from '../forms/field-input/live-entry';
 import { RevealingScroll } from '../forms/field-input/revealing-scroll';
 import { useFilling } from '../forms/field-input/use-filling';
 import { PointPicker, usePointLookup } from '../points/point-picker';
 import { takeReadingAddress } from '../rounds/rounds-screen';
-import { useReadingDraft } from './reading-drafts';
+import { removeReadingDraft, useReadingDraft } from './reading-drafts';
 
 export const readingAddress = (pointId: string) => `${takeReadingAddress}?point=${pointId}`;
 
@@ -51,35 +52,38 @@ function SavedNote({ id, label, isAlarm }: SavedReading) {
 
 /** One reading outside any round, by the same rules as on one. */
 export function TakeReadingScreen() {
-  const { commands, platform } = useSession();
-  const [unitOf, confirm] = [useUnits(), useConfirm()];
+  const [session, unitOf, confirm] = [useSession(), useUnits(), useConfirm()];
   const [pointId, setPointId] = useState(useParams<'point'>().point ?? null);
   const { point, asset } = usePointLookup()(pointId);
   const fields = useMemo(() => (point ? [fieldFor(point)] : []), [point]);
-  const { entry, onChange, remove } = useReadingDraft(pointId ?? '');
+  const entry = useReadingDraft(pointId ?? '');
+  const isBegun = useEntryValue(entry, hasOwnAnswers);
   const [saved, setSaved] = useState<SavedReading>();
 
   async function save() {
-    const { value, comment, entered_at } = entry.answers[key] ?? {};
+    const { value, comment, entered_at } = entry.get().answers[key] ?? {};
     if (!point || typeof value !== 'number') return;
     const label = `${asset?.name}, ${point.name}: ${unitOf(point.unit).format(value)}`;
     const seen = { point_id: point.id, limits: limitsSchema.parse(point) };
-    const id = platform.randomId();
+    const id = session.platform.randomId();
     const reading = { id, value, comment, entered_at, ...seen };
-    await remove((changes) => commands.queue(takeReading, reading, label, changes));
+    await removeReadingDraft(session, point.id, (changes) =>
+      session.commands.queue(takeReading, reading, label, changes),
+    );
     setSaved({ id, label, isAlarm: breachOf(value, point)?.severity === 'alarm' });
   }
 
-  const discard = async () => (await confirm(discardQuestion)) && remove();
+  const discard = async () =>
+    (await confirm(discardQuestion)) && removeReadingDraft(session, pointId ?? '');
   const onDone = useAction(save).run;
-  const filling = useFilling({ id: pointId ?? '', fields, entry, onChange, onDone });
+  const filling = useFilling({ id: pointId ?? '', fields, entry, onDone });
   return (
     <Screen narrow scroll={false} footer={point && <Keypad filling={filling} nextLabel="Save" />}>
       <RevealingScroll>
         <PointPicker label="Point" value={pointId} onChange={setPointId} />
         {saved && <SavedNote {...saved} />}
         <FieldInputs filling={filling} />
-        {hasOwnAnswers(entry) && <Button kind="quiet" label="Discard reading" onPress={discard} />}
+        {isBegun && <Button kind="quiet" label="Discard reading" onPress={discard} />}
       </RevealingScroll>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { ConditionMark } from '../../ui/badge';
 import { RowCard, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { findingLooks } from '../forms/field-input/finding-note';
+import { useEntryValue } from '../forms/field-input/live-entry';
 import { usePointLookup } from '../points/point-picker';
 import { selectDraftedPoints, useReadingDraft } from './reading-drafts';
 import { readingAddress } from './take-reading';
@@ -13,7 +14,8 @@ import { readingAddress } from './take-reading';
 function UnsavedReading({ pointId }: { pointId: string }) {
   const go = useGo();
   const { point, asset } = usePointLookup()(pointId);
-  const isAlarm = Object.values(useReadingDraft(pointId).entry.answers).some(
+  const answers = useEntryValue(useReadingDraft(pointId), (entry) => entry.answers);
+  const isAlarm = Object.values(answers).some(
     ({ value }) =>
       point && typeof value === 'number' && breachOf(value, point)?.severity === 'alarm',
   );

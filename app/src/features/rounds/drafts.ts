@@ -30,21 +30,23 @@ class Drafts {
 
   constructor(private readonly session: Session) {}
 
-  /** The same objects for as long as nothing in them has changed. */
   run(roundId: string): Run | undefined {
-    const state = this.session.store.getState();
-    const draft = draftShelf.select(state)[roundId];
-    if (!draft) return undefined;
+    const draft = draftShelf.select(this.session.store.getState())[roundId];
+    return draft && this.runOf(draft);
+  }
 
-    const before = this.runs.get(draft)?.steps;
+  /** The same objects for as long as nothing in them has changed. */
+  runOf(draft: Draft): Run {
+    const known = this.runs.get(draft);
     const entries = entriesOf(this.session);
     const steps = keyedStops(draft).map(({ key, stop }, index) => {
-      const entry = entries.get(key);
-      return before?.[index]?.entry === entry ? before[index] : { index, stop, entry };
+      const [entry, before] = [entries.get(key), known?.steps[index]];
+      return before?.entry === entry ? before : { index, stop, entry };
     });
-    if (!before?.every((step, index) => step === steps[index]))
-      this.runs.set(draft, { draft, steps });
-    return this.runs.get(draft);
+    if (known?.steps.every((step, index) => step === steps[index])) return known;
+    const run = { draft, steps };
+    this.runs.set(draft, run);
+    return run;
   }
 
   enter(draft: Draft, stop: DraftStop, change: (entry: DraftEntry) => DraftEntry) {

@@ -11,6 +11,9 @@ export const entryShelf = shelf<DraftEntry>('round-entries');
 /** Stores the changes together with a command, so that a crash leaves both or neither. */
 export type Write = (changes: StorageChange[]) => Promise<void>;
 
+/** Opening a transaction any sooner would hold up the frame that shows the change. */
+const saveAfterMs = 40;
+
 /** The forms that one person is filling in. A change shows at once and is then saved. */
 class Entries {
   private readonly onChanged = new Listeners();
@@ -32,8 +35,7 @@ class Entries {
   change(key: string, change: (entry: DraftEntry) => DraftEntry) {
     this.unsaved.set(key, change(this.get(key)));
     void this.onChanged.tell();
-    // Opening a transaction takes long enough to hold up the frame that shows the change.
-    this.session.platform.clock.after(0, () => void this.save());
+    this.session.platform.clock.after(saveAfterMs, () => void this.save());
   }
 
   /** Never rejects: a failure shows as a banner on every screen. */

@@ -10,6 +10,7 @@ import { useGo, useParams } from '../../navigation/go';
 import { useSession } from '../../session/context';
 import { useMe } from '../../session/hooks';
 import { useLookup, useRecords, useStoreValue } from '../../store/hooks';
+import type { LiveEntry } from '../forms/field-input/live-entry';
 import { draftShelf, draftsOf, type Run } from './drafts';
 import { entriesOf } from './entries';
 import { beginRound, beginRoute, visit } from './round-actions';
@@ -24,6 +25,18 @@ export function useRunValue<Value>(roundId: string, select: (run: Run | undefine
 }
 
 export const useRun = (roundId: string) => useRunValue(roundId, (run) => run);
+
+export function useLiveEntry(key: string): LiveEntry {
+  const entries = entriesOf(useSession());
+  return useMemo(
+    () => ({
+      subscribe: entries.subscribe,
+      get: () => entries.get(key),
+      change: (change) => entries.change(key, change),
+    }),
+    [entries, key],
+  );
+}
 
 export interface ListedRound extends Round {
   name: string;

@@ -119,7 +119,7 @@ export function RoundSummary({ round, run }: { round: ListedRound; run: Run }) {
       </Columns>
       {dialog === 'scan' && (
         <ScanStop
-          steps={steps}
+          draft={draft}
           onFound={(step, presence) => resume(round.id, step, { presence })}
           onClose={close}
         />

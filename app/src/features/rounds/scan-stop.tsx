@@ -1,23 +1,26 @@
 import { assets, tagKey } from '@icm/domain/assets/asset';
-import { isSettled, type Step } from '@icm/domain/round-run/draft';
+import { isSettled, type Draft, type DraftStop, type Step } from '@icm/domain/round-run/draft';
 import { useState } from 'react';
+import { useSession } from '../../session/context';
 import { useLookup } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { ScanDialog, type CodeSource } from '../scanning/scan-dialog';
+import { draftsOf } from './drafts';
 
 interface Props {
-  steps: readonly Step[];
+  draft: Draft;
   /** The stop whose tag is asked for. Without one, any stop's tag is taken at once. */
-  expected?: Step;
+  expected?: DraftStop;
   onFound: (step: Step, presence: CodeSource) => void;
   onClose: () => void;
 }
 
-export function ScanStop({ steps, expected, onFound, onClose }: Props) {
-  const assetOf = useLookup(assets);
+export function ScanStop({ draft, expected, onFound, onClose }: Props) {
+  const [drafts, assetOf] = [draftsOf(useSession()), useLookup(assets)];
   const [other, setOther] = useState<{ step: Step; source: CodeSource }>();
 
   function stepWithTag(code: string) {
+    const { steps } = drafts.runOf(draft);
     // An asset can be given a new tag during a round, and may carry either label.
     const matching = steps.filter(({ stop }) =>
       [stop.tag, assetOf(stop.planned.asset_id)?.tag].some(
@@ -25,7 +28,7 @@ export function ScanStop({ steps, expected, onFound, onClose }: Props) {
       ),
     );
     return (
-      matching.find(({ index }) => index === expected?.index) ??
+      matching.find(({ stop }) => stop === expected) ??
       matching.find((step) => !isSettled(step)) ??
       matching[0]
     );
@@ -40,13 +43,13 @@ export function ScanStop({ steps, expected, onFound, onClose }: Props) {
     const step = stepWithTag(code);
     setOther(step && { step, source });
     if (!step) return `No stop on this round has the tag ${code.trim()}.`;
-    if (expected && step.index !== expected.index) return `That is the tag of ${step.stop.name}.`;
+    if (expected && step.stop !== expected) return `That is the tag of ${step.stop.name}.`;
     accept(step, source);
   }
 
   return (
     <ScanDialog
-      title={expected ? `Scan ${expected.stop.name}` : 'Scan any stop'}
+      title={expected ? `Scan ${expected.name}` : 'Scan any stop'}
       label="Tag"
       submitLabel="Confirm tag"
       onCode={read}

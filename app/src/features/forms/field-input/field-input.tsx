@@ -1,4 +1,6 @@
 import type { FormField } from '@icm/domain/forms/field';
+import type { StopField } from '@icm/domain/forms/resolve';
+import { obstaclesOf } from '@icm/domain/round-run/entry';
 import type { LastAnswer } from '@icm/domain/round-run/quick';
 import { memo, useContext, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
@@ -10,17 +12,19 @@ import { themedStyles, useColors } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { PhotoButtons } from '../../photos/photo-input';
 import { FindingNote } from './finding-note';
+import { useEntryValue } from './live-entry';
 import { NumberInput, NumberQuestion } from './number-input';
 import { CarriedFrom, PastValues, PointScale } from './past-values';
 import { PickInput } from './pick-input';
 import { Reveal } from './revealing-scroll';
-import type { FieldProps, Filling } from './use-filling';
+import { useAnswer, type FieldProps, type Filling } from './use-filling';
 import { useVerdict } from './use-verdict';
 
 /** The inputs that need the card's whole width. */
 function WideInput({ place, ...props }: FieldProps & { place: string }) {
-  const { field, answer, actions } = props;
-  const onChange = (value: string | string[]) => actions.answer(field, { value });
+  const { field, entry, actions } = props;
+  const answer = useAnswer(props);
+  const onChange = (value: string | string[]) => actions.answer(field, { value }, entry);
   if (field.kind === 'choice') return <PickInput {...props} />;
   if (field.kind === 'photo') {
     const ids = Array.isArray(answer?.value) ? answer.value : [];
@@ -44,13 +48,22 @@ interface Props extends FieldProps {
   place: string;
   isActive: boolean;
   hasKeypad: boolean;
-  error?: string;
+  /** Whether it shows what keeps it from being submitted. */
+  isFlagged: boolean;
+  among: readonly StopField[];
   earlier?: LastAnswer;
 }
 
 const FieldInput = memo(function FieldInput(all: Props) {
-  const { place, isActive, hasKeypad, error, earlier, ...props } = all;
-  const { field, answer, actions } = props;
+  const { place, isActive, hasKeypad, isFlagged, among, earlier, ...props } = all;
+  const { field, entry, actions } = props;
+  const carriedFrom = useEntryValue(entry, ({ answers }) => answers[field.key]?.carried_from);
+  const isDoubted = useEntryValue(entry, ({ answers }) => Boolean(answers[field.key]?.is_doubted));
+  const error = useEntryValue(
+    entry,
+    (current) =>
+      isFlagged && obstaclesOf(among, current).find(({ key }) => key === field.key)?.message,
+  );
   const [styles, colors] = [useStyles(), useColors()];
   const unit = useUnits()(field.point?.unit ?? '');
   const { finding, isWaiting } = useVerdict(props, hasKeypad && !error);
@@ -58,9 +71,7 @@ const FieldInput = memo(function FieldInput(all: Props) {
   const isOutOfLimit = isNumber && finding !== null;
   const trouble = isOutOfLimit || error ? 'alarm' : finding && 'warning';
   const edge = trouble ?? (isActive ? 'action' : null);
-  const carriedFrom = answer?.carried_from;
   const ink = carriedFrom ? 'muted' : 'ink';
-  const number = typeof answer?.value === 'number' && !isWaiting ? answer.value : null;
   const past = field.point && { point: field.point, unit, earlier };
 
   const card = useRef<View>(null);
@@ -69,7 +80,7 @@ const FieldInput = memo(function FieldInput(all: Props) {
     if (!isActive) return;
     reveal(card.current);
     return () => reveal(null);
-  }, [reveal, field, isActive, finding, error, answer?.is_doubted]);
+  }, [reveal, field, isActive, finding, error, isDoubted]);
 
   return (
     <View
@@ -94,12 +105,12 @@ const FieldInput = memo(function FieldInput(all: Props) {
           )}
           {field.kind === 'checkbox' && <PickInput {...props} />}
         </View>
-        {past && <PointScale {...past} value={number} />}
+        {past && <PointScale {...past} entry={entry} fieldKey={isWaiting ? null : field.key} />}
       </Pressable>
       {field.guidance !== null && <Hint>{field.guidance}</Hint>}
-      <WideInput {...props} place={place} />
+      {!isNumber && <WideInput {...props} place={place} />}
       {isNumber && !isWaiting && <NumberQuestion {...props} unit={unit} />}
-      {finding && !answer?.is_doubted && <FindingNote {...props} finding={finding} />}
+      {finding && !isDoubted && <FindingNote {...props} finding={finding} />}
       {error && <FieldError message={error} />}
     </View>
   );
@@ -110,20 +121,21 @@ const FieldInput = memo(function FieldInput(all: Props) {
  * building them. A photo's card is tied to its stop, since the photo may be ready only after Next.
  */
 export function FieldInputs({ filling }: { filling: Filling }) {
-  const { id, shown, entry, active, actions, pinnedActions, wantsKeypad, errors, history } =
-    filling;
+  const { form, shown, active, actions, wantsKeypad, flagged } = filling;
+  const { id, fields, entry, history } = form;
   const placeOf = ({ kind, key }: FormField) => (kind === 'photo' ? `${id}/${key}` : key);
   return shown.map((field) => (
     <FieldInput
       key={placeOf(field)}
       place={placeOf(field)}
       field={field}
-      answer={entry.answers[field.key]}
+      among={fields}
+      entry={entry}
       earlier={history?.[field.key]}
-      actions={field.kind === 'photo' ? pinnedActions : actions}
+      actions={actions}
       isActive={field === active}
       hasKeypad={field === active && wantsKeypad}
-      error={errors.find(({ key }) => key === field.key)?.message}
+      isFlagged={flagged.includes(field.key)}
     />
   ));
 }

@@ -4,18 +4,18 @@ import { useState } from 'react';
 import { Stack } from '../../../ui/layout';
 import { FieldInputs } from './field-input';
 import { Keypad } from './keypad';
+import { scratchEntry } from './live-entry';
 import { useFilling } from './use-filling';
 
 /** A form as an operator will meet it. Its answers go nowhere, and finishing it clears them. */
 export function FormPreview({ fields }: { fields: readonly StopField[] }) {
-  const [entry, setEntry] = useState(emptyEntry);
+  const [entry] = useState(scratchEntry);
   const filling = useFilling({
     id: 'preview',
     fields,
     entry,
     waitsForTap: true,
-    onChange: setEntry,
-    onDone: () => setEntry(emptyEntry),
+    onDone: () => entry.change(() => emptyEntry),
   });
   return (
     <Stack gap="sm">

@@ -10,16 +10,17 @@ import { Columns, Inline, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { textStyles, touch, type ColorName } from '../../../ui/tokens';
-import type { FieldProps } from './use-filling';
+import { useAnswer, type FieldProps } from './use-filling';
 
 type Props = FieldProps & { unit: DisplayUnit };
+type InputProps = Props & { color: ColorName; hasKeypad: boolean };
 
 const digitWidth = 21;
 
 /** A real text box, for a hardware keyboard and a screen reader, that opens no keyboard of its own. */
-export function NumberInput(props: Props & { color: ColorName; hasKeypad: boolean }) {
-  const { field, answer, actions, unit, color, hasKeypad } = props;
-  const colors = useColors();
+function Digits(props: InputProps) {
+  const { field, actions, unit, color, hasKeypad } = props;
+  const [answer, colors] = [useAnswer(props), useColors()];
   const { fontScale } = useWindowDimensions();
   const box = useRef<TextInput>(null);
   const text = textOf(answer, unit);
@@ -30,35 +31,40 @@ export function NumberInput(props: Props & { color: ColorName; hasKeypad: boolea
   }, [hasKeypad, field, text]);
 
   return (
-    <Inline gap="xs" align="baseline" style={styles.figure}>
-      <TextInput
-        ref={box}
-        aria-label={field.label}
-        aria-invalid={color === 'alarm'}
-        inputMode="none"
-        autoComplete="off"
-        autoCorrect={false}
-        blurOnSubmit={false}
-        selectTextOnFocus={Boolean(answer?.carried_from)}
-        maxLength={longestNumber}
-        placeholder={hasKeypad ? undefined : '—'}
-        placeholderTextColor={colors.muted}
-        value={text}
-        onChangeText={(typed) => actions.type(field, typed)}
-        onFocus={() => actions.focus(field)}
-        onSubmitEditing={actions.next}
-        style={[
-          styles.box,
-          { color: colors[color], width: Math.max(3, text.length) * digitWidth * fontScale },
-        ]}
-      />
-      {unit.symbol !== '' && <Text color="muted">{unit.symbol}</Text>}
-    </Inline>
+    <TextInput
+      ref={box}
+      aria-label={field.label}
+      aria-invalid={color === 'alarm'}
+      inputMode="none"
+      autoComplete="off"
+      autoCorrect={false}
+      blurOnSubmit={false}
+      selectTextOnFocus={Boolean(answer?.carried_from)}
+      maxLength={longestNumber}
+      placeholder={hasKeypad ? undefined : '—'}
+      placeholderTextColor={colors.muted}
+      value={text}
+      onChangeText={(typed) => actions.type(field, typed)}
+      onFocus={() => actions.focus(field)}
+      onSubmitEditing={actions.next}
+      style={[
+        styles.box,
+        { color: colors[color], width: Math.max(3, text.length) * digitWidth * fontScale },
+      ]}
+    />
   );
 }
 
+export const NumberInput = (props: InputProps) => (
+  <Inline gap="xs" align="baseline" style={styles.figure}>
+    <Digits {...props} />
+    {props.unit.symbol !== '' && <Text color="muted">{props.unit.symbol}</Text>}
+  </Inline>
+);
+
 /** Asks about a number that has two meanings, or that is far from what its point can read. */
-export function NumberQuestion({ field, answer, actions, unit }: Props) {
+export function NumberQuestion({ field, entry, actions, unit }: Props) {
+  const answer = useAnswer({ field, entry });
   const text = textOf(answer, unit);
   if (answer?.value === null) {
     return (

@@ -4,7 +4,7 @@ import { sensors } from '@icm/domain/sensors/sensor';
 import { formatAge, minute } from '@icm/domain/time/durations';
 import type { DisplayUnit } from '@icm/domain/units/units';
 import { memo, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../session/hooks';
 import { useRecordsWhere } from '../../../store/hooks';
 import { Inline } from '../../../ui/layout';
@@ -13,6 +13,7 @@ import { LimitBar } from '../../points/limit-bar';
 import { useLatest } from '../../readings/latest';
 import { Sparkline } from '../../trends/sparkline';
 import { asLastAnswer } from './last-answer';
+import { useEntryValue, type LiveEntry } from './live-entry';
 
 interface Props {
   point: Point;
@@ -49,26 +50,38 @@ export const CarriedFrom = ({ at }: { at: string }) => (
   <Hint>Prefilled from {formatAge(at, useNow())}</Hint>
 );
 
-type ScaleProps = Props & { value: number | null };
+interface ScaleProps extends Props {
+  entry: LiveEntry;
+  /** The field whose number the needle shows, if it shows one. */
+  fieldKey: string | null;
+}
 
-const Scale = memo(function Scale({ value, ...props }: ScaleProps) {
+function Gauge({ entry, fieldKey, last, ...props }: ScaleProps & { last: number | undefined }) {
+  const value = useEntryValue(entry, ({ answers }) => fieldKey && answers[fieldKey]?.value);
+  const needle = typeof value === 'number' ? value : null;
+  return <LimitBar limits={props.point} unit={props.unit} value={needle} last={last} />;
+}
+
+/** Drawn a moment after its field, so that the next stop does not wait for it. */
+function LateTrend({ point }: { point: Point }) {
+  const drawn = useDeferredValue(point);
+  return (
+    <View style={drawn.id !== point.id && { opacity: 0 }}>
+      <Sparkline prefersKept point={drawn} />
+    </View>
+  );
+}
+
+export const PointScale = memo(function PointScale(props: ScaleProps) {
   const { last, sensed } = usePast(props);
   return (
     <Inline gap="md" align="flex-start">
-      <View style={{ flex: 1, marginBottom: -4 }}>
-        <LimitBar limits={props.point} unit={props.unit} value={value} last={last?.value} />
+      <View style={styles.gauge}>
+        <Gauge {...props} last={last?.value} />
       </View>
-      {(last ?? sensed) && <Sparkline prefersKept point={props.point} />}
+      {(last ?? sensed) && <LateTrend point={props.point} />}
     </Inline>
   );
 });
 
-/** Drawn a moment after its field, so that neither a digit nor the next stop waits for it. */
-export const PointScale = memo(function PointScale(props: ScaleProps) {
-  const drawn = useDeferredValue(props);
-  return (
-    <View style={drawn.point.id !== props.point.id && { opacity: 0 }}>
-      <Scale {...drawn} />
-    </View>
-  );
-});
+const styles = StyleSheet.create({ gauge: { flex: 1, marginBottom: -4 } });

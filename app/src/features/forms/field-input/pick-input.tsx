@@ -1,12 +1,16 @@
+import { isRequired } from '@icm/domain/forms/rules';
 import { formatPicked } from '@icm/domain/submissions/format-answer';
 import { Inline } from '../../../ui/layout';
 import { Chip } from './chip';
-import type { FieldProps } from './use-filling';
+import { useEntryValue } from './live-entry';
+import { useAnswer, type FieldProps } from './use-filling';
 
 /** A choice, or a yes or no. A second tap takes back an optional answer. */
-export function PickInput({ field, answer, actions }: FieldProps) {
+export function PickInput({ field, entry, actions }: FieldProps) {
+  const answer = useAnswer({ field, entry });
   const options: (string | boolean)[] = field.kind === 'checkbox' ? [false, true] : field.options;
-  const mayClear = !field.required && !answer?.carried_from;
+  const isOptional = useEntryValue(entry, (current) => !isRequired(field, current));
+  const mayClear = isOptional && !answer?.carried_from;
   return (
     <Inline wrap role="radiogroup" aria-label={field.label} style={{ maxWidth: '100%' }}>
       {options.map((option) => {

@@ -6,12 +6,12 @@ import {
   shownFields,
   withAnswer,
   type DraftAnswer,
-  type DraftEntry,
   type Obstacle,
 } from '@icm/domain/round-run/entry';
 import type { History } from '@icm/domain/round-run/quick';
 import { afterKey, textOf, typedAnswer, type Key } from '@icm/domain/round-run/typing';
 import { toInstant } from '@icm/domain/time/durations';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -19,16 +19,16 @@ import { useSession } from '../../../session/context';
 import { useUnits } from '../../../session/hooks';
 import { groupingMark } from '../../../ui/inputs/number-box';
 import { lastAnswerTo } from './last-answer';
+import { useEntryValue, type LiveEntry } from './live-entry';
 
 interface Form {
   /** When this changes, the cursor starts afresh. */
   id: string;
   fields: readonly StopField[];
-  entry: DraftEntry;
+  entry: LiveEntry;
   history?: History;
   /** Takes the focus only once a field is tapped, for a form beside other inputs. */
   waitsForTap?: boolean;
-  onChange: (change: (entry: DraftEntry) => DraftEntry) => void;
   /** Next was pressed at the end, and nothing is missing. */
   onDone: () => unknown;
 }
@@ -47,22 +47,23 @@ const isUrgent = ({ reason }: Obstacle) => reason !== 'required';
 
 function firstCursor({ id, fields, entry, waitsForTap }: Form): Cursor {
   if (waitsForTap) return { formId: id, key: undefined, flagged: [] };
-  const flagged = obstaclesOf(fields, entry)
+  const flagged = obstaclesOf(fields, entry.get())
     .filter(isUrgent)
     .map(({ key }) => key);
-  return { formId: id, key: flagged[0] ?? fieldAfter(fields, entry)?.key, flagged };
+  return { formId: id, key: flagged[0] ?? fieldAfter(fields, entry.get())?.key, flagged };
 }
+
+const sameListOf = weakMapMemoize((...fields: StopField[]) => fields);
 
 /** Which field of a form is being answered, and what each key and tap does to the entry. */
 export function useFilling(form: Form) {
-  const { id, fields, entry, history, onChange, onDone } = form;
+  const { id, fields, entry, history, onDone } = form;
   const [session, unitOf] = [useSession(), useUnits()];
   const [cursor, setCursor] = useState(() => firstCursor(form));
   if (cursor.formId !== id) setCursor(firstCursor(form));
 
-  const shown = shownFields(fields, entry);
+  const shown = useEntryValue(entry, (current) => sameListOf(...shownFields(fields, current)));
   const active = shown.find(({ key }) => key === cursor.key);
-  const obstacles = obstaclesOf(fields, entry);
   const unitFor = ({ point }: StopField) => unitOf(point?.unit ?? '');
 
   function focus({ key }: StopField, isWriting = false) {
@@ -70,13 +71,14 @@ export function useFilling(form: Form) {
       setCursor({ ...cursor, key, isWriting });
   }
 
-  function answer({ key }: StopField, given: DraftAnswer) {
+  /** `into` is for an answer that may come when another form is open. */
+  function answer({ key }: StopField, given: DraftAnswer, into = entry) {
     const fresh = {
       ...given,
       entered_at: toInstant(session.link.stamp()),
       carried_from: undefined,
     };
-    onChange((before) => withAnswer(before, key, fresh));
+    into.change((before) => withAnswer(before, key, fresh));
   }
 
   function type(field: StopField, text: string, mark: string | null = groupingMark) {
@@ -92,32 +94,33 @@ export function useFilling(form: Form) {
   function pick(field: StopField, value: string | boolean | null) {
     answer(field, { value });
     const isSettled = value !== null && !findingOf(field, { value });
-    const following = fieldAfter(fields, withAnswer(entry, field.key, { value }), field.key);
-    focus((isSettled && following) || field);
+    focus((isSettled && fieldAfter(fields, entry.get(), field.key)) || field);
   }
 
-  /** Points to the first of these obstacles, and tells whether there was one. */
-  function stopAt(found: Obstacle[]) {
-    const flagged = found.map(({ key }) => key);
+  /** Points to the first obstacle that matters now, and tells whether there was one. */
+  function stopAt(matters: (obstacle: Obstacle) => boolean) {
+    const flagged = obstaclesOf(fields, entry.get())
+      .filter(matters)
+      .map(({ key }) => key);
     if (flagged.length > 0) setCursor({ formId: id, key: flagged[0], flagged });
     return flagged.length > 0;
   }
 
   function next() {
     if (cursor.isWriting) Keyboard.dismiss();
-    if (stopAt(obstacles.filter((one) => one.key === active?.key && isUrgent(one)))) return;
-    const following = fieldAfter(fields, entry, active?.key);
+    if (stopAt((obstacle) => obstacle.key === active?.key && isUrgent(obstacle))) return;
+    const following = fieldAfter(fields, entry.get(), active?.key);
     if (following) return focus(following);
-    return stopAt(obstacles) || onDone();
+    return stopAt(() => true) || onDone();
   }
 
   function press(key: Key) {
     if (!active) return;
-    const before = entry.answers[active.key];
+    const before = entry.get().answers[active.key];
     type(active, afterKey(before?.carried_from ? '' : textOf(before, unitFor(active)), key));
   }
 
-  // These never change, so that a key press draws only its own field again.
+  // These never change, so that the keypad is drawn once.
   const [actions] = useState({
     focus: useLatestCallback(focus),
     answer: useLatestCallback(answer),
@@ -126,22 +129,18 @@ export function useFilling(form: Form) {
     next: useLatestCallback(next),
     press: useLatestCallback(press),
     comment: useLatestCallback(({ key }: StopField, comment: string) =>
-      onChange((before) => withAnswer(before, key, { comment })),
+      entry.change((before) => withAnswer(before, key, { comment })),
     ),
   });
 
   return {
-    id,
-    entry,
-    history,
+    form,
     shown,
     active,
     actions,
-    /** Answers this form, whichever is open by then. */
-    pinnedActions: { ...actions, answer },
+    flagged: cursor.flagged,
     wantsKeypad: active?.kind === 'number' && !cursor.isWriting,
-    errors: obstacles.filter(({ key }) => cursor.flagged.includes(key)),
-    stopAtUrgent: () => stopAt(obstacles.filter(isUrgent)),
+    stopAtUrgent: () => stopAt(isUrgent),
   };
 }
 
@@ -150,6 +149,9 @@ export type Filling = ReturnType<typeof useFilling>;
 /** What every kind of input takes. */
 export interface FieldProps {
   field: StopField;
-  answer: DraftAnswer | undefined;
+  entry: LiveEntry;
   actions: Filling['actions'];
 }
+
+export const useAnswer = ({ field, entry }: Omit<FieldProps, 'actions'>) =>
+  useEntryValue(entry, ({ answers }) => answers[field.key]);

@@ -2,6 +2,7 @@ import { findingOf } from '@icm/domain/forms/rules';
 import { mayBeUnfinished } from '@icm/domain/round-run/typing';
 import { useEffect, useState } from 'react';
 import { usePlatform } from '../../../session/context';
+import { useEntryValue } from './live-entry';
 import type { FieldProps } from './use-filling';
 
 const pauseMs = 1200;
@@ -10,17 +11,22 @@ const pauseMs = 1200;
  * The first digit of a healthy reading is often below its low limit. Flashing an alarm for it
  * would teach people to ignore red, so such a value is judged only after a pause in the typing.
  */
-export function useVerdict({ field, answer }: FieldProps, isTyping: boolean) {
+export function useVerdict({ field, entry }: FieldProps, isTyping: boolean) {
   const { clock } = usePlatform();
-  const value = answer?.value;
-  const [pausedAt, setPausedAt] = useState(value);
-  const mayGrow =
-    isTyping && typeof value === 'number' && field.point && mayBeUnfinished(value, field.point);
-  const isWaiting = Boolean(mayGrow) && pausedAt !== value;
+  const { key, point } = field;
+  const finding = useEntryValue(entry, ({ answers }) => findingOf(field, answers[key]));
+  const growing = useEntryValue(entry, ({ answers }) => {
+    const value = answers[key]?.value;
+    return typeof value === 'number' && point && mayBeUnfinished(value, point) ? value : null;
+  });
+  const [pausedAt, setPausedAt] = useState(growing);
+  // The card is used again at the next stop, where the same first digit deserves its pause too.
+  if (pausedAt !== null && pausedAt !== growing) setPausedAt(null);
+  const isWaiting = isTyping && growing !== null && pausedAt !== growing;
 
   useEffect(
-    () => (isWaiting ? clock.after(pauseMs, () => setPausedAt(value)) : undefined),
-    [clock, isWaiting, value],
+    () => (isWaiting ? clock.after(pauseMs, () => setPausedAt(growing)) : undefined),
+    [clock, isWaiting, growing],
   );
-  return { isWaiting, finding: isWaiting ? null : findingOf(field, answer) };
+  return { isWaiting, finding: isWaiting ? null : finding };
 }
