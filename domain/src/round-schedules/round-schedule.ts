@@ -5,7 +5,7 @@ import { id, instant, siteDate, text } from '../api/fields';
 
 export const daysPlannedAhead = 14;
 export const shortestGapMin = 15;
-const longestWindowMin = 31 * 24 * 60;
+export const longestWindowMin = 31 * 24 * 60;
 
 export const scheduleFields = z.object({
   route_id: id,

@@ -118,4 +118,12 @@ create index on submissions (site_id, round_id);
 create index on submissions (site_id, submitted_at, id);
 create index on submissions (site_id, route_id, submitted_at);
 create index on submissions (site_id, submitted_at) where reviewed_at is null;
+
+-- The forms that some submission used, so that deleting one need not search years of answers.
+create table submitted_forms (
+  ${siteColumn},
+  form_template_id uuid not null,
+  primary key (site_id, form_template_id),
+  ${reference('form_template_id', 'form_templates')}
+);
 `;

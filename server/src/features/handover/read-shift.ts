@@ -12,6 +12,7 @@ import { toInstant } from '@icm/domain/time/durations';
 import { workOrders } from '@icm/domain/work-orders/work-order';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
+import { closesFrom } from '../round-schedules/windows';
 
 export const isRecentSql = (now: number) => sql`created_at > ${toInstant(now - recentMs)}`;
 
@@ -31,8 +32,7 @@ async function readRecords(site: SiteReader, from: string, until: string): Promi
     alerts: await site.where(alerts, sql`cleared_at is null or acked_at is null`),
     rounds: await site.where(
       rounds,
-      sql`status <> 'submitted' and due_at <= ${until}
-        and due_at + make_interval(mins => due_window_min) >= ${from}`,
+      sql`status <> 'submitted' and due_at <= ${until} and ${closesFrom(from)}`,
     ),
     submissions: await site.where(submissions, sql`submitted_at >= ${from} and exceptions <> '{}'`),
     workOrders: await site.where(workOrders, sql`is_request and created_at >= ${from}`),

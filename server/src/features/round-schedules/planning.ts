@@ -6,7 +6,7 @@ import {
   type RoundSchedule,
 } from '@icm/domain/round-schedules/round-schedule';
 import { rounds, untouchedRound, type Round } from '@icm/domain/rounds/round';
-import { isOverdue, statusAt } from '@icm/domain/rounds/timing';
+import { statusAt } from '@icm/domain/rounds/timing';
 import { routes } from '@icm/domain/routes/route';
 import { day, hour, toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
@@ -16,6 +16,7 @@ import type { SiteReader } from '../../db/site-reader';
 import type { Patch, SiteWriter } from '../../db/site-writer';
 import type { Sweep } from '../../jobs/sweeps';
 import { Timetable } from './timetable';
+import { closesFrom } from './windows';
 
 const stretch = daysPlannedAhead * day;
 
@@ -89,10 +90,9 @@ export async function planRounds(
 
   const unstarted = await site.where(
     rounds,
-    sql`schedule_id = ${schedule.id} and status = 'planned'`,
+    sql`schedule_id = ${schedule.id} and status = 'planned' and ${closesFrom(site.now)}`,
   );
-  const open = unstarted.filter((round) => !isOverdue(round, Date.parse(site.now)));
-  await site.updateMany(rounds, open.map(revised));
+  await site.updateMany(rounds, unstarted.map(revised));
 }
 
 const horizonsBehind = (site: SiteReader, scheduleId?: string) =>

@@ -1,9 +1,9 @@
+import { formTemplates } from '@icm/domain/forms/form-template';
 import { fieldResolver } from '@icm/domain/forms/resolve';
 import { points } from '@icm/domain/points/point';
 import { routes, type Stop } from '@icm/domain/routes/route';
 import { sql } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
-import { formTemplates } from '@icm/domain/forms/form-template';
 
 /** The live routes with a stop that has these values. */
 export const routesWithStop = (site: SiteReader, stop: Partial<Stop>) =>

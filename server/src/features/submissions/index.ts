@@ -1,31 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { isLive } from '@icm/domain/api/collection';
-import { formTemplates } from '@icm/domain/forms/form-template';
 import { commentNeeded, isComment } from '@icm/domain/forms/rules';
 import { breachOf } from '@icm/domain/points/limits';
 import { points } from '@icm/domain/points/point';
 import { invalidField } from '@icm/domain/problems/general';
-import { formInUse } from '@icm/domain/problems/rounds';
 import { submitRound } from '@icm/domain/submissions/commands';
 import { timeOfEntry } from '@icm/domain/submissions/recording';
 import { submissions } from '@icm/domain/submissions/submission';
 import { takeReading } from '@icm/domain/submissions/take-reading';
 import { sql } from 'kysely';
-import { observe } from '../../db/observer';
 import type { FeatureFactory } from '../../feature';
 import { onCommand } from '../../http/handlers';
 import { source } from '../../sync/source';
 import { recordManualReadings } from '../ingest/manual-readings';
 import { startOfRecentPast } from '../rounds/index';
 import { submit } from './submit';
-
-const usedFormsStay = observe(formTemplates, async (site, changes) => {
-  for (const { after } of changes.filter((change) => !isLive(change.after))) {
-    const usesIt = sql`stops @> ${JSON.stringify([{ form_template_id: after.id }])}::jsonb`;
-    const [user] = await site.where(submissions, usesIt, sql`limit 1`);
-    if (user) throw formInUse('submitted rounds');
-  }
-});
+import { usedFormsStay } from './used-forms';
 
 // Quick mode prefills from this one, however old it is.
 const isNewestOfRoute = sql`not exists (

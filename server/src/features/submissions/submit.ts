@@ -20,6 +20,7 @@ import {
 } from '@icm/domain/submissions/submission';
 import type { SiteWriter } from '../../db/site-writer';
 import { recordManualReadings } from '../ingest/manual-readings';
+import { noteFormsUsed } from './used-forms';
 import { retrace } from './walk';
 
 function checkComplete(walked: WalkedStop[], input: SubmissionInput) {
@@ -72,6 +73,7 @@ export async function submit(site: SiteWriter, input: SubmissionInput, userId: s
   checkComplete(walked, input);
 
   const stops = walked.map((stop) => recordStop(stop, site.actedAt));
+  noteFormsUsed(site, stops);
   const origin = { taken_by: userId, round_instance_id: round.id };
   await recordManualReadings(
     site,
