@@ -6,7 +6,7 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/text';
 import { themedStyles, useColors } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
+import { radius, type ColorName } from '../../ui/tokens';
 import { describeLimits } from './describe-limits';
 import { colorOfValue, limitZones } from './limit-zones';
 
@@ -89,6 +89,24 @@ const Zones = memo(function Zones({
   );
 });
 
+interface PinProps {
+  /** In percent of the bar. */
+  at: number | null;
+  shape: 'needle' | 'last';
+  color: ColorName;
+}
+
+/** Hidden and moved in ways that need no new layout, since the needle follows each key press. */
+const Pin = memo(function Pin({ at, shape, color }: PinProps) {
+  const [styles, colors] = [useStyles(), useColors()];
+  const place = at === null ? { opacity: 0 } : ({ transform: [{ translateX: `${at}%` }] } as const);
+  return (
+    <View style={[styles.rail, place]}>
+      <View style={[styles[shape], { backgroundColor: colors[color] }]} />
+    </View>
+  );
+});
+
 interface Props {
   limits: Limits;
   unit: DisplayUnit;
@@ -100,7 +118,7 @@ interface Props {
 
 /** Where a value stands between its limits. With no limits it draws nothing. */
 export function LimitBar({ limits, unit, value = null, last = null }: Props) {
-  const [styles, colors] = [useStyles(), useColors()];
+  const styles = useStyles();
   const { low_alarm, low_warn, high_warn, high_alarm } = limits;
   // Neither a digit nor the next pump of the same kind then draws the zones again.
   const bar = useMemo(
@@ -112,24 +130,18 @@ export function LimitBar({ limits, unit, value = null, last = null }: Props) {
   return (
     <View accessible role="img" aria-label={bar.label} style={styles.frame}>
       <Zones {...bar} />
-      {last !== null && <View style={[styles.last, { left: `${bar.percent(last)}%` }]} />}
-      {value !== null && (
-        <View
-          style={[
-            styles.needle,
-            {
-              left: `${bar.percent(value)}%`,
-              backgroundColor: colors[colorOfValue(value, limits)],
-            },
-          ]}
-        />
-      )}
+      <Pin at={last === null ? null : bar.percent(last)} shape="last" color="muted" />
+      <Pin
+        at={value === null ? null : bar.percent(value)}
+        shape="needle"
+        color={value === null ? 'ink' : colorOfValue(value, limits)}
+      />
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => {
-  const pin = { position: 'absolute', borderRadius: radius.full } as const;
+  const pin = { position: 'absolute', left: '100%', borderRadius: radius.full } as const;
   return {
     frame: { height: 34, paddingTop: 5 },
     track: {
@@ -139,8 +151,10 @@ const useStyles = themedStyles((colors) => {
       overflow: 'hidden',
     },
     zone: { position: 'absolute', height: '100%', opacity: 0.5 },
+    // It starts beside the bar, because sticking out on the right would widen a page.
+    rail: { position: 'absolute', top: 0, left: '-100%', width: '100%' },
     needle: { ...pin, top: 0, width: 4, height: 18, marginLeft: -2 },
-    last: { ...pin, top: 6, width: 6, height: 6, marginLeft: -3, backgroundColor: colors.muted },
+    last: { ...pin, top: 6, width: 6, height: 6, marginLeft: -3 },
     label: { position: 'absolute', top: 19, width: `${labelWidth}%` },
   };
 });

@@ -1,31 +1,33 @@
 import type { FormField } from '@icm/domain/forms/field';
 import type { StopField } from '@icm/domain/forms/resolve';
 import { obstaclesOf } from '@icm/domain/round-run/entry';
-import type { LastAnswer } from '@icm/domain/round-run/quick';
 import { memo, useContext, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useUnits } from '../../../session/hooks';
 import { FieldError } from '../../../ui/inputs/labelled';
 import { BareInput } from '../../../ui/inputs/text-box';
+import { Inline } from '../../../ui/layout';
+import { useTextScale } from '../../../ui/room';
 import { Hint, Text } from '../../../ui/text';
 import { themedStyles, useColors } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { PhotoButtons } from '../../photos/photo-input';
+import { FieldContext, useAnswer, useField, type OpenField } from './field-context';
 import { FindingNote } from './finding-note';
 import { useEntryValue } from './live-entry';
 import { NumberInput, NumberQuestion } from './number-input';
-import { CarriedFrom, PastValues, PointScale } from './past-values';
+import { Gauge, PastValues, SmallTrend } from './past-values';
 import { PickInput } from './pick-input';
 import { Reveal } from './revealing-scroll';
-import { useAnswer, type FieldProps, type Filling } from './use-filling';
+import type { Filling } from './use-filling';
 import { useVerdict } from './use-verdict';
 
 /** The inputs that need the card's whole width. */
-function WideInput({ place, ...props }: FieldProps & { place: string }) {
-  const { field, entry, actions } = props;
-  const answer = useAnswer(props);
+function WideInput({ place }: { place: string }) {
+  const [{ field, entry, actions }, answer] = [useField(), useAnswer()];
   const onChange = (value: string | string[]) => actions.answer(field, { value }, entry);
-  if (field.kind === 'choice') return <PickInput {...props} />;
+  if (field.kind === 'choice') return <PickInput />;
   if (field.kind === 'photo') {
     const ids = Array.isArray(answer?.value) ? answer.value : [];
     return <PhotoButtons large place={place} label={field.label} value={ids} onChange={onChange} />;
@@ -44,35 +46,63 @@ function WideInput({ place, ...props }: FieldProps & { place: string }) {
   );
 }
 
-interface Props extends FieldProps {
-  place: string;
-  isActive: boolean;
-  hasKeypad: boolean;
-  /** Whether it shows what keeps it from being submitted. */
-  isFlagged: boolean;
-  among: readonly StopField[];
-  earlier?: LastAnswer;
+interface HeadProps extends Pick<FormField, 'label' | 'kind'> {
+  /** Null without a point. */
+  symbol: string | null;
+  onPress: () => void;
 }
 
-const FieldInput = memo(function FieldInput(all: Props) {
-  const { place, isActive, hasKeypad, isFlagged, among, earlier, ...props } = all;
-  const { field, entry, actions } = props;
-  const carriedFrom = useEntryValue(entry, ({ answers }) => answers[field.key]?.carried_from);
-  const isDoubted = useEntryValue(entry, ({ answers }) => Boolean(answers[field.key]?.is_doubted));
+const FieldHead = memo(function FieldHead({ label, kind, symbol, onPress }: HeadProps) {
+  const styles = useStyles();
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
+      <View style={styles.top}>
+        <View style={[styles.titles, { flexBasis: 120 * useTextScale() }]}>
+          <Text variant="strong">{label}</Text>
+          <PastValues />
+        </View>
+        {kind === 'number' && (
+          <Inline gap="xs" align="baseline" style={styles.figure}>
+            <NumberInput />
+            {Boolean(symbol) && <Text color="muted">{symbol}</Text>}
+          </Inline>
+        )}
+        {kind === 'checkbox' && <PickInput />}
+      </View>
+      {symbol !== null && (
+        <Inline gap="md" align="flex-start">
+          <View style={styles.gauge}>
+            <Gauge />
+          </View>
+          <SmallTrend />
+        </Inline>
+      )}
+    </Pressable>
+  );
+});
+
+interface Props extends OpenField {
+  among: readonly StopField[];
+  place: string;
+  isActive: boolean;
+  /** Whether it shows what keeps it from being submitted. */
+  isFlagged: boolean;
+}
+
+const FieldInput = memo(function FieldInput({ among, place, isActive, isFlagged, ...open }: Props) {
+  const { field, entry, actions, hasKeypad } = open;
+  const { key, label, kind, point, guidance } = field;
+  const [styles, colors, unit] = [useStyles(), useColors(), useUnits()(point?.unit ?? '')];
+  const isDoubted = useEntryValue(entry, ({ answers }) => Boolean(answers[key]?.is_doubted));
   const error = useEntryValue(
     entry,
-    (current) =>
-      isFlagged && obstaclesOf(among, current).find(({ key }) => key === field.key)?.message,
+    (current) => isFlagged && obstaclesOf(among, current).find((one) => one.key === key)?.message,
   );
-  const [styles, colors] = [useStyles(), useColors()];
-  const unit = useUnits()(field.point?.unit ?? '');
-  const { finding, isWaiting } = useVerdict(props, hasKeypad && !error);
-  const isNumber = field.kind === 'number';
-  const isOutOfLimit = isNumber && finding !== null;
+  const { finding, isWaiting } = useVerdict(open, hasKeypad && !error);
+  const isOutOfLimit = kind === 'number' && finding !== null;
   const trouble = isOutOfLimit || error ? 'alarm' : finding && 'warning';
   const edge = trouble ?? (isActive ? 'action' : null);
-  const ink = carriedFrom ? 'muted' : 'ink';
-  const past = field.point && { point: field.point, unit, earlier };
+  const focus = useLatestCallback(() => actions.focus(field));
 
   const card = useRef<View>(null);
   const reveal = useContext(Reveal);
@@ -86,31 +116,15 @@ const FieldInput = memo(function FieldInput(all: Props) {
     <View
       ref={card}
       role="group"
-      aria-label={field.label}
-      style={[styles.card, edge && [styles.marked, { borderColor: colors[edge] }]]}
+      aria-label={label}
+      style={[styles.card, edge && [styles.marked, { outlineColor: colors[edge] }]]}
     >
-      <Pressable accessible={false} tabIndex={-1} onPress={() => actions.focus(field)}>
-        <View style={styles.top}>
-          <View style={styles.titles}>
-            <Text variant="strong">{field.label}</Text>
-            {carriedFrom ? <CarriedFrom at={carriedFrom} /> : past && <PastValues {...past} />}
-          </View>
-          {isNumber && (
-            <NumberInput
-              {...props}
-              unit={unit}
-              color={isOutOfLimit ? 'alarm' : ink}
-              hasKeypad={hasKeypad}
-            />
-          )}
-          {field.kind === 'checkbox' && <PickInput {...props} />}
-        </View>
-        {past && <PointScale {...past} entry={entry} fieldKey={isWaiting ? null : field.key} />}
-      </Pressable>
-      {field.guidance !== null && <Hint>{field.guidance}</Hint>}
-      {!isNumber && <WideInput {...props} place={place} />}
-      {isNumber && !isWaiting && <NumberQuestion {...props} unit={unit} />}
-      {finding && !isDoubted && <FindingNote {...props} finding={finding} />}
+      <FieldContext value={{ ...open, unit, isWaiting, isOutOfLimit }}>
+        <FieldHead label={label} kind={kind} symbol={point && unit.symbol} onPress={focus} />
+        {guidance !== null && <Hint>{guidance}</Hint>}
+        {kind === 'number' ? !isWaiting && <NumberQuestion /> : <WideInput place={place} />}
+        {finding && !isDoubted && <FindingNote finding={finding} />}
+      </FieldContext>
       {error && <FieldError message={error} />}
     </View>
   );
@@ -150,7 +164,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  marked: { borderWidth: 2, paddingHorizontal: space.lg - 2, paddingVertical: space.md - 2 },
+  marked: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  figure: { marginLeft: 'auto', maxWidth: '100%' },
+  gauge: { flex: 1, marginBottom: -4 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 }));

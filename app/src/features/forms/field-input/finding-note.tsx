@@ -5,7 +5,7 @@ import { Inline, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { touch } from '../../../ui/tokens';
 import { Chip } from './chip';
-import { useAnswer, type FieldProps } from './use-filling';
+import { useAnswer, useField } from './field-context';
 
 export const findingLooks = {
   alarm: { tone: 'alarm', word: 'Alarm', advice: 'Alarm, not sent yet. Call the control room.' },
@@ -33,8 +33,8 @@ const longestTyped = 1900;
 const separator = '. ';
 
 /** What is out of the ordinary about an answer, and the comment that it therefore needs. */
-export function FindingNote({ field, entry, actions, finding }: FieldProps & { finding: Finding }) {
-  const answer = useAnswer({ field, entry });
+export function FindingNote({ finding }: { finding: Finding }) {
+  const [{ field, actions }, answer] = [useField(), useAnswer()];
   const sentences = (answer?.comment ?? '').split(separator).filter((one) => one.trim());
 
   function toggle(phrase: string) {

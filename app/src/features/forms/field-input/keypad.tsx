@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { groupingMark } from '../../../ui/inputs/number-box';
+import { MostTextScale } from '../../../ui/room';
 import { Text } from '../../../ui/text';
 import { themedStyles } from '../../../ui/theme';
-import { radius, touch } from '../../../ui/tokens';
+import { radius, textScales, touch } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import type { Filling } from './use-filling';
 
@@ -45,7 +46,7 @@ const Keys = memo(function Keys({ actions: { press, next }, nextLabel }: Props) 
                 onPress={() => press(key)}
                 style={[styles.key, styles.fill]}
               >
-                <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.digit}>
+                <Text variant="heading" style={styles.digit}>
                   {key === 'sign' ? '−' : key}
                 </Text>
               </Touchable>
@@ -63,7 +64,7 @@ const Keys = memo(function Keys({ actions: { press, next }, nextLabel }: Props) 
           <Icon shape={Delete} color="ink" size={24} />
         </Touchable>
         <Touchable onPress={next} style={[styles.key, styles.fill, styles.next]}>
-          <Text variant="heading" color="onFill" align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="heading" color="onFill" align="center">
             {nextLabel}
           </Text>
         </Touchable>
@@ -75,8 +76,12 @@ const Keys = memo(function Keys({ actions: { press, next }, nextLabel }: Props) 
 /** The large keypad while a number is being entered, and otherwise its Next key alone. */
 export function Keypad({ filling, nextLabel = 'Next' }: { filling: Filling; nextLabel?: string }) {
   const { actions, wantsKeypad } = filling;
-  if (wantsKeypad) return <Keys actions={actions} nextLabel={nextLabel} />;
-  return <Button large kind="primary" label={nextLabel} onPress={actions.next} />;
+  if (!wantsKeypad) return <Button large kind="primary" label={nextLabel} onPress={actions.next} />;
+  return (
+    <MostTextScale value={textScales.bar}>
+      <Keys actions={actions} nextLabel={nextLabel} />
+    </MostTextScale>
+  );
 }
 
 const gap = 6;

@@ -1,27 +1,25 @@
 import { formatExactly } from '@icm/domain/numbers/format-number';
 import { parseNumber } from '@icm/domain/numbers/parse-number';
 import { longestNumber, textOf } from '@icm/domain/round-run/typing';
-import type { DisplayUnit } from '@icm/domain/units/units';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { Button } from '../../../ui/button';
 import { groupingMark, WhichNumber } from '../../../ui/inputs/number-box';
-import { Columns, Inline, Stack } from '../../../ui/layout';
+import { Columns, Stack } from '../../../ui/layout';
+import { useTextScale } from '../../../ui/room';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
-import { textStyles, touch, type ColorName } from '../../../ui/tokens';
-import { useAnswer, type FieldProps } from './use-filling';
-
-type Props = FieldProps & { unit: DisplayUnit };
-type InputProps = Props & { color: ColorName; hasKeypad: boolean };
+import { textScales, textStyles, touch } from '../../../ui/tokens';
+import { useAnswer, useField } from './field-context';
 
 const digitWidth = 21;
 
 /** A real text box, for a hardware keyboard and a screen reader, that opens no keyboard of its own. */
-function Digits(props: InputProps) {
-  const { field, actions, unit, color, hasKeypad } = props;
-  const [answer, colors] = [useAnswer(props), useColors()];
-  const { fontScale } = useWindowDimensions();
+export function NumberInput() {
+  const { field, actions, unit, isOutOfLimit, hasKeypad } = useField();
+  const [answer, colors] = [useAnswer(), useColors()];
+  const ink = answer?.carried_from ? colors.muted : colors.ink;
+  const scale = Math.min(useTextScale(), textScales.figure);
   const box = useRef<TextInput>(null);
   const text = textOf(answer, unit);
 
@@ -34,13 +32,14 @@ function Digits(props: InputProps) {
     <TextInput
       ref={box}
       aria-label={field.label}
-      aria-invalid={color === 'alarm'}
+      aria-invalid={isOutOfLimit}
       inputMode="none"
       autoComplete="off"
       autoCorrect={false}
       blurOnSubmit={false}
       selectTextOnFocus={Boolean(answer?.carried_from)}
       maxLength={longestNumber}
+      maxFontSizeMultiplier={textScales.figure}
       placeholder={hasKeypad ? undefined : '—'}
       placeholderTextColor={colors.muted}
       value={text}
@@ -49,22 +48,18 @@ function Digits(props: InputProps) {
       onSubmitEditing={actions.next}
       style={[
         styles.box,
-        { color: colors[color], width: Math.max(3, text.length) * digitWidth * fontScale },
+        {
+          color: isOutOfLimit ? colors.alarm : ink,
+          width: Math.max(3, text.length) * digitWidth * scale,
+        },
       ]}
     />
   );
 }
 
-export const NumberInput = (props: InputProps) => (
-  <Inline gap="xs" align="baseline" style={styles.figure}>
-    <Digits {...props} />
-    {props.unit.symbol !== '' && <Text color="muted">{props.unit.symbol}</Text>}
-  </Inline>
-);
-
 /** Asks about a number that has two meanings, or that is far from what its point can read. */
-export function NumberQuestion({ field, entry, actions, unit }: Props) {
-  const answer = useAnswer({ field, entry });
+export function NumberQuestion() {
+  const [{ field, actions, unit }, answer] = [useField(), useAnswer()];
   const text = textOf(answer, unit);
   if (answer?.value === null) {
     return (
@@ -94,7 +89,6 @@ export function NumberQuestion({ field, entry, actions, unit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  figure: { marginLeft: 'auto', maxWidth: '100%' },
   box: {
     ...textStyles.figure,
     flexShrink: 1,

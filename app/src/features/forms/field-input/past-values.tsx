@@ -1,31 +1,24 @@
 import type { Point } from '@icm/domain/points/point';
-import { newerOf, type LastAnswer } from '@icm/domain/round-run/quick';
+import { newerOf } from '@icm/domain/round-run/quick';
 import { sensors } from '@icm/domain/sensors/sensor';
 import { formatAge, minute } from '@icm/domain/time/durations';
-import type { DisplayUnit } from '@icm/domain/units/units';
-import { memo, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { useNow } from '../../../session/hooks';
 import { useRecordsWhere } from '../../../store/hooks';
-import { Inline } from '../../../ui/layout';
 import { Hint } from '../../../ui/text';
 import { LimitBar } from '../../points/limit-bar';
 import { useLatest } from '../../readings/latest';
 import { Sparkline } from '../../trends/sparkline';
+import { useAnswer, useField } from './field-context';
 import { asLastAnswer } from './last-answer';
-import { useEntryValue, type LiveEntry } from './live-entry';
-
-interface Props {
-  point: Point;
-  unit: DisplayUnit;
-  /** From a round that the server may not have yet. */
-  earlier: LastAnswer | undefined;
-}
+import { useEntryValue } from './live-entry';
 
 /** The last value that a person read, and beside it the sensor's, if that is newer. */
-function usePast({ point, earlier }: Props) {
-  const latest = useLatest(point.id);
-  const hasSensor = useRecordsWhere(sensors, 'point_id', point.id).length > 0;
+function usePast() {
+  const { field, earlier } = useField();
+  const latest = useLatest(field.point?.id);
+  const hasSensor = useRecordsWhere(sensors, 'point_id', field.point?.id).length > 0;
   const sensed = hasSensor && latest?.source === 'sensor' ? latest : undefined;
   const last = newerOf(asLastAnswer(sensed ? sensed.manual : latest), earlier);
   return { sensed, last: typeof last?.value === 'number' ? { ...last, value: last.value } : null };
@@ -34,37 +27,36 @@ function usePast({ point, earlier }: Props) {
 /** An older sensor value is given with its age, so that it cannot pass for a live one. */
 const liveForMs = 15 * minute;
 
-export const PastValues = memo(function PastValues(props: Props) {
-  const { last, sensed } = usePast(props);
-  const now = useNow();
-  const { unit } = props;
+/** Where a prefilled answer comes from, or else what a number's point last read. */
+export function PastValues() {
+  const [{ field, entry, unit }, { last, sensed }, now] = [useField(), usePast(), useNow()];
+  const carriedFrom = useEntryValue(entry, ({ answers }) => answers[field.key]?.carried_from);
+  if (carriedFrom) return <Hint>{`Prefilled from ${formatAge(carriedFrom, now)}`}</Hint>;
+  if (!field.point) return null;
+
   const sensedAge = sensed && now - sensed.at > liveForMs ? `, ${formatAge(sensed.at, now)}` : '';
   const parts = [
     last && `Last ${unit.number(last.value)} · ${formatAge(last.at, now)}`,
     sensed && `${last ? 'sensor' : 'Sensor'} ${unit.number(sensed.value)}${sensedAge}`,
   ];
   return <Hint>{parts.filter(Boolean).join(' · ') || 'No earlier reading'}</Hint>;
-});
-
-export const CarriedFrom = ({ at }: { at: string }) => (
-  <Hint>Prefilled from {formatAge(at, useNow())}</Hint>
-);
-
-interface ScaleProps extends Props {
-  entry: LiveEntry;
-  /** The field whose number the needle shows, if it shows one. */
-  fieldKey: string | null;
 }
 
-function Gauge({ entry, fieldKey, last, ...props }: ScaleProps & { last: number | undefined }) {
-  const value = useEntryValue(entry, ({ answers }) => fieldKey && answers[fieldKey]?.value);
-  const needle = typeof value === 'number' ? value : null;
-  return <LimitBar limits={props.point} unit={props.unit} value={needle} last={last} />;
+export function Gauge() {
+  const [{ field, unit, isWaiting }, { last }, answer] = [useField(), usePast(), useAnswer()];
+  const value = typeof answer?.value === 'number' && !isWaiting ? answer.value : null;
+  return (
+    field.point && <LimitBar limits={field.point} unit={unit} value={value} last={last?.value} />
+  );
 }
 
-/** Drawn a moment after its field, so that the next stop does not wait for it. */
-function LateTrend({ point }: { point: Point }) {
-  const drawn = useDeferredValue(point);
+/** Follows to the next stop one frame late, so that the stop does not wait for it. */
+function LateSparkline({ point }: { point: Point }) {
+  const [drawn, setDrawn] = useState(point);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setDrawn(point));
+    return () => cancelAnimationFrame(frame);
+  }, [point]);
   return (
     <View style={drawn.id !== point.id && { opacity: 0 }}>
       <Sparkline prefersKept point={drawn} />
@@ -72,16 +64,7 @@ function LateTrend({ point }: { point: Point }) {
   );
 }
 
-export const PointScale = memo(function PointScale(props: ScaleProps) {
-  const { last, sensed } = usePast(props);
-  return (
-    <Inline gap="md" align="flex-start">
-      <View style={styles.gauge}>
-        <Gauge {...props} last={last?.value} />
-      </View>
-      {(last ?? sensed) && <LateTrend point={props.point} />}
-    </Inline>
-  );
-});
-
-const styles = StyleSheet.create({ gauge: { flex: 1, marginBottom: -4 } });
+export function SmallTrend() {
+  const [{ point }, { last, sensed }] = [useField().field, usePast()];
+  return point && (last ?? sensed) && <LateSparkline point={point} />;
+}

@@ -2,12 +2,12 @@ import { isRequired } from '@icm/domain/forms/rules';
 import { formatPicked } from '@icm/domain/submissions/format-answer';
 import { Inline } from '../../../ui/layout';
 import { Chip } from './chip';
+import { useAnswer, useField } from './field-context';
 import { useEntryValue } from './live-entry';
-import { useAnswer, type FieldProps } from './use-filling';
 
 /** A choice, or a yes or no. A second tap takes back an optional answer. */
-export function PickInput({ field, entry, actions }: FieldProps) {
-  const answer = useAnswer({ field, entry });
+export function PickInput() {
+  const [{ field, entry, actions }, answer] = [useField(), useAnswer()];
   const options: (string | boolean)[] = field.kind === 'checkbox' ? [false, true] : field.options;
   const isOptional = useEntryValue(entry, (current) => !isRequired(field, current));
   const mayClear = isOptional && !answer?.carried_from;

@@ -145,13 +145,3 @@ export function useFilling(form: Form) {
 }
 
 export type Filling = ReturnType<typeof useFilling>;
-
-/** What every kind of input takes. */
-export interface FieldProps {
-  field: StopField;
-  entry: LiveEntry;
-  actions: Filling['actions'];
-}
-
-export const useAnswer = ({ field, entry }: Omit<FieldProps, 'actions'>) =>
-  useEntryValue(entry, ({ answers }) => answers[field.key]);

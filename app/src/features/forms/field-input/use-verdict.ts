@@ -2,8 +2,8 @@ import { findingOf } from '@icm/domain/forms/rules';
 import { mayBeUnfinished } from '@icm/domain/round-run/typing';
 import { useEffect, useState } from 'react';
 import { usePlatform } from '../../../session/context';
+import type { OpenField } from './field-context';
 import { useEntryValue } from './live-entry';
-import type { FieldProps } from './use-filling';
 
 const pauseMs = 1200;
 
@@ -11,7 +11,7 @@ const pauseMs = 1200;
  * The first digit of a healthy reading is often below its low limit. Flashing an alarm for it
  * would teach people to ignore red, so such a value is judged only after a pause in the typing.
  */
-export function useVerdict({ field, entry }: FieldProps, isTyping: boolean) {
+export function useVerdict({ field, entry }: OpenField, isTyping: boolean) {
   const { clock } = usePlatform();
   const { key, point } = field;
   const finding = useEntryValue(entry, ({ answers }) => findingOf(field, answers[key]));
