@@ -58,14 +58,14 @@ function alertItems({ alerts, assetOf, pointOf }: PlantRecords): SummaryItem<'al
 }
 
 const findingItems = (submission: Submission): SummaryItem<'findings'>[] =>
-  findingsIn(submission).map(({ stop, answer: { label, value, unit, comment, finding } }) => ({
+  findingsIn(submission).map(({ assetName, finding, answer: { label, value, unit, comment } }) => ({
     id: submission.id,
-    asset_name: stop.asset_name,
+    asset_name: assetName,
     label,
     value,
     unit,
     comment,
-    finding: finding ?? 'abnormal',
+    finding,
   }));
 
 const rankOf = ({ finding }: SummaryItem<'findings'>) => findingSchema.options.indexOf(finding);

@@ -2,7 +2,6 @@ import {
   answersOf,
   exceptionKindSchema,
   type ExceptionKind,
-  type RecordedAnswer,
   type RecordedStop,
   type Submission,
 } from '../submissions/submission';
@@ -21,11 +20,12 @@ export const exceptionNames: Record<ExceptionKind, string> = {
 };
 
 /** The answers that were out of limit or marked abnormal, in walking order. */
-export function findingsIn({ stops }: Pick<Submission, 'stops'>) {
-  return stops.flatMap((stop): { stop: RecordedStop; answer: RecordedAnswer }[] =>
-    answersOf(stop).flatMap((answer) => (answer.finding ? { stop, answer } : [])),
+export const findingsIn = ({ stops }: Pick<Submission, 'stops'>) =>
+  stops.flatMap((stop) =>
+    answersOf(stop).flatMap((answer) =>
+      answer.finding ? { assetName: stop.asset_name, answer, finding: answer.finding } : [],
+    ),
   );
-}
 
 export const skipsIn = ({ stops }: Pick<Submission, 'stops'>) =>
   stops.filter((stop) => stop.skip_reason !== null);
@@ -34,7 +34,7 @@ export const skipsIn = ({ stops }: Pick<Submission, 'stops'>) =>
 export function countExceptions(stops: RecordedStop[], circumstances: ExceptionKind[]) {
   const kinds = [
     ...circumstances,
-    ...findingsIn({ stops }).flatMap(({ answer }) => answer.finding ?? []),
+    ...findingsIn({ stops }).map(({ finding }) => finding),
     ...skipsIn({ stops }).map(() => 'skipped' as const),
   ];
   const counts: Submission['exceptions'] = {};

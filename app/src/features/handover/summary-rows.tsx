@@ -30,7 +30,7 @@ export function AlertItem({ item, at }: { item: SummaryItem<'alerts'>; at: numbe
       subtitle={[severityNames[item.severity], item.point_name, stateOf(item, at)]}
       leading={<ConditionMark condition={item.severity} />}
       trailing={
-        <Stack gap="none" align="flex-end" style={{ maxWidth: '40%' }}>
+        <Stack gap="none" align="flex-end">
           {item.value !== null && item.severity !== 'stale' && (
             <Text variant="strong" color={color} align="right" tabular>
               {unitOf(item.unit).format(item.value)}

@@ -6,9 +6,6 @@ import {
 } from '@icm/domain/round-schedules/commands';
 import { describeRule, everyMorning, ruleOf } from '@icm/domain/round-schedules/recurrence';
 import { roundSchedules, type RoundSchedule } from '@icm/domain/round-schedules/round-schedule';
-import { routes } from '@icm/domain/routes/route';
-import { counted } from '@icm/domain/text/count';
-import { byName } from '@icm/domain/text/search';
 import { useWatch } from 'react-hook-form';
 import { DeleteButton } from '../../forms/delete-button';
 import { editorFor } from '../../forms/editor';
@@ -18,12 +15,12 @@ import { useRecordForm } from '../../forms/use-command-form';
 import { useGo } from '../../navigation/go';
 import { useNow, useSiteTime, useTimezone } from '../../session/hooks';
 import { ServerData, useServerData } from '../../session/server-data';
-import { useRecords } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/layout';
 import { Hint, Text } from '../../ui/text';
 import { WithPreview } from '../forms/with-preview';
+import { useRouteOptions } from '../routes/route-options';
 import { PersonField } from '../users/people';
 import { NumberPickerField } from './number-picker';
 import { PauseButton, usePauseWords } from './pause';
@@ -53,11 +50,7 @@ function NextTimes(rule: { rrule: string; starts_on?: string }) {
 
 function ScheduleForm({ record }: { record?: RoundSchedule }) {
   const [go, siteTime, pauseWords] = [useGo(), useSiteTime(), usePauseWords()];
-  const routeOptions = [...useRecords(routes)].sort(byName).map(({ id, name, stops }) => ({
-    value: id,
-    label: name,
-    hint: counted(stops.length, 'stop'),
-  }));
+  const routeOptions = useRouteOptions();
   const form = useRecordForm({
     create: createRoundSchedule,
     update: updateRoundSchedule,

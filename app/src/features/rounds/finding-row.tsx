@@ -22,7 +22,7 @@ export function FindingRow({ assetName, answer, finding, onPress }: Props) {
       subtitle={[word, answer.label, answer.comment]}
       leading={<ConditionMark condition={tone} />}
       trailing={
-        <Text variant="strong" color={tone} tabular style={{ maxWidth: '40%' }}>
+        <Text variant="strong" color={tone} tabular>
           {formatAnswer(answer, useMe().settings.units)}
         </Text>
       }

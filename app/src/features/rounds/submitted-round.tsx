@@ -1,4 +1,5 @@
-import { answersOf, submissions } from '@icm/domain/submissions/submission';
+import { findingsIn } from '@icm/domain/review/exceptions';
+import { submissions } from '@icm/domain/submissions/submission';
 import { counted } from '@icm/domain/text/count';
 import { addresses } from '../../navigation/addresses';
 import { useGo } from '../../navigation/go';
@@ -18,13 +19,7 @@ export function SubmittedRound({ round }: { round: ListedRound }) {
   const go = useGo();
   const [isPending, isWide] = [useIsPending(round.id), useIsWide()];
   const sent = useRecordsWhere(submissions, 'round_id', round.id);
-  const findings = sent
-    .flatMap(({ stops }) => stops)
-    .flatMap((stop) =>
-      answersOf(stop).flatMap((answer) =>
-        answer.finding ? { assetName: stop.asset_name, answer, finding: answer.finding } : [],
-      ),
-    );
+  const findings = sent.flatMap(findingsIn);
   const skipped = round.skipped_count > 0 ? `, ${round.skipped_count} skipped` : '';
 
   const actions = (
