@@ -74,7 +74,7 @@ class PhotoQueue {
   }
 
   private get epoch() {
-    return this.session.store.getState().cache.position?.epoch;
+    return this.session.link.status.checked?.epoch;
   }
 
   private photos(state: KeptPhoto['state']) {
@@ -120,10 +120,12 @@ class PhotoQueue {
     }
   }
 
-  /** By the server's own time, because a device's clock can jump ahead. */
+  /** As of the last time that a restore was ruled out, by the server's own clock. */
   private forgetOld() {
-    const now = this.session.link.status.lastContact ?? 0;
-    const old = this.photos('sent').filter(({ sentAt = now }) => now - sentAt > keepSentMs);
+    const { epoch, at = 0 } = this.session.link.status.checked ?? {};
+    const old = this.photos('sent').filter(
+      ({ sentAt = at, confirmedIn }) => confirmedIn === epoch && at - sentAt > keepSentMs,
+    );
     return dropPhotos(this.session, old);
   }
 }
