@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { day, minute } from '@icm/domain/time/durations';
 import { describe, expect, test } from './support/fixtures';
 import { addRound, addRoute, doneAt, temperature } from './support/rounds';
 
@@ -251,6 +252,28 @@ describe('work is never lost', () => {
       expect(await readingsOf(plant, built.points[0])).toHaveLength(1);
     });
   }
+});
+
+test("a new device gets a day's answers, a week's exceptions and each route's newest", async ({
+  server,
+  plant,
+}) => {
+  const { rounds, answering } = await addRound(plant);
+  const ids = [];
+  for (const [index, answers] of [normal, hot, normal].entries()) {
+    server.skip(minute);
+    const path = `/api/rounds/${rounds[index].id}/submissions`;
+    ids.push((await plant.operator.post(path, answering(answers))).id);
+  }
+  async function sentAfter(wait) {
+    server.skip(wait);
+    const { changes } = await plant.operator.get('/api/sync');
+    const { records } = changes.find(({ collection }) => collection === 'submissions');
+    return records.map(({ id }) => ids.indexOf(id)).sort();
+  }
+  expect(await sentAfter(0)).toEqual([0, 1, 2]);
+  expect(await sentAfter(2 * day)).toEqual([1, 2]);
+  expect(await sentAfter(6 * day)).toEqual([2]);
 });
 
 test('one reading taken on demand follows the same rules', async ({ plant }) => {

@@ -65,17 +65,18 @@ export function useRoundLookup() {
   );
 }
 
-/** The live rounds and any others that have a draft, soonest first. */
-export function useListedRounds(): ListedRound[] {
+const soonestFirst = (a: ListedRound, b: ListedRound) =>
+  a.due_at === b.due_at ? byName(a, b) : a.due_at < b.due_at ? -1 : 1;
+
+/** The wanted ones among the live rounds and any others that have a draft, soonest first. */
+export function useListedRounds(isWanted: (round: Round, hasDraft: boolean) => boolean) {
   const [live, drafts] = [useRecords(rounds), useStoreValue(draftShelf.select)];
   const lookUp = useRoundLookup();
-  return useMemo(
-    () =>
-      [...new Set([...Object.keys(drafts), ...live.map(({ id }) => id)])]
-        .flatMap((id) => lookUp(id) ?? [])
-        .sort((a, b) => Date.parse(a.due_at) - Date.parse(b.due_at) || byName(a, b)),
-    [live, drafts, lookUp],
-  );
+  const begun = Object.keys(drafts).flatMap((id) => lookUp(id) ?? []);
+  const others = live
+    .filter((round) => !drafts[round.id] && isWanted(round, false))
+    .flatMap(({ id }) => lookUp(id) ?? []);
+  return [...begun.filter((round) => isWanted(round, true)), ...others].sort(soonestFirst);
 }
 
 /** Opens Round run. It takes the place of the round's own page, so that Back leaves the round. */

@@ -30,9 +30,7 @@ function NoneScheduled() {
 /** Names the next round, so that an empty day is not taken for a schedule that failed to save. */
 export function NoRounds() {
   const [go, me, nameOf, { now, when }] = [useGo(), useMe(), useUserName(), useDueWords()];
-  const coming = useListedRounds().filter(
-    (round) => !isFinished(round) && Date.parse(round.due_at) > now,
-  );
+  const coming = useListedRounds((round) => !isFinished(round) && Date.parse(round.due_at) > now);
   const next = coming.find((round) => isFreeFor(round, me.id)) ?? coming[0];
   if (!next) return <NoneScheduled />;
   const whose = isFreeFor(next, me.id) ? 'Your next' : `The next, for ${nameOf(next.assignee_id)},`;

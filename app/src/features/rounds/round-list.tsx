@@ -1,3 +1,4 @@
+import type { Round } from '@icm/domain/rounds/round';
 import { isFinished, isOverdue, todayFilter } from '@icm/domain/rounds/timing';
 import { isFreeFor } from '@icm/domain/rounds/transitions';
 import { counted } from '@icm/domain/text/count';
@@ -33,15 +34,19 @@ const whenEmpty = {
 function useFiltered({ owner, period }: RoundFilter, now: number) {
   const me = useMe();
   const isToday = todayFilter(now, useTimezone());
-  const tests: Record<typeof owner | typeof period, (round: ListedRound) => boolean> = {
-    all: () => true,
-    mine: (round) => round.hasDraft || isFreeFor(round, me.id) || round.submitted_by === me.id,
-    today: (round) => round.hasDraft || isToday(round),
-    overdue: (round) => isOverdue(round, now),
-    later: (round) => Date.parse(round.due_at) > now && !isToday(round) && !isFinished(round),
-    done: isFinished,
-  };
-  const shown = useListedRounds().filter((round) => tests[owner](round) && tests[period](round));
+  const tests: Record<typeof owner | typeof period, (round: Round, hasDraft: boolean) => boolean> =
+    {
+      all: () => true,
+      mine: (round, hasDraft) =>
+        hasDraft || isFreeFor(round, me.id) || round.submitted_by === me.id,
+      today: (round, hasDraft) => hasDraft || isToday(round),
+      overdue: (round) => isOverdue(round, now),
+      later: (round) => Date.parse(round.due_at) > now && !isToday(round) && !isFinished(round),
+      done: isFinished,
+    };
+  const shown = useListedRounds(
+    (round, hasDraft) => tests[owner](round, hasDraft) && tests[period](round, hasDraft),
+  );
   return period === 'overdue' || period === 'done' ? shown.reverse() : shown;
 }
 

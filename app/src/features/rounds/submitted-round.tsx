@@ -36,7 +36,7 @@ export function SubmittedRound({ round }: { round: ListedRound }) {
       {isPending && findings.some(({ finding }) => finding === 'alarm') && (
         <Banner tone="alarm" message={findingLooks.alarm.advice} />
       )}
-      {sent.length > 1 && (
+      {sent.some(({ is_primary }) => !is_primary) && (
         <Banner message="This round was submitted more than once. Each is kept for review." />
       )}
       <RoundFacts round={round} headline={counted(round.stopCount, 'stop') + skipped} />

@@ -58,13 +58,14 @@ export function YourRounds() {
   const me = useMe();
   const { now, due } = useDueWords();
   const isToday = todayFilter(now, useTimezone());
-  const all = useListedRounds();
+  const today = useListedRounds(
+    (round, hasDraft) => hasDraft || (isFreeFor(round, me.id) && isToday(round)),
+  );
 
-  const today = all.filter((round) => isToday(round) && isFreeFor(round, me.id));
   const waiting = today
     .filter((round) => !round.hasDraft && !isFinished(round))
     .sort((a, b) => Number(isOverdue(a, now)) - Number(isOverdue(b, now)));
-  const begun = all.filter(({ hasDraft }) => hasDraft);
+  const begun = today.filter(({ hasDraft }) => hasDraft);
   const cards = begun.length > 0 ? begun : waiting.splice(0, 1);
 
   return (

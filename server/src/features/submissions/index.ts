@@ -7,6 +7,7 @@ import { submitRound } from '@icm/domain/submissions/commands';
 import { timeOfEntry } from '@icm/domain/submissions/recording';
 import { submissions } from '@icm/domain/submissions/submission';
 import { takeReading } from '@icm/domain/submissions/take-reading';
+import { day, toInstant } from '@icm/domain/time/durations';
 import { sql } from 'kysely';
 import type { FeatureFactory } from '../../feature';
 import { onCommand } from '../../http/handlers';
@@ -22,12 +23,14 @@ const isNewestOfRoute = sql`not exists (
   where later.site_id = submissions.site_id and later.route_id = submissions.route_id
     and later.submitted_at > submissions.submitted_at)`;
 
+/** Answers are the bulk of a first sync, so routine ones go early. A handover lists only exceptions. */
+const isNeededOffline = (now: number) => sql`
+  submitted_at >= ${toInstant(now - day)}
+  or (submitted_at >= ${startOfRecentPast(now)} and exceptions <> '{}')
+  or ${isNewestOfRoute}`;
+
 export const submissionsFeature: FeatureFactory = () => ({
-  sources: [
-    source(submissions, {
-      isCurrent: (now) => sql`submitted_at >= ${startOfRecentPast(now)} or ${isNewestOfRoute}`,
-    }),
-  ],
+  sources: [source(submissions, { isCurrent: isNeededOffline })],
   observers: [usedFormsStay],
   routes: [
     onCommand(submitRound, (site, input, user) => submit(site, input, user.id)),
