@@ -140,6 +140,10 @@ test('a round is walked offline, killed, resumed and submitted, and raises its a
     await atStop(page, 'Pump P-103');
     await keyIn(page, 0);
     await press(page, 'Not running');
+    await press(page, 'Undo not running');
+    await expect(card(page, 'Bearing temperature')).toBeVisible();
+    await expect(textBox(page, 'Discharge pressure')).toHaveValue('0');
+    await press(page, 'Not running');
     await see(page, 'What you had entered is still sent');
     await expect(card(page, 'Bearing temperature')).toBeHidden();
     await choose(page, 'No');

@@ -6,6 +6,7 @@ import { CheckBox } from '../../ui/inputs/check-box';
 import { FieldError } from '../../ui/inputs/labelled';
 import { TextBox } from '../../ui/inputs/text-box';
 import { Inline, Stack } from '../../ui/layout';
+import { useIsCramped } from '../../ui/room';
 import type { SettingProps } from './field-settings';
 
 interface Option {
@@ -18,6 +19,7 @@ export function OptionsEditor({ field, errorAt, onChange }: SettingProps) {
   const [options, setOptions] = useState<Option[]>(() =>
     field.options.map((text) => ({ text, isAbnormal: field.abnormal.includes(text) })),
   );
+  const isCramped = useIsCramped();
   const error = errorAt('options');
 
   function replace(index: number, ...replacement: Option[]) {
@@ -32,8 +34,15 @@ export function OptionsEditor({ field, errorAt, onChange }: SettingProps) {
   return (
     <Stack gap="sm">
       {options.map((option, index) => (
-        <Inline key={index} align="flex-end" role="group" aria-label={`Option ${index + 1}`}>
-          <Stack grow>
+        <Inline
+          key={index}
+          wrap
+          justify="space-between"
+          align="flex-end"
+          role="group"
+          aria-label={`Option ${index + 1}`}
+        >
+          <Stack style={{ flexGrow: 1, flexBasis: isCramped ? '100%' : 0 }}>
             <TextBox
               label={`Option ${index + 1}`}
               value={option.text}

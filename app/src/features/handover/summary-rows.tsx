@@ -13,7 +13,8 @@ import { useGo } from '../../navigation/go';
 import { useSiteTime, useUnits } from '../../session/hooks';
 import { Badge, ConditionMark, conditions } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
-import { Stack } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
+import { useIsCramped } from '../../ui/room';
 import { Row } from '../../ui/row';
 import { Hint, Text } from '../../ui/text';
 import { stateOf } from '../alerts/alert-row';
@@ -22,7 +23,8 @@ import { urgentBadge } from '../work-orders/order-row';
 
 /** The alert as it stood `at` the handover, with the reading that raised it. */
 export function AlertItem({ item, at }: { item: SummaryItem<'alerts'>; at: number }) {
-  const [go, unitOf] = [useGo(), useUnits()];
+  const [go, unitOf, isCramped] = [useGo(), useUnits(), useIsCramped()];
+  const Figures = isCramped ? Inline : Stack;
   const color = isActive(item) ? conditions[item.severity].tone : 'muted';
   return (
     <Row
@@ -30,14 +32,14 @@ export function AlertItem({ item, at }: { item: SummaryItem<'alerts'>; at: numbe
       subtitle={[severityNames[item.severity], item.point_name, stateOf(item, at)]}
       leading={<ConditionMark condition={item.severity} />}
       trailing={
-        <Stack gap="none" align="flex-end">
+        <Figures gap={isCramped ? 'sm' : 'none'} align="flex-end">
           {item.value !== null && item.severity !== 'stale' && (
             <Text variant="strong" color={color} align="right" tabular>
               {unitOf(item.unit).format(item.value)}
             </Text>
           )}
           <Hint tabular>{formatDuration(at - Date.parse(item.raised_at))}</Hint>
-        </Stack>
+        </Figures>
       }
       onPress={() => go.to(addresses.alert(item.id))}
     />

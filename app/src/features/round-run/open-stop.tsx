@@ -1,8 +1,7 @@
 import type { Draft, DraftStop } from '@icm/domain/round-run/draft';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/card';
-import { themedStyles, useIsWide } from '../../ui/theme';
-import { space } from '../../ui/tokens';
+import { useIsShort, useIsWide } from '../../ui/room';
 import { FieldInputs } from '../forms/field-input/field-input';
 import { Keypad } from '../forms/field-input/keypad';
 import { RevealingScroll } from '../forms/field-input/revealing-scroll';
@@ -13,37 +12,44 @@ import { StopBar } from './stop-bar';
 import { StopLinks } from './stop-links';
 import { PassedOverNote, QuickNote } from './stop-notes';
 import { useStop } from './use-stop';
+import { WithKeypad } from './with-keypad';
 
-/** The form with its keypad below it, or on a desk between the list of stops and the keypad. */
 export function OpenStop({ draft, stop }: { draft: Draft; stop: DraftStop }) {
   const { entry, filling, dialog, closeDialog, ...does } = useStop(draft, stop);
-  const [styles, isWide] = [useStyles(), useIsWide()];
+  const [isWide, isShort] = [useIsWide(), useIsShort()];
   const roundId = draft.round.id;
   const links = (
     <StopLinks roundId={roundId} onReport={does.report} onPrevious={does.openPrevious} />
   );
+  const state = (
+    <>
+      <StopBar tag={stop.tag} entry={entry} onAction={does.act} />
+      <PassedOverNote fields={stop.fields} entry={entry} />
+    </>
+  );
 
   return (
-    <View style={isWide ? styles.onDesk : styles.onPhone}>
-      {isWide && (
+    <WithKeypad
+      list={
         <Card pad="none" style={styles.stops}>
           <StopList roundId={roundId} onOpen={does.open} />
         </Card>
-      )}
-      <View style={styles.form}>
-        <StopsDone roundId={roundId} />
-        <StopBar tag={stop.tag} entry={entry} onAction={does.act} />
-        <RevealingScroll>
-          <PassedOverNote fields={stop.fields} entry={entry} />
-          <FieldInputs filling={filling} />
-          <QuickNote fields={stop.fields} entry={entry} />
-          {!isWide && links}
-        </RevealingScroll>
-      </View>
-      <View style={isWide ? styles.keypadBeside : styles.keypadBelow}>
-        <Keypad filling={filling} />
-        {isWide && links}
-      </View>
+      }
+      keypad={
+        <>
+          <Keypad filling={filling} />
+          {isWide && links}
+        </>
+      }
+    >
+      <StopsDone roundId={roundId} />
+      {!isShort && state}
+      <RevealingScroll pageId={stop.planned.id}>
+        {isShort && state}
+        <FieldInputs filling={filling} />
+        <QuickNote fields={stop.fields} entry={entry} />
+        {!isWide && links}
+      </RevealingScroll>
       {dialog === 'scan' && (
         <ScanStop
           draft={draft}
@@ -55,21 +61,10 @@ export function OpenStop({ draft, stop }: { draft: Draft; stop: DraftStop }) {
       {dialog === 'skip' && (
         <SkipDialog title={`Skip ${stop.name}`} onSkip={does.skip} onClose={closeDialog} />
       )}
-    </View>
+    </WithKeypad>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  onPhone: { flex: 1 },
-  onDesk: { flex: 1, flexDirection: 'row', gap: space.lg, maxWidth: 1300 },
+const styles = StyleSheet.create({
   stops: { flex: 1, maxHeight: '100%', alignSelf: 'flex-start' },
-  form: { flex: 2 },
-  keypadBeside: { flex: 1.1, minWidth: 250, maxWidth: 320, gap: space.lg },
-  keypadBelow: {
-    marginHorizontal: -space.lg,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-}));
+});

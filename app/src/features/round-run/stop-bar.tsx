@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { Icon, type IconShape } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
+import { MostTextScale } from '../../ui/room';
 import { Hint } from '../../ui/text';
-import { space, touch } from '../../ui/tokens';
+import { space, textScales, touch } from '../../ui/tokens';
 import { useEntryValue, type LiveEntry } from '../forms/field-input/live-entry';
 
 export type StopAction = 'scan' | 'skip' | 'unskip' | 'toggle_running';
@@ -34,23 +35,28 @@ export const StopBar = memo(function StopBar({ tag, entry, onAction }: Props) {
   const isSkipped = useEntryValue(entry, ({ skip_reason }) => Boolean(skip_reason));
   const does = (action: StopAction) => ({ action, onAction });
   return (
-    <Inline wrap gap="none" style={styles.bar}>
-      <Inline gap="xs" style={styles.presence}>
-        {presence ? (
-          <Inline gap="xs" style={styles.button}>
-            <Icon shape={Check} size={16} />
-            <Hint>{`Tag ${tag} ${presence}`}</Hint>
-          </Inline>
-        ) : (
-          <BarButton label={`Scan ${tag}`} icon={ScanLine} {...does('scan')} />
-        )}
+    <MostTextScale value={textScales.bar}>
+      <Inline wrap gap="none" style={styles.bar}>
+        <Inline gap="xs" style={styles.presence}>
+          {presence ? (
+            <Inline gap="xs" style={styles.button}>
+              <Icon shape={Check} size={16} />
+              <Hint>{`Tag ${tag} ${presence}`}</Hint>
+            </Inline>
+          ) : (
+            <BarButton label={`Scan ${tag}`} icon={ScanLine} {...does('scan')} />
+          )}
+        </Inline>
+        <BarButton
+          label={isStopped ? 'Undo not running' : 'Not running'}
+          {...does('toggle_running')}
+        />
+        <BarButton
+          label={isSkipped ? 'Undo skip' : 'Skip'}
+          {...does(isSkipped ? 'unskip' : 'skip')}
+        />
       </Inline>
-      <BarButton label={isStopped ? 'Is running' : 'Not running'} {...does('toggle_running')} />
-      <BarButton
-        label={isSkipped ? 'Undo skip' : 'Skip'}
-        {...does(isSkipped ? 'unskip' : 'skip')}
-      />
-    </Inline>
+    </MostTextScale>
   );
 });
 

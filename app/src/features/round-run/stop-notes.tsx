@@ -2,6 +2,7 @@ import type { StopField } from '@icm/domain/forms/resolve';
 import { isWaivedWhileStopped, visibleFields } from '@icm/domain/forms/rules';
 import { isOwn, type DraftEntry } from '@icm/domain/round-run/entry';
 import { counted } from '@icm/domain/text/count';
+import { View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Inline } from '../../ui/layout';
@@ -27,7 +28,13 @@ function describePassingOver(fields: StopField[], entry: DraftEntry) {
 
 export function PassedOverNote({ fields, entry }: Props) {
   const message = useEntryValue(entry, (current) => describePassingOver(fields, current));
-  return message !== null && <Banner message={message} />;
+  return (
+    message !== null && (
+      <View style={{ marginBottom: space.sm }}>
+        <Banner message={message} />
+      </View>
+    )
+  );
 }
 
 function describeTuckedAway(fields: StopField[], entry: DraftEntry) {
@@ -41,7 +48,7 @@ export function QuickNote({ fields, entry }: Props) {
   const words = useEntryValue(entry, (current) => describeTuckedAway(fields, current));
   if (words === null) return null;
   return (
-    <Inline justify="space-between" style={{ paddingLeft: space.xs }}>
+    <Inline wrap justify="space-between" style={{ paddingLeft: space.xs }}>
       <Hint>{words}</Hint>
       <Button
         kind="quiet"

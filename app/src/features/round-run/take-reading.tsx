@@ -26,6 +26,7 @@ import { useFilling } from '../forms/field-input/use-filling';
 import { PointPicker, usePointLookup } from '../points/point-picker';
 import { takeReadingAddress } from '../rounds/rounds-screen';
 import { removeReadingDraft, useReadingDraft } from './reading-drafts';
+import { WithKeypad } from './with-keypad';
 
 export const readingAddress = (pointId: string) => `${takeReadingAddress}?point=${pointId}`;
 
@@ -78,13 +79,15 @@ export function TakeReadingScreen() {
   const onDone = useAction(save).run;
   const filling = useFilling({ id: pointId ?? '', fields, entry, onDone });
   return (
-    <Screen narrow scroll={false} footer={point && <Keypad filling={filling} nextLabel="Save" />}>
-      <RevealingScroll>
-        <PointPicker label="Point" value={pointId} onChange={setPointId} />
-        {saved && <SavedNote {...saved} />}
-        <FieldInputs filling={filling} />
-        {isBegun && <Button kind="quiet" label="Discard reading" onPress={discard} />}
-      </RevealingScroll>
+    <Screen scroll={false}>
+      <WithKeypad keypad={point && <Keypad filling={filling} nextLabel="Save" />}>
+        <RevealingScroll pageId={saved?.id}>
+          <PointPicker label="Point" value={pointId} onChange={setPointId} />
+          {saved && <SavedNote {...saved} />}
+          <FieldInputs filling={filling} />
+          {isBegun && <Button kind="quiet" label="Discard reading" onPress={discard} />}
+        </RevealingScroll>
+      </WithKeypad>
     </Screen>
   );
 }

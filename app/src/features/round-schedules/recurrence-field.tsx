@@ -67,7 +67,7 @@ function Days({ recurrence, onChange }: PartProps) {
       {frequency === 'WEEKLY' && (
         <Toggles
           label="Days"
-          minWidth={60}
+          minWidth={76}
           options={optionsFrom(weekdayNames)}
           chosen={chosen}
           onToggle={(day) => onChange({ weekdays: toggled(weekdays, chosen, day) })}

@@ -110,7 +110,7 @@ function ScheduleForm({ record }: { record?: RoundSchedule }) {
           <RecurrenceField form={form} name="rrule" label="Repeats" />
         </Card>
         {record && (
-          <Columns minWidth={170}>
+          <Columns minWidth={190}>
             <PauseButton schedules={[record]} noun="schedule" />
             <DeleteButton
               command={deleteRoundSchedule}

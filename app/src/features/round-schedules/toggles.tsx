@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useTextScale } from '../../ui/room';
 import type { Option } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
@@ -16,7 +17,7 @@ interface Props<Value> {
 
 /** A grid of short options, of which several can be on. */
 export function Toggles<Value>({ label, options, chosen, minWidth, onToggle }: Props<Value>) {
-  const styles = useStyles();
+  const [styles, scale] = [useStyles(), useTextScale()];
   return (
     <View role="group" aria-label={label} style={styles.grid}>
       {options.map((option) => {
@@ -27,7 +28,7 @@ export function Toggles<Value>({ label, options, chosen, minWidth, onToggle }: P
             role="checkbox"
             aria-checked={isOn}
             onPress={() => onToggle(option.value)}
-            style={[styles.toggle, { minWidth }, isOn && styles.on]}
+            style={[styles.toggle, { minWidth: minWidth * scale }, isOn && styles.on]}
           >
             <Text variant="label" color={isOn ? 'onFill' : 'ink'} tabular>
               {option.label}

@@ -1,19 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { RowCard, Section } from '../../ui/card';
+import { useIsShort } from '../../ui/room';
 
-const rowsAtATime = 30;
+const [usualRows, fewRows] = [30, 4];
 
 interface Props<Item> {
   title: string;
   action?: ReactNode;
+  /** In a short window the page's buttons follow the list, which then starts with few rows. */
+  givesWay?: boolean;
   items: readonly Item[];
   children: (item: Item, index: number) => ReactNode;
 }
 
 /** A list inside a page that scrolls. A route can have hundreds of stops, so it grows on request. */
-export function FirstRows<Item>({ title, action, items, children }: Props<Item>) {
-  const [count, setCount] = useState(rowsAtATime);
+export function FirstRows<Item>({ title, action, givesWay, items, children }: Props<Item>) {
+  const [count, setCount] = useState(useIsShort() && givesWay ? fewRows : usualRows);
   if (items.length === 0) return null;
   return (
     <Section title={title} action={action}>
@@ -23,7 +26,7 @@ export function FirstRows<Item>({ title, action, items, children }: Props<Item>)
           <Button
             kind="quiet"
             label={`Show more (${items.length - count} left)`}
-            onPress={() => setCount(count * 2)}
+            onPress={() => setCount(Math.max(usualRows, count * 2))}
           />
         )}
       </RowCard>

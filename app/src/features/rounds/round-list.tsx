@@ -47,7 +47,9 @@ function useFiltered({ owner, period }: RoundFilter, now: number) {
   const shown = useListedRounds(
     (round, hasDraft) => tests[owner](round, hasDraft) && tests[period](round, hasDraft),
   );
-  return period === 'overdue' || period === 'done' ? shown.reverse() : shown;
+  if (period === 'overdue' || period === 'done') return shown.reverse();
+  // By evening the day's finished rounds would push those still to do off the screen.
+  return shown.sort((a, b) => Number(isFinished(a)) - Number(isFinished(b)));
 }
 
 interface Props {

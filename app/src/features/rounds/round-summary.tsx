@@ -107,7 +107,7 @@ export function RoundSummary({ round, run }: { round: ListedRound; run: Run }) {
           />
         )}
       </FirstRows>
-      <FirstRows title="Stops" action={scan} items={steps}>
+      <FirstRows givesWay title="Stops" action={scan} items={steps}>
         {row}
       </FirstRows>
       {left.length > 0 && (

@@ -49,7 +49,7 @@ export function WaitingRound({ round }: { round: ListedRound }) {
       )}
       <RoundFacts round={round} />
       {canWork && <ModeChoice value={mode} onChange={setMode} />}
-      <FirstRows title="Stops" items={stops}>
+      <FirstRows givesWay title="Stops" items={stops}>
         {({ id, asset_id }, index) => (
           <Row
             key={id}

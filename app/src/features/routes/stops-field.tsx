@@ -74,7 +74,7 @@ function StopsBox({ label, value, error, onChange }: InputProps<NewStop[]>) {
 
   return (
     <>
-      <Inline justify="space-between">
+      <Inline wrap justify="space-between">
         <Text variant="label">{`${label} · ${stops.length}`}</Text>
         <Button
           label="Add stops"

@@ -50,7 +50,7 @@ export function FindingNote({ finding }: { finding: Finding }) {
       <FindingLine finding={finding} />
       <BareInput
         label={`Comment on ${field.label}`}
-        placeholder="Add a comment (required)"
+        placeholder="Comment (required)"
         maxLength={longestTyped}
         value={answer?.comment}
         onChange={(comment) => actions.comment(field, comment)}

@@ -18,6 +18,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useSession } from '../../../session/context';
 import { useUnits } from '../../../session/hooks';
 import { groupingMark } from '../../../ui/inputs/number-box';
+import { useIsShort } from '../../../ui/room';
 import { lastAnswerTo } from './last-answer';
 import { useEntryValue, type LiveEntry } from './live-entry';
 
@@ -36,7 +37,7 @@ interface Form {
 interface Cursor {
   formId: string;
   key: string | undefined;
-  /** The device's own keyboard is in use, for a comment or a note. */
+  /** The keypad has made way for a comment or a note. */
   isWriting?: boolean;
   /** The fields whose errors show. None does before the operator has tried to go on. */
   flagged: string[];
@@ -58,7 +59,7 @@ const sameListOf = weakMapMemoize((...fields: StopField[]) => fields);
 /** Which field of a form is being answered, and what each key and tap does to the entry. */
 export function useFilling(form: Form) {
   const { id, fields, entry, history, onDone } = form;
-  const [session, unitOf] = [useSession(), useUnits()];
+  const [session, unitOf, isShort] = [useSession(), useUnits(), useIsShort()];
   const [cursor, setCursor] = useState(() => firstCursor(form));
   if (cursor.formId !== id) setCursor(firstCursor(form));
 
@@ -99,11 +100,14 @@ export function useFilling(form: Form) {
 
   /** Points to the first obstacle that matters now, and tells whether there was one. */
   function stopAt(matters: (obstacle: Obstacle) => boolean) {
-    const flagged = obstaclesOf(fields, entry.get())
-      .filter(matters)
-      .map(({ key }) => key);
-    if (flagged.length > 0) setCursor({ formId: id, key: flagged[0], flagged });
-    return flagged.length > 0;
+    const found = obstaclesOf(fields, entry.get()).filter(matters);
+    const [first] = found;
+    if (!first) return false;
+    // In a short window the keypad would hide what is being asked for.
+    const isWriting = isShort && ['comment', 'doubt'].includes(first.reason);
+    if (isWriting) Keyboard.dismiss();
+    setCursor({ formId: id, key: first.key, isWriting, flagged: found.map(({ key }) => key) });
+    return true;
   }
 
   function next() {
