@@ -65,20 +65,23 @@ test('a refused photo is reported and kept, and the next one still goes', async 
   expect(phone.platform.toasts).toMatchObject([{ title: 'Photo not accepted: Gland' }]);
 });
 
-test('a restore that lost only a photo is noticed, and the photo sent again', async ({
-  server,
-  plant,
-}) => {
-  const phone = await phoneWithCamera(server, plant.operator);
-  const restore = await server.backUp();
-  const id = await phone.take();
-  await phone.sendPhotos();
-  await restore();
-  expect(await authorsOf(server, id)).toEqual([]);
+test.for([0, 8])(
+  'a restore that lost only a photo is noticed after %i days, and the photo sent again',
+  async (days, { server, plant }) => {
+    const phone = await phoneWithCamera(server, plant.operator);
+    const restore = await server.backUp();
+    const id = await phone.take();
+    await phone.sendPhotos();
+    await restore();
+    expect(await authorsOf(server, id)).toEqual([]);
 
-  await phone.sync();
-  await expect.poll(() => authorsOf(server, id)).toEqual([plant.operator.id]);
-});
+    server.skip(days * day);
+    await phone.take();
+    await phone.sendPhotos();
+    await phone.sync();
+    await expect.poll(() => authorsOf(server, id)).toEqual([plant.operator.id]);
+  },
+);
 
 test('a sent photo leaves the device after a week', async ({ server, plant }) => {
   const phone = await phoneWithCamera(server, plant.operator);
