@@ -15,16 +15,25 @@ export interface Listing {
 export async function* pagesOf<Row extends object>(access: SiteAccess, listing: Listing) {
   const { table, columns, orderedBy, where = sql`true`, rowsPerPage = 500 } = listing;
   const order = sql.join(orderedBy.map((column) => sql.id(column)));
-  let isNext = sql`true`;
-  for (;;) {
-    const page = sql<Row>`
-      select ${columns} from ${sql.table(table)}
-      where site_id = ${access.id} and (${where}) and ${isNext}
-      order by ${order} limit ${rowsPerPage}`;
-    const rows = await access.read((site) => site.query(page));
+
+  function pageAfter(last?: Row) {
+    const isNext = last
+      ? sql`(${order}) > (${sql.join(orderedBy.map((column) => valueOf(last, column)))})`
+      : sql`true`;
+    const page = access.read((site) =>
+      site.query(sql<Row>`
+        select ${columns} from ${sql.table(table)}
+        where site_id = ${access.id} and (${where}) and ${isNext}
+        order by ${order} limit ${rowsPerPage}`),
+    );
+    // It is fetched while the one before is written out, and can fail before anyone awaits it.
+    page.catch(() => undefined);
+    return page;
+  }
+
+  for (let coming: Promise<Row[]> | undefined = pageAfter(); coming;) {
+    const rows: Row[] = await coming;
+    coming = rows.length === rowsPerPage ? pageAfter(rows.at(-1)) : undefined;
     yield rows;
-    const last = rows[rowsPerPage - 1];
-    if (!last) return;
-    isNext = sql`(${order}) > (${sql.join(orderedBy.map((column) => valueOf(last, column)))})`;
   }
 }
