@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Card } from './card';
 import { Inline, Stack } from './layout';
+import { useTextScale } from './room';
 import { Hint, Text } from './text';
 import { Touchable } from './touchable';
 import type { Action } from './use-action';
@@ -9,12 +10,13 @@ export type Fact = [label: string, value: string | number | null | undefined | f
 
 /** Labelled values in a grid. Those that are not set are left out. */
 export function Facts({ facts }: { facts: Fact[] }) {
+  const minWidth = 140 * useTextScale();
   return (
     <Inline wrap gap="md" align="flex-start">
       {facts
         .filter(([, value]) => value || value === 0)
         .map(([label, value], index) => (
-          <View key={index} style={{ minWidth: 140, maxWidth: '100%' }}>
+          <View key={index} style={{ minWidth, maxWidth: '100%' }}>
             <Hint>{label}</Hint>
             <Text selectable>{value}</Text>
           </View>

@@ -23,7 +23,9 @@ export function NormalBand(chart: DrawnChart) {
   if (left >= plot.right) return null;
   const [top, bottom] = [y(band.high), y(band.low)];
   const inside = bottom - top > roomForLabel ? [bottom - 4] : [];
-  const baselines = [...inside, bottom + 13, top - 4];
+  // Alerts are marked along the plot's foot, where the word would seem to name one of them.
+  const below = plot.bottom - bottom > 2 * roomForLabel ? [bottom + 13] : [];
+  const baselines = [...inside, ...below, top - 4];
   return (
     <G>
       <Rect
