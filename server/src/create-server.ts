@@ -33,8 +33,10 @@ export type Server = ReturnType<typeof createServer>;
 
 export function createServer({ logger, webApp, sweepWorker, ...parts }: ServerParts) {
   const { settings, clock } = parts;
+  const webSockets = new WebSockets();
   const http = fastify({
     logger,
+    http: webSockets.serverOptions,
     // Long enough for the largest import on a slow link.
     requestTimeout: hour,
     logController: new LogController({ disableRequestLogging: true }),
@@ -43,7 +45,8 @@ export function createServer({ logger, webApp, sweepWorker, ...parts }: ServerPa
     frameworkErrors: (error, _request, reply) =>
       void sendProblem(reply, unreadableRequest(error.message)),
   });
-  http.decorate('webSockets', new WebSockets(http.server));
+  webSockets.attachTo(http.server);
+  http.decorate('webSockets', webSockets);
   const { services, features, sweeps, close } = createCore(parts, http.log);
   const { database, bus } = services;
   const sources = features.flatMap((feature) => feature.sources ?? []);

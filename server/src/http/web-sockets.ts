@@ -1,9 +1,16 @@
-import type { IncomingMessage, Server } from 'node:http';
+import type { IncomingMessage, Server, ServerOptions } from 'node:http';
 import { WebSocketServer, type WebSocket } from 'ws';
 
 declare module 'fastify' {
   interface FastifyInstance {
     webSockets: WebSockets;
+  }
+}
+
+declare module 'http' {
+  interface ServerOptions {
+    /** Node 20 ignores it. */
+    shouldUpgradeCallback?: (request: IncomingMessage) => boolean;
   }
 }
 
@@ -15,21 +22,26 @@ function headWithoutUpgrade({ method, url, httpVersion, headersDistinct }: Incom
 }
 
 /**
- * Accepts WebSockets at their paths, and declines every other upgrade. Java's client offers HTTP/2
- * with each request, and Node leaves such a request's body unread, so it is fed in again as a plain one.
+ * Accepts WebSockets at their paths, and declines every other upgrade, such as the offer of HTTP/2
+ * that Java's client makes with each request.
  */
 export class WebSockets {
   private readonly acceptor = new WebSocketServer({ noServer: true, maxPayload: 64 * 1024 });
   private readonly routes = new Map<string | undefined, (socket: WebSocket) => void>();
 
-  constructor(server: Server) {
+  readonly serverOptions: ServerOptions = {
+    shouldUpgradeCallback: (request) => this.routeOf(request) !== undefined,
+  };
+
+  attachTo(server: Server) {
     server.on('upgrade', (request, connection, rest) => {
-      const serve = this.routes.get(request.url?.split('?')[0]);
+      const serve = this.routeOf(request);
       if (serve) {
         this.acceptor.handleUpgrade(request, connection, rest, (socket) =>
           serve(socket.on('error', () => socket.terminate())),
         );
       } else {
+        // Where Node cannot decline, it leaves the body unread, so the request is fed in again.
         connection.unshift(Buffer.concat([headWithoutUpgrade(request), rest]));
         server.emit('connection', connection);
       }
@@ -48,5 +60,9 @@ export class WebSockets {
   /** Ends those that have not answered the request to close. */
   terminate() {
     this.acceptor.clients.forEach((socket) => socket.terminate());
+  }
+
+  private routeOf({ url }: IncomingMessage) {
+    return this.routes.get(url?.split('?')[0]);
   }
 }
