@@ -1,5 +1,6 @@
 import type { Role } from '@icm/domain/api/access';
 import { id, text } from '@icm/domain/api/fields';
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { groupBy } from '@icm/domain/lists/group-by';
 import type { PullPage } from '@icm/domain/sync/pull';
 import { toInstant } from '@icm/domain/time/durations';
@@ -56,6 +57,14 @@ function changesAfter(site: SiteReader, sources: Source[], { after, limit, joine
     .execute();
 }
 
+/** Months of submitted rounds in one page would fill the memory of the server and of the phone. */
+function firstPageOf(changes: Change[], sources: Source[], limit: number) {
+  const weights = new Map(sources.map(({ collection, weight }) => [collection.name, weight]));
+  const [page = []] = chunksOf(changes, limit, ({ collection }) => weights.get(collection) ?? 1);
+  const mayGoOn = changes.length === limit || page.length < changes.length;
+  return { page, within: mayGoOn ? (page.at(-1) ?? null) : null };
+}
+
 async function recordsFor(site: SiteReader, offered: Source, changes: Change[], joinedAt: number) {
   const records = await site.findMany(
     offered.collection,
@@ -86,12 +95,12 @@ async function outgrown(site: SiteReader, sources: Source[], since: number) {
 
 export async function readPage(site: SiteReader, allSources: Source[], wanted: PageWanted) {
   const sources = allSources.filter(({ collection }) => collection.readers.includes(wanted.role));
-  const [seen, epoch, page] = await Promise.all([
+  const [seen, epoch, waiting] = await Promise.all([
     site.version(),
     currentEpoch(site),
     changesAfter(site, sources, wanted),
   ]);
-  const within = page[wanted.limit - 1] ?? null;
+  const { page, within } = firstPageOf(waiting, sources, wanted.limit);
 
   const byCollection = groupBy(page, (change) => change.collection);
   const changes = await Promise.all(

@@ -7,6 +7,8 @@ export interface Source<Row extends SiteRecord = SiteRecord> {
   collection: Collection<Row>;
   /** Which records a device keeps. Old finished ones are left out, or taken back once a day. */
   isCurrent?(now: number): RawBuilder<unknown>;
+  /** For bulky records: how many ordinary ones each counts as, toward the limit of a page. */
+  weight?: number;
   /** Adds to REST answers what changes too often for the feed, or depends on the time. */
   enrich?(site: SiteReader, records: Row[]): Promise<Row[]> | Row[];
   /** Describes REST answers, where `enrich` gives them further fields. */
