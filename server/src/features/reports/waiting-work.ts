@@ -13,10 +13,8 @@ export const wasUnfinished = ({ through }: Span) => sql`
  * because PostgreSQL lacks some names of time zones and reads others differently.
  */
 export function dayCounter({ through, timezone }: Span) {
-  // Sweden writes "2027-03-14". Over thousands of rows, one formatter is much faster than `siteDateOf`.
-  const calendar = new Intl.DateTimeFormat('sv', { timeZone: timezone });
   const lastDate = siteDateOf(through, timezone);
-  return (since: string) => daysBetween(calendar.format(new Date(since)), lastDate);
+  return (since: string) => daysBetween(siteDateOf(since, timezone), lastDate);
 }
 
 /** Selects from `jobs`, as "job", with the names of each one's asset and assignee. */
