@@ -69,7 +69,7 @@ export function createServer({ logger, webApp, sweepWorker, ...parts }: ServerPa
   }
 
   async function prepareHttp() {
-    http.setErrorHandler(errorHandler(Object.fromEntries(constraints)));
+    http.setErrorHandler(errorHandler(Object.fromEntries(constraints), clock));
     http.setNotFoundHandler((_request, reply) => sendProblem(reply, notFound('address')));
     await http.register(compress, {
       encodings: ['gzip'],

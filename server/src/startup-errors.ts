@@ -1,3 +1,5 @@
+import { isConnectionError } from './connection-errors';
+
 /** A failure that whoever runs the command can mend, told in a few lines with no stack. */
 export class StartupError extends Error {
   constructor(lines: string[]) {
@@ -8,28 +10,26 @@ export class StartupError extends Error {
 
 const setAddress = 'Set DATABASE_URL, in the environment or in .env, like this:';
 const exampleAddress = '  DATABASE_URL=postgres://user:password@localhost:5432/icm';
-const unreachable =
-  /ECONNREFUSED|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|EHOSTUNREACH|connect ENOENT|connection timeout|timeout expired/;
 const loginRefused = /^28|SASL|no PostgreSQL user name/;
 
 type SystemError = Error & { code?: string; port?: number; syscall?: string };
 
-function advice({ code = '', message, port, syscall }: SystemError, databaseUrl: string) {
+function advice(error: SystemError, databaseUrl: string) {
+  const { code = '', message, port, syscall } = error;
   const { host, username, pathname } = new URL(databaseUrl);
-  const symptom = `${code} ${message}`;
   if (syscall === 'listen') {
     return code === 'EADDRINUSE'
       ? [`Port ${port} is taken.`, 'Stop the program that uses it, or set PORT to another number.']
       : [`The server cannot listen: ${message}`, 'Check HOST and PORT.'];
   }
-  if (unreachable.test(symptom)) {
+  if (isConnectionError(error)) {
     return [
       `PostgreSQL does not answer at ${host}. Start it (version 15 or later).`,
       `Is it elsewhere? ${setAddress}`,
       exampleAddress,
     ];
   }
-  if (loginRefused.test(symptom)) {
+  if (loginRefused.test(`${code} ${message}`)) {
     return [
       `PostgreSQL at ${host} refused the login of "${username}".`,
       setAddress,

@@ -1,5 +1,6 @@
 import { minute } from '@icm/domain/time/durations';
 import { client } from './support/client';
+import { databaseLine } from './support/database-line';
 import { expect, test } from './support/fixtures';
 import { startServer } from './support/server';
 
@@ -25,6 +26,34 @@ test("metrics need the host's token", async ({ onTestFinished }) => {
     'icm_request_duration_seconds_count{operation="service.metrics",status="401"} 1',
   );
   expect(metrics).toContain('icm_sweep_age_seconds{lane="watch"} 0');
+});
+
+test('without its database a server answers 503, keeps its metrics and logs little', async ({
+  server,
+  plant,
+  onTestFinished,
+}) => {
+  const [token, lines] = ['only-for-the-scraper', []];
+  const line = await databaseLine(server.databaseUrl);
+  const cutOff = await startServer({
+    databaseUrl: line.url,
+    settings: { METRICS_TOKEN: token },
+    logger: { stream: { write: (text) => lines.push(text) } },
+  });
+  onTestFinished(cutOff.stop);
+  const gateway = client(cutOff.address, (await plant.addGateway()).token);
+  const post = () => gateway.status('POST', '/ingest', []);
+  const failuresLogged = () => lines.filter((text) => text.includes('A request failed')).length;
+
+  line.cut();
+  expect([await post(), await post(), await post(), failuresLogged()]).toEqual([503, 503, 503, 1]);
+  cutOff.skip(minute);
+  expect([await post(), failuresLogged()]).toEqual([503, 2]);
+  expect(lines.join()).not.toContain(gateway.token);
+  expect(await cutOff.nobody.status('GET', '/health?sweeps=false')).toBe(503);
+  expect((await client(cutOff.address, token).get('/metrics')).toString()).toMatch(
+    /seconds_count{operation="[\w.]*ingest[\w.]*",status="503"} 4/,
+  );
 });
 
 test('a flood of commands is refused past the limit, and holds up no alarm', async ({

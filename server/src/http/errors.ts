@@ -8,8 +8,11 @@ import {
   unreadableRequest,
 } from '@icm/domain/problems/general';
 import { Problem } from '@icm/domain/problems/problem';
+import type { Clock } from '@icm/domain/time/clock';
+import { second } from '@icm/domain/time/durations';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { isConnectionError } from '../connection-errors';
 
 /** The problem to report when the database constraint of that name is broken. */
 export type ConstraintProblems = Record<string, () => Problem>;
@@ -18,6 +21,8 @@ const foreignKeyViolation = '23503';
 const uniqueViolation = '23505';
 const unstorableValue = new Set(['22003', '22007', '22008', '22009', '22021', '22P05']);
 const outageClasses = /^(08|53|57P)/;
+/** An outage fails every gateway's every try, and a line for each would fill the disk. */
+const outageLoggedEveryMs = 10 * second;
 
 function databaseProblem(error: pg.DatabaseError, constraints: ConstraintProblems) {
   const { code = '', constraint = '', detail = '' } = error;
@@ -37,10 +42,10 @@ function problemFor(
 ): Problem {
   if (error instanceof Problem) return error;
   if (error instanceof pg.DatabaseError) return databaseProblem(error, constraints);
-  const { statusCode = 500, code } = error as FastifyError;
-  if (code === 'ECONNREFUSED') return databaseUnavailable();
+  const { statusCode = 500 } = error as FastifyError;
   if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
-  return statusCode < 500 ? unreadableRequest(error.message) : serverFault();
+  if (statusCode < 500) return unreadableRequest(error.message);
+  return isConnectionError(error) ? databaseUnavailable() : serverFault();
 }
 
 export function sendProblem(reply: FastifyReply, { document }: Problem) {
@@ -50,12 +55,20 @@ export function sendProblem(reply: FastifyReply, { document }: Problem) {
   return reply.status(document.status).type('application/problem+json').send(document);
 }
 
-export function errorHandler(constraints: ConstraintProblems) {
+export function errorHandler(constraints: ConstraintProblems, clock: Clock) {
+  let outageLoggedAt = -Infinity;
+  function isWorthLogging({ status }: Problem) {
+    if (status !== 503) return status >= 500;
+    if (Math.abs(clock.now() - outageLoggedAt) < outageLoggedEveryMs) return false;
+    outageLoggedAt = clock.now();
+    return true;
+  }
+
   return (error: Error, request: FastifyRequest, reply: FastifyReply) => {
     const problem = problemFor(error, request, constraints);
     // A server that is stopping does not keep its database open for a caller who has left.
     const wasAbandoned = request.socket.destroyed && !request.server.server.listening;
-    if (problem.status >= 500 && problem !== error && !wasAbandoned) {
+    if (problem !== error && !wasAbandoned && isWorthLogging(problem)) {
       // The stack only: a database error also carries the values of the row that it refused.
       request.log.error(
         { route: request.routeOptions.url, stack: error.stack },

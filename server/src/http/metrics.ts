@@ -38,7 +38,10 @@ const metricsOf = perServer((services) => {
     labelNames: ['lane'],
     registers,
     async collect() {
-      for (const { lane, ageMs } of await sweepAges(services)) this.set({ lane }, ageMs / second);
+      // The other metrics are wanted most while the database is away.
+      const ages = await sweepAges(services).catch(() => []);
+      this.reset();
+      for (const { lane, ageMs } of ages) this.set({ lane }, ageMs / second);
     },
   });
   const requestSeconds = new Histogram({

@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+/** A way to a database that a test can cut. Once cut, it drops every connection. */
+export async function databaseLine(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const target = { host: url.hostname, port: Number(url.port || 5432) };
+  const ends = [];
+  let isCut = false;
+  const relay = createServer((near) => {
+    if (isCut) return near.destroy();
+    const far = connect(target);
+    for (const end of [near, far]) ends.push(end.setNoDelay().on('error', () => undefined));
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  url.host = `127.0.0.1:${relay.address().port}`;
+
+  return {
+    url: url.href,
+    cut() {
+      isCut = true;
+      ends.forEach((end) => end.destroy());
+    },
+  };
+}
