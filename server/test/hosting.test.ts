@@ -1,4 +1,5 @@
-import { minute } from '@icm/domain/time/durations';
+import { minute, second } from '@icm/domain/time/durations';
+import { sql } from 'kysely';
 import { client } from './support/client';
 import { databaseLine } from './support/database-line';
 import { expect, test } from './support/fixtures';
@@ -14,6 +15,17 @@ test('the health check fails while the sweeps are stopped', async ({ server }) =
   expect(await server.nobody.status('GET', '/health?sweeps=false')).toBe(200);
   await server.sweep('watch');
   expect(await server.nobody.status('GET', '/health')).toBe(200);
+});
+
+test('the health check does not wait for a database that is silent', async ({ onTestFinished }) => {
+  const server = await startServer();
+  onTestFinished(server.stop);
+  await server.running.services.database.global.transaction().execute(async (holder) => {
+    await sql`lock table sweep_runs`.execute(holder);
+    let status;
+    void server.nobody.status('GET', '/health?sweeps=false').then((given) => (status = given));
+    await expect.poll(() => (server.clock.advance(second), status), { timeout: 30_000 }).toBe(503);
+  });
 });
 
 test("metrics need the host's token", async ({ onTestFinished }) => {
