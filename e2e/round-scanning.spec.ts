@@ -1,7 +1,7 @@
 import { dialog, press, see } from './support/actions';
 import { cameraShowing, pointCameraAt } from './support/camera';
 import { expect, test } from './support/fixtures';
-import { addPumpRound, atStop, numberField, read } from './support/round-run';
+import { addPumpRound, atStop, card, numberField, read } from './support/round-run';
 
 test.use(cameraShowing('P101'));
 
@@ -9,11 +9,12 @@ test('a normal stop with three numbers costs a scan, the digits and three taps',
   open,
   plant,
 }, testInfo) => {
-  await addPumpRound(
+  const { points } = await addPumpRound(
     plant,
     3,
     ['pressure', 'temp', 'current'].map((key) => numberField(key)),
   );
+  await plant.operator.post('/api/readings', { point_id: points[1].temp.id, value: 53 });
   const page = await open(plant.operator, '/', { permissions: ['camera'] });
   await press(page, 'Start round');
   await press(page, 'Scan P101');
@@ -26,6 +27,10 @@ test('a normal stop with three numbers costs a scan, the digits and three taps',
     addEventListener('click', ({ target }) => window.taps.push(target.textContent), true);
   });
   await see(page, 'Tag P102 scanned');
+  const trend = card(page, 'Bearing temperature').locator('svg');
+  await expect
+    .poll(() => trend.evaluate((svg) => svg.checkVisibility({ checkOpacity: true })))
+    .toBe(true);
   await read(page, 4.2, 54, 19);
   expect((await page.evaluate(() => window.taps)).join(' ')).toBe('4 . 2 Next 5 4 Next 1 9 Next');
 

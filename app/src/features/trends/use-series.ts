@@ -1,8 +1,10 @@
-import { minute } from '@icm/domain/time/durations';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { minute, second } from '@icm/domain/time/durations';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useSession } from '../../session/context';
 import { useNow } from '../../session/hooks';
+import type { Session } from '../../session/session';
 import { useStoreValue } from '../../store/hooks';
 import { oneAtATime } from '../../sync/one-at-a-time';
 import { throttled } from '../../sync/throttled';
@@ -22,6 +24,14 @@ interface Detail {
   prefersKept?: boolean;
 }
 
+export const keptSeriesQuery = (session: Session, pointId: string) =>
+  queryOptions({
+    queryKey: ['kept-series', pointId],
+    queryFn: () => keptTrendsOf(session).read(pointId),
+    // One that has just been read ahead is not read again.
+    staleTime: second,
+  });
+
 /**
  * A point's readings in a range, kept live. Until the server answers they come from the device,
  * and `keptSpan` tells what it holds. `series` is undefined while neither has them.
@@ -31,8 +41,7 @@ export function useSeries(pointId: string, range: TrendRange, detail: Detail) {
   const [session, queries] = [useSession(), useQueryClient()];
   const queryKey = ['series', pointId, range, buckets];
   const kept = useQuery({
-    queryKey: ['kept-series', pointId],
-    queryFn: () => keptTrendsOf(session).read(pointId),
+    ...keptSeriesQuery(session, pointId),
     enabled: !queries.getQueryData(queryKey),
   });
   const asked = useQuery({
@@ -42,7 +51,8 @@ export function useSeries(pointId: string, range: TrendRange, detail: Detail) {
     enabled: !prefersKept || kept.data === null,
   });
 
-  const askAgain = useEffectEvent(() => queries.refetchQueries({ queryKey }));
+  // React 19.2 never updates a `useEffectEvent` inside a memo component, such as a sparkline.
+  const askAgain = useLatestCallback(() => queries.refetchQueries({ queryKey }));
   useEffect(() => {
     const soon = throttled(
       session.platform.clock,
@@ -54,7 +64,7 @@ export function useSeries(pointId: string, range: TrendRange, detail: Detail) {
       unwatch();
       soon.cancel();
     };
-  }, [session, pointId, refreshMs]);
+  }, [session, pointId, refreshMs, askAgain]);
 
   const latest = useLatest(pointId);
   const now = Math.max(useNow(minute), latest?.at ?? 0, asked.data?.slices.at(-1)?.last_at ?? 0);

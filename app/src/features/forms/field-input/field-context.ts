@@ -1,21 +1,19 @@
 import type { StopField } from '@icm/domain/forms/resolve';
-import type { LastAnswer } from '@icm/domain/round-run/quick';
 import type { DisplayUnit } from '@icm/domain/units/units';
 import { createContext } from 'react';
 import { useProvided } from '../../../ui/use-provided';
 import { useEntryValue, type LiveEntry } from './live-entry';
 import type { Filling } from './use-filling';
+import type { Past } from './use-past';
 
 export interface OpenField {
   field: StopField;
   entry: LiveEntry;
   actions: Filling['actions'];
-  /** From a round that the server may not have yet. */
-  earlier: LastAnswer | undefined;
   hasKeypad: boolean;
 }
 
-interface JudgedField extends OpenField {
+interface JudgedField extends OpenField, Past {
   unit: DisplayUnit;
   /** More digits may follow, so the number is not judged yet. */
   isWaiting: boolean;

@@ -1,26 +1,26 @@
 import type { FormField } from '@icm/domain/forms/field';
 import type { StopField } from '@icm/domain/forms/resolve';
 import { obstaclesOf } from '@icm/domain/round-run/entry';
+import type { LastAnswer } from '@icm/domain/round-run/quick';
 import { memo, useContext, useEffect, useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useUnits } from '../../../session/hooks';
 import { FieldError } from '../../../ui/inputs/labelled';
 import { BareInput } from '../../../ui/inputs/text-box';
-import { Inline } from '../../../ui/layout';
-import { useTextScale } from '../../../ui/room';
-import { Hint, Text } from '../../../ui/text';
+import { Hint } from '../../../ui/text';
 import { themedStyles, useColors } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { PhotoButtons } from '../../photos/photo-input';
 import { FieldContext, useAnswer, useField, type OpenField } from './field-context';
+import { FieldHead } from './field-head';
 import { FindingNote } from './finding-note';
 import { useEntryValue } from './live-entry';
-import { NumberInput, NumberQuestion } from './number-input';
-import { Gauge, PastValues, SmallTrend } from './past-values';
+import { NumberQuestion } from './number-input';
 import { PickInput } from './pick-input';
 import { Reveal } from './revealing-scroll';
 import type { Filling } from './use-filling';
+import { usePast } from './use-past';
 import { useVerdict } from './use-verdict';
 
 /** The inputs that need the card's whole width. */
@@ -46,53 +46,22 @@ function WideInput({ place }: { place: string }) {
   );
 }
 
-interface HeadProps extends Pick<FormField, 'label' | 'kind'> {
-  /** Null without a point. */
-  symbol: string | null;
-  onPress: () => void;
-}
-
-const FieldHead = memo(function FieldHead({ label, kind, symbol, onPress }: HeadProps) {
-  const styles = useStyles();
-  return (
-    <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
-      <View style={styles.top}>
-        <View style={[styles.titles, { flexBasis: 120 * useTextScale() }]}>
-          <Text variant="strong">{label}</Text>
-          <PastValues />
-        </View>
-        {kind === 'number' && (
-          <Inline gap="xs" align="baseline" style={styles.figure}>
-            <NumberInput />
-            {Boolean(symbol) && <Text color="muted">{symbol}</Text>}
-          </Inline>
-        )}
-        {kind === 'checkbox' && <PickInput />}
-      </View>
-      {symbol !== null && (
-        <Inline gap="md" align="flex-start">
-          <View style={styles.gauge}>
-            <Gauge />
-          </View>
-          <SmallTrend />
-        </Inline>
-      )}
-    </Pressable>
-  );
-});
-
 interface Props extends OpenField {
   among: readonly StopField[];
+  /** From a round that the server may not have yet. */
+  earlier: LastAnswer | undefined;
   place: string;
   isActive: boolean;
   /** Whether it shows what keeps it from being submitted. */
   isFlagged: boolean;
 }
 
-const FieldInput = memo(function FieldInput({ among, place, isActive, isFlagged, ...open }: Props) {
+const FieldInput = memo(function FieldInput(props: Props) {
+  const { among, earlier, place, isActive, isFlagged, ...open } = props;
   const { field, entry, actions, hasKeypad } = open;
   const { key, label, kind, point, guidance } = field;
   const [styles, colors, unit] = [useStyles(), useColors(), useUnits()(point?.unit ?? '')];
+  const past = usePast(point, earlier);
   const isDoubted = useEntryValue(entry, ({ answers }) => Boolean(answers[key]?.is_doubted));
   const error = useEntryValue(
     entry,
@@ -119,7 +88,7 @@ const FieldInput = memo(function FieldInput({ among, place, isActive, isFlagged,
       aria-label={label}
       style={[styles.card, edge && [styles.marked, { outlineColor: colors[edge] }]]}
     >
-      <FieldContext value={{ ...open, unit, isWaiting, isOutOfLimit }}>
+      <FieldContext value={{ ...open, ...past, unit, isWaiting, isOutOfLimit }}>
         <FieldHead label={label} kind={kind} symbol={point && unit.symbol} onPress={focus} />
         {guidance !== null && <Hint>{guidance}</Hint>}
         {kind === 'number' ? !isWaiting && <NumberQuestion /> : <WideInput place={place} />}
@@ -165,8 +134,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   marked: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  figure: { marginLeft: 'auto', maxWidth: '100%' },
-  gauge: { flex: 1, marginBottom: -4 },
-  titles: { flexGrow: 1, flexShrink: 1 },
 }));
