@@ -30,7 +30,7 @@ const isNeededOffline = (now: number) => sql`
   or ${isNewestOfRoute}`;
 
 export const submissionsFeature: FeatureFactory = () => ({
-  sources: [source(submissions, { isCurrent: isNeededOffline })],
+  sources: [source(submissions, { isCurrent: isNeededOffline, weight: 50 })],
   observers: [usedFormsStay],
   routes: [
     onCommand(submitRound, (site, input, user) => submit(site, input, user.id)),
