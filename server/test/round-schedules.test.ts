@@ -130,9 +130,10 @@ describe('changing a schedule', () => {
     expect((await listRounds()).map(({ status }) => status)).toEqual(Array(14).fill('planned'));
   });
 
-  test("rounds follow a change of the site's time zone", async ({ plant }) => {
+  test("rounds follow a change of the site's time zone", async ({ server, plant }) => {
     const { listRounds } = await addRound(plant);
     await plant.admin.patch(`/api/sites/${plant.site.id}`, { timezone: 'America/Chicago' });
+    await server.sweep('upkeep');
     expect(dueTimes(await listRounds()).slice(0, 2)).toEqual(['01-08T14:00', '01-09T14:00']);
   });
 

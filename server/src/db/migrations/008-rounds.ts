@@ -58,6 +58,7 @@ create table schedule_horizons (
   ${siteColumn},
   schedule_id uuid not null,
   planned_until timestamptz not null,
+  needs_replanning boolean not null default false,
   primary key (site_id, schedule_id),
   ${reference('schedule_id', 'round_schedules')}
 );

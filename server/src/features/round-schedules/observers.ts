@@ -6,13 +6,13 @@ import { routes } from '@icm/domain/routes/route';
 import { sites } from '@icm/domain/sites/site';
 import { day, minute, toInstant } from '@icm/domain/time/durations';
 import { users } from '@icm/domain/users/user';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { observe } from '../../db/observer';
 import type { SiteReader } from '../../db/site-reader';
 import { isOpen } from '../rounds/missed';
 import { planRounds } from './planning';
 
-const liveSchedules = (site: SiteReader, condition = sql`true`) =>
+const liveSchedules = (site: SiteReader, condition: RawBuilder<unknown>) =>
   site.where(roundSchedules, sql`deleted_at is null and ${condition}`);
 
 /** A new schedule also gets the rounds whose window is open as it is saved. */
@@ -40,9 +40,10 @@ const followRoutes = observe(routes, async (site, changes) => {
   }
 });
 
+/** Leaves the work to the sweep: planning every schedule in one write would hold up alarms. */
 const followTimezone = observe(sites, async (site, changes) => {
   if (!changes.some(({ before, after }) => before && before.timezone !== after.timezone)) return;
-  for (const schedule of await liveSchedules(site)) await planRounds(site, schedule);
+  await site.updateTable('schedule_horizons').set({ needs_replanning: true }).execute();
 });
 
 /** Rounds left with someone who has gone would be on nobody's list. */

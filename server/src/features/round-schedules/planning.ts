@@ -96,12 +96,21 @@ export async function planRounds(
 }
 
 const horizonsBehind = (site: SiteReader, scheduleId?: string) =>
-  site.query(sql<{ schedule_id: string; planned_until: string }>`
-    select schedule_id, planned_until from schedule_horizons as horizon
+  site.query(sql<{ schedule_id: string; planned_until: string; needs_replanning: boolean }>`
+    select schedule_id, planned_until, needs_replanning from schedule_horizons as horizon
     join round_schedules as schedule on schedule.site_id = horizon.site_id and schedule.id = schedule_id
     where horizon.site_id = ${site.id} and deleted_at is null
-      and planned_until < ${toInstant(horizonAt(site.now))}
+      and (needs_replanning or planned_until < ${toInstant(horizonAt(site.now))})
       and ${scheduleId ? sql`schedule_id = ${scheduleId}` : sql`true`}`);
+
+async function replan(site: SiteWriter, schedule: RoundSchedule) {
+  await planRounds(site, schedule);
+  await site
+    .updateTable('schedule_horizons')
+    .set({ needs_replanning: false })
+    .where('schedule_id', '=', schedule.id)
+    .execute();
+}
 
 /** Plans one more stretch, so that a long downtime is made up in short writes. */
 async function extend(site: SiteWriter, scheduleId: string): Promise<'behind' | 'done'> {
@@ -109,8 +118,11 @@ async function extend(site: SiteWriter, scheduleId: string): Promise<'behind' | 
   if (!behind) return 'done';
   const from = Date.parse(behind.planned_until);
   const to = Math.min(from + stretch, horizonAt(site.now));
-  await makeRounds(site, await site.get(roundSchedules, scheduleId), from, to);
-  return to < horizonAt(site.now) ? 'behind' : 'done';
+  const schedule = await site.get(roundSchedules, scheduleId);
+  await makeRounds(site, schedule, from, to);
+  if (to < horizonAt(site.now)) return 'behind';
+  if (behind.needs_replanning) await replan(site, schedule);
+  return 'done';
 }
 
 async function catchUp(access: SiteAccess, scheduleId: string) {
