@@ -3,6 +3,7 @@ import { disconnectAll } from '../../dev/databases';
 import { client } from './support/client';
 import { expect, test } from './support/fixtures';
 import { createPlant, password, unique } from './support/plant';
+import { addRound } from './support/rounds';
 import { startServer } from './support/server';
 import { openSocket } from './support/socket';
 
@@ -227,4 +228,19 @@ test('devices that pull together each get the page of their own site, role and p
     expect(device.idsOf('assets')).toEqual(assetIds);
     expect(device.idsOf('gateway_secrets')).toHaveLength(secretCount);
   }
+});
+
+test('submitted rounds come a few to a page, and none is missed', async ({ plant }) => {
+  const { rounds, answering } = await addRound(plant);
+  let page = await plant.planner.get('/api/sync');
+  for (const { id } of rounds.slice(0, 5))
+    await plant.operator.post(`/api/rounds/${id}/submissions`, answering({ temp: { value: 50 } }));
+
+  const counts = [];
+  do {
+    page = await plant.planner.get(`/api/sync?limit=120&cursor=${page.cursor}`);
+    const submitted = page.changes.find(({ collection }) => collection === 'submissions');
+    counts.push(submitted?.records.length);
+  } while (page.more);
+  expect(counts).toEqual([2, 2, 1]);
 });
