@@ -10,7 +10,7 @@ import {
 import { createContext, useContext, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useConfirm } from '../ui/confirm';
-import { useIsWide } from '../ui/theme';
+import { useIsWide } from '../ui/room';
 import { useProvided } from '../ui/use-provided';
 import { discardQuestion, hasUnsavedInput } from './leave-guard';
 import { addressOf, ScreenContext, usePagesOf } from './pages';

@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { Card } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { Inline, Stack } from '../ui/layout';
+import { useIsWide } from '../ui/room';
 import { Heading, Hint } from '../ui/text';
-import { useIsWide } from '../ui/theme';
 import { space } from '../ui/tokens';
 import { Screen, type ScreenProps } from './screen';
 

@@ -7,9 +7,9 @@ import { Card, Divider } from './card';
 import { Icon } from './icon';
 import { Inline } from './layout';
 import { LongList } from './long-list';
+import { useIsWide } from './room';
 import { Row, RowFrame, type RowContent } from './row';
 import { Text } from './text';
-import { useIsWide } from './theme';
 import { space, touch } from './tokens';
 import { Touchable } from './touchable';
 
@@ -134,8 +134,6 @@ export function DataList<Item extends { id: string }>(props: Props<Item>) {
     </Card>
   );
 }
-
-export { LongList };
 
 const styles = StyleSheet.create({
   list: { flexShrink: 1 },

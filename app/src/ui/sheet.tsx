@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Inline, Stack } from './layout';
 import { ScrollsWithScreen } from './long-list';
-import { useHeldLayout } from './room';
+import { useHeldLayout, useIsWide } from './room';
 import { Heading } from './text';
-import { themedStyles, useIsWide } from './theme';
+import { themedStyles } from './theme';
 import { radius, space, widths } from './tokens';
 
 export interface SheetProps {

@@ -3,8 +3,6 @@ import { Appearance, StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './tokens';
 import { watched } from './watched';
 
-export { useIsWide } from './room';
-
 // A browser can drop the change event if the scheme is read just before it, so it is read once.
 const isDark = watched(Appearance.getColorScheme() === 'dark');
 Appearance.addChangeListener(({ colorScheme }) => isDark.set(colorScheme === 'dark'));

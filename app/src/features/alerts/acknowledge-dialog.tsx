@@ -5,10 +5,10 @@ import { counted } from '@icm/domain/text/count';
 import { useState } from 'react';
 import { useSession } from '../../session/context';
 import { Button } from '../../ui/button';
-import { LongList } from '../../ui/data-list';
 import { Dialog } from '../../ui/dialog';
 import { CheckBox } from '../../ui/inputs/check-box';
 import { Inline, Stack } from '../../ui/layout';
+import { LongList } from '../../ui/long-list';
 import { space } from '../../ui/tokens';
 import { useAlertRow } from './alert-row';
 

@@ -5,7 +5,7 @@ import { useSession } from '../../session/context';
 import { useRecord } from '../../store/hooks';
 import { Button } from '../../ui/button';
 import { Inline } from '../../ui/layout';
-import { useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/room';
 import { alertActionSlot } from './slots';
 
 export function AlertActions({ alert }: { alert: Alert }) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { Section } from '../../ui/card';
 import { Inline, Stack } from '../../ui/layout';
-import { useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/room';
 import { space, widths } from '../../ui/tokens';
 
 const Pane = ({ style, children }: { style: ViewStyle; children: ReactNode }) => (

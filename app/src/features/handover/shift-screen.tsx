@@ -14,7 +14,7 @@ import { Card } from '../../ui/card';
 import { useConfirm } from '../../ui/confirm';
 import { TextBox } from '../../ui/inputs/text-box';
 import { Columns, Stack } from '../../ui/layout';
-import { useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/room';
 import { TwoLines } from '../../ui/two-lines';
 import { handOverShift, saveNote, selectNote, selectOfflineSince, shiftSoFar } from './outgoing';
 import { copyShelf } from './passing';

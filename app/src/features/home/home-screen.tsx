@@ -2,7 +2,7 @@ import { points } from '@icm/domain/points/point';
 import { Screen } from '../../navigation/screen';
 import { useHasRecords } from '../../store/hooks';
 import { Inline, Stack } from '../../ui/layout';
-import { useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/room';
 import { homeActionSlot, overviewSlot, todaySlot } from './slots';
 
 export function HomeScreen() {

@@ -10,8 +10,9 @@ import { Icon } from '../../ui/icon';
 import { useBoxStyles } from '../../ui/inputs/labelled';
 import { OptionList } from '../../ui/inputs/picker';
 import { Inline } from '../../ui/layout';
+import { useIsWide } from '../../ui/room';
 import { Text } from '../../ui/text';
-import { useColors, useIsWide } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAssetTree } from '../assets/asset-tree';
 

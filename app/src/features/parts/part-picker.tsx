@@ -3,11 +3,11 @@ import { byName, matcherFor } from '@icm/domain/text/search';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
 import { useRecords } from '../../store/hooks';
-import { LongList } from '../../ui/data-list';
 import { EmptyState } from '../../ui/empty-state';
 import { DialogBox } from '../../ui/inputs/dialog-box';
 import type { LabelProps } from '../../ui/inputs/labelled';
 import { SearchBox } from '../../ui/inputs/text-box';
+import { LongList } from '../../ui/long-list';
 import { Row } from '../../ui/row';
 
 type OnPick = (choice: { part: string; part_id: string | null }, fromCatalogue?: Part) => unknown;

@@ -1,7 +1,7 @@
 import { currentStep, isSettled, type Step } from '@icm/domain/round-run/draft';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
-import { LongList } from '../../ui/data-list';
+import { LongList } from '../../ui/long-list';
 import { ProgressBar } from '../../ui/progress';
 import { useRun, useRunValue } from '../rounds/hooks';
 import { StepRow } from '../rounds/step-row';

@@ -8,7 +8,7 @@ import { Detail } from '../../navigation/split-screen';
 import { useRecordsWhere } from '../../store/hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/room';
 import { findingLooks } from '../forms/field-input/finding-note';
 import { FindingRow } from './finding-row';
 import { FirstRows } from './first-rows';

@@ -5,7 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Inline } from '../../ui/layout';
-import { useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/room';
 import { Chip } from './chip';
 import { DropArea } from './drop-area';
 

@@ -1,1 +1,0 @@
-export { useIsCramped, useRoom } from '../ui/room';
