@@ -54,36 +54,52 @@ export class Database {
     return this.db as unknown as Kysely<GlobalTables>;
   }
 
+  private now() {
+    return toInstant(this.clock.now());
+  }
+
   site(id: string): SiteAccess {
-    const now = () => toInstant(this.clock.now());
     return {
       id,
       read: (work) =>
         Transaction.run(this.pool, 'isolation level repeatable read, read only', (transaction) =>
-          work(new SiteReader(transaction, id, now())),
+          work(new SiteReader(transaction, id, this.now())),
         ),
       write: (work, author) => {
-        const write = () => this.underLock(id, work, author);
+        const write = () => this.underLock(id, () => Promise.resolve(), work, author);
         if (!author) return this.writers.run(id, write);
         return this.commands.run(id, () => this.writers.run(id, write, commandPriority));
       },
     };
   }
 
-  private underLock<Result>(
+  /** A site's `write`, whose first reads queue behind the lock without waiting for its answer. */
+  readThenWrite<First, Result>(
     id: string,
-    work: (site: SiteWriter) => Promise<Result>,
+    read: (site: SiteReader) => Promise<First>,
+    work: (site: SiteWriter, first: First) => Promise<Result>,
+  ) {
+    return this.writers.run(id, () => this.underLock(id, read, work));
+  }
+
+  private underLock<First, Result>(
+    id: string,
+    read: (site: SiteReader) => Promise<First>,
+    work: (site: SiteWriter, first: First) => Promise<Result>,
     author?: Author,
   ) {
     return Transaction.run(
       this.writersPool,
       'isolation level read committed',
       async (transaction) => {
-        await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction.db);
-        const journal = new Journal(transaction, id, toInstant(this.clock.now()), author);
+        const [, first] = await Promise.all([
+          transaction.rowsOf(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`),
+          read(new SiteReader(transaction, id, this.now())),
+        ]);
+        const journal = new Journal(transaction, id, this.now(), author);
         const site = new SiteWriter(transaction, journal, this.observers);
         for (const prelude of this.preludes) await prelude(site);
-        const result = await work(site);
+        const result = await work(site, first);
         await journal.flush();
         return result;
       },

@@ -19,7 +19,7 @@ const pointIdOf = ({ point }: Arrival) => point.id;
 const alertsOn = (site: SiteWriter, pointIds: string[], condition: RawBuilder<unknown>) =>
   site.query(sql<LimitAlert>`
     select ${alertColumns} from alerts
-    where site_id = ${site.id} and point_id = any(${uuids([...new Set(pointIds)])})
+    where site_id = ${site.id} and point_id = any(${uuids(pointIds)})
       and ${condition}`);
 
 /** The cleared alerts that may have stood at the time of a late breach. */

@@ -21,7 +21,7 @@ export const intakeOf = perServer(({ database, bus, clock }) => {
 
   function intakeFor(siteId: string) {
     let intake = intakes.get(siteId);
-    if (!intake) intakes.set(siteId, (intake = new SiteIntake(database.site(siteId))));
+    if (!intake) intakes.set(siteId, (intake = new SiteIntake(database, siteId)));
     return intake;
   }
 

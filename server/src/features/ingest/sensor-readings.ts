@@ -1,4 +1,5 @@
 import type { Alert } from '@icm/domain/alerts/alert';
+import { chunksOf } from '@icm/domain/lists/chunks';
 import { isClockWrong, type SensorMessage } from '@icm/domain/readings/ingest';
 import type { PointSample } from '@icm/domain/readings/reading';
 import { sensibleBattery, sensibleSignal } from '@icm/domain/sensors/health';
@@ -22,6 +23,7 @@ export interface Heard extends Wiring {
 type SensorArrival = Arrival & PointSample & { feed: Feed };
 
 const longestError = 300;
+const sliceSize = 256;
 
 /** The time to store a reading under, or null when a sensor with a wrong clock repeats itself. */
 function timeOf(feed: Feed, { message, receivedAt }: Heard, value: number): number | null {
@@ -85,13 +87,23 @@ async function store(site: SiteWriter, feeds: Feeds, group: Heard[]) {
   return { fresh, alive };
 }
 
+/** PostgreSQL stores each slice while the next is being made ready. */
+async function storeInSlices(site: SiteWriter, feeds: Feeds, group: Heard[]) {
+  const slices = [];
+  for (const slice of chunksOf(group, sliceSize)) slices.push(await store(site, feeds, slice));
+  return {
+    fresh: slices.flatMap(({ fresh }) => fresh),
+    alive: slices.flatMap(({ alive }) => alive),
+  };
+}
+
 /** Stores a group of messages, and raises and clears their alerts. The caller saves the feeds. */
 export async function recordSensorReadings(site: SiteWriter, feeds: Feeds, group: Heard[]) {
   if (group.length === 0) return;
   const pointIds = group.map(({ point }) => point.id);
   const [uncleared, { fresh, alive }] = await Promise.all([
     unclearedOn(site, pointIds),
-    feeds.load(pointIds).then(() => store(site, feeds, group)),
+    feeds.load(pointIds).then(() => storeInSlices(site, feeds, group)),
   ]);
   await clearStaleAlerts(site, uncleared, alive);
   await judgeReadings(site, fresh, uncleared);

@@ -1,27 +1,40 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunksOf } from '@icm/domain/lists/chunks';
 import { wrongGatewaySecret } from '@icm/domain/problems/equipment';
 import { ingestBusy } from '@icm/domain/problems/readings';
 import type { SensorMessage } from '@icm/domain/readings/ingest';
-import type { SiteAccess } from '../../db/database';
+import type { Database } from '../../db/database';
 import { SharedReads } from '../../db/shared-reads';
 import type { SiteWriter } from '../../db/site-writer';
+import { currentSerial } from '../readings/changes';
 import { Feeds, type KnownFeeds } from '../readings/feeds';
-import { recordSensorReadings, type Heard } from './sensor-readings';
+import { Parcel } from './parcel';
+import { recordSensorReadings } from './sensor-readings';
 import { SiteSetup } from './site-setup';
 
 /** Keeps the site's lock, for which people's own writes wait, to a few hundredths of a second. */
 const groupSize = 1000;
+const answersPerTurn = 32;
 export const mostWaiting = 100_000;
 
-/** Messages of one sender that are committed together. */
-interface Parcel {
-  messages: SensorMessage[];
-  receivedAt: number;
-  secretId: string | undefined;
-  /** Places in `messages` whose sensor is not registered. */
-  unknown: number[];
-  resolve(unknown: number[]): void;
-  reject(error: unknown): void;
+async function store(site: SiteWriter, setup: SiteSetup, feeds: Feeds, group: Parcel[]) {
+  const admitted: Parcel[] = [];
+  for (const parcel of group) {
+    parcel.wire(setup);
+    if (!parcel.secretId || setup.hasSecret(parcel.secretId)) admitted.push(parcel);
+    else parcel.sender.reject(wrongGatewaySecret());
+  }
+  const heard = admitted.flatMap((parcel) => parcel.heard);
+  await recordSensorReadings(site, feeds, heard);
+  return { admitted, feeds: feeds.save() };
+}
+
+/** A few at a time, so that the next group and people's requests go ahead between them. */
+async function answer(parcels: Parcel[]) {
+  for (const some of chunksOf(parcels, answersPerTurn)) {
+    for (const parcel of some) parcel.sender.resolve(parcel.unknown);
+    await nextTurn();
+  }
 }
 
 /** What a group need not read again. Both parts are checked against the database under the lock. */
@@ -36,13 +49,17 @@ export class SiteIntake {
   private readonly queue: Parcel[] = [];
   private waiting = 0;
   private isCommitting = false;
+  private answering = Promise.resolve();
   private readonly refreshes = new SharedReads<void, SiteSetup>(async () => {
     const { setup } = this.memory;
-    await this.access.read((site) => setup.refresh(site));
+    await this.database.site(this.siteId).read((site) => setup.refresh(site));
     return setup;
   });
 
-  constructor(private readonly access: SiteAccess) {}
+  constructor(
+    private readonly database: Database,
+    private readonly siteId: string,
+  ) {}
 
   forget() {
     this.memory = { setup: new SiteSetup() };
@@ -66,7 +83,9 @@ export class SiteIntake {
 
   private enqueue(messages: SensorMessage[], receivedAt: number, secretId?: string) {
     return new Promise<number[]>((resolve, reject) => {
-      this.queue.push({ messages, receivedAt, secretId, unknown: [], resolve, reject });
+      const parcel = new Parcel(messages, receivedAt, secretId, { resolve, reject });
+      parcel.wire(this.memory.setup);
+      this.queue.push(parcel);
       this.waiting += messages.length;
       if (!this.isCommitting) void this.commitAll();
     });
@@ -89,40 +108,22 @@ export class SiteIntake {
         // The first load is large, so it is kept outside the lock.
         if (!memory.setup.isLoaded) await this.currentSetup();
         // Taken only once the lock is held, so that the wait for it makes the group larger.
-        const { admitted, feeds } = await this.access.write((site) =>
-          this.store(site, memory, () => (group = this.takeGroup())),
+        const { admitted, feeds } = await this.database.readThenWrite(
+          this.siteId,
+          (site) => Promise.all([currentSerial(site), memory.setup.refresh(site)]),
+          (site, [serial]) => {
+            group = this.takeGroup();
+            return store(site, memory.setup, new Feeds(site, serial, memory.feeds), group);
+          },
         );
         memory.feeds = feeds;
-        for (const parcel of admitted) parcel.resolve(parcel.unknown);
+        this.answering = this.answering.then(() => answer(admitted));
       } catch (error) {
         // They hold changes that may not have committed.
         memory.feeds = undefined;
-        for (const parcel of group ?? this.takeGroup()) parcel.reject(error);
+        for (const parcel of group ?? this.takeGroup()) parcel.sender.reject(error);
       }
     }
     this.isCommitting = false;
-  }
-
-  private async store(site: SiteWriter, memory: Memory, takeGroup: () => Parcel[]) {
-    const { setup } = memory;
-    const [feeds] = await Promise.all([Feeds.resume(site, memory.feeds), setup.refresh(site)]);
-
-    const admitted: Parcel[] = [];
-    const heard: Heard[] = [];
-    for (const parcel of takeGroup()) {
-      const { messages, receivedAt, secretId } = parcel;
-      if (secretId && !setup.hasSecret(secretId)) {
-        parcel.reject(wrongGatewaySecret());
-        continue;
-      }
-      admitted.push(parcel);
-      messages.forEach((message, place) => {
-        const wiring = setup.wiringOf(message);
-        if (wiring) heard.push({ message, receivedAt, sensor: wiring.sensor, point: wiring.point });
-        else parcel.unknown.push(place);
-      });
-    }
-    await recordSensorReadings(site, feeds, heard);
-    return { admitted, feeds: feeds.save() };
   }
 }

@@ -15,6 +15,8 @@ const deviceKey = (deviceId: string) => deviceId.toLowerCase();
 
 /** A site's sensors, their points and its secrets, kept in step through the change feed. */
 export class SiteSetup {
+  /** Replaced at each change. Unlike a version, it cannot come round again after a restore. */
+  edition = Symbol();
   private version = 0;
   private secretIds = new Set<string>();
   private readonly bySensor = new Map<string, Wiring>();
@@ -61,6 +63,7 @@ export class SiteSetup {
     // A refresh that began later may have finished meanwhile.
     if (version <= this.version) return;
     this.version = version;
+    this.edition = Symbol();
     this.secretIds = new Set(secrets.map(({ id }) => id));
     this.rewire(changedSensors, new Map(changedPoints.map((point) => [point.id, point])));
   }

@@ -21,23 +21,21 @@ export interface KnownFeeds {
 
 /** The feeds of some points, read under the site's lock, changed in memory and saved together. */
 export class Feeds {
+  private readonly byPoint: Map<string, Feed[]>;
   private readonly changed = new Set<Feed>();
   private readonly historyChangedFrom = new Map<string, number>();
 
-  private constructor(
+  /** Takes over what is `known` at the site's present `serial`, and changes it in place. */
+  constructor(
     private readonly site: SiteWriter,
     private readonly serial: number,
-    private readonly byPoint = new Map<string, Feed[]>(),
-  ) {}
-
-  /** Takes over what is `known`, if that still holds. It is changed in place, so pass it once. */
-  static async resume(site: SiteWriter, known?: KnownFeeds) {
-    const serial = await currentSerial(site);
-    return new Feeds(site, serial, known?.serial === serial ? known.byPoint : undefined);
+    known?: KnownFeeds,
+  ) {
+    this.byPoint = known?.serial === serial ? known.byPoint : new Map<string, Feed[]>();
   }
 
   static async of(site: SiteWriter, pointIds: string[]) {
-    const feeds = await Feeds.resume(site);
+    const feeds = new Feeds(site, await currentSerial(site));
     await feeds.load(pointIds);
     return feeds;
   }
