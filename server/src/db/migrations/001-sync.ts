@@ -46,6 +46,8 @@ create table receipts (
   created_at timestamptz not null,
   primary key (site_id, user_id, key)
 );
+-- The few that name a person, and go when that person's account is deleted.
+create index on receipts (site_id) where answer::text like '%"display_name"%';
 
 create table audit_log (
   ${uncheckedSiteColumn},

@@ -32,7 +32,7 @@ async function erasePerson(site: SiteWriter, id: string) {
     .execute();
   await site
     .deleteFrom('receipts')
-    .where(sql<boolean>`answer ->> 'id' = ${id}`)
+    .where(sql<boolean>`answer::text like '%"display_name"%' and answer ->> 'id' = ${id}`)
     .execute();
   await site.global.deleteFrom('accounts').where('id', '=', id).execute();
 }
@@ -40,7 +40,7 @@ async function erasePerson(site: SiteWriter, id: string) {
 async function eraseSite(site: SiteWriter, userId: string) {
   if ((await activeUsers(site)).some(({ id }) => id !== userId)) throw siteHasOthers();
   await site.query(sql`set constraints all deferred`);
-  // Tables on the ingest path have no foreign key for the deletion to cascade along.
+  // Most tables have no foreign key for the deletion to cascade along.
   const tables = await site.query(sql<{ name: string }>`
     select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
     where attname = 'site_id' and relkind in ('r', 'p') and not relispartition
