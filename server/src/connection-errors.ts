@@ -1,4 +1,5 @@
-const networkFailure = /^E(CONNREFUSED|CONNRESET|PIPE|NOTFOUND|AI_AGAIN|TIMEDOUT|HOSTUNREACH)$/;
+const networkFailure =
+  /^E(CONNREFUSED|CONNRESET|PIPE|NOTFOUND|AI_AGAIN|TIMEDOUT|(HOST|NET)UNREACH)$/;
 
 /** PostgreSQL's driver gives these no code of their own. */
 const driverFailure =

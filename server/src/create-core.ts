@@ -21,6 +21,7 @@ export function createCore(parts: CoreParts, log: Services['log']) {
   const database = new Database(settings.DATABASE_URL, clock);
   const bus = new Bus(settings.DATABASE_URL, log);
   beginEpochsAfterOutages(database, bus);
+  bus.onNetworkFailure(() => database.dropConnections());
   const services: Services = {
     ...parts,
     log,

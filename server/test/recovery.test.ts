@@ -2,8 +2,11 @@ import { versionMoved } from '@icm/domain/sync/signals';
 import { accessChanged } from '../src/auth/callers';
 import { busChannel, busMessage } from '../src/db/bus';
 import { Database } from '../src/db/database';
+import { client } from './support/client';
+import { databaseLine } from './support/database-line';
 import { expect, test } from './support/fixtures';
 import { createPlant } from './support/plant';
+import { sensedPoint } from './support/sensing';
 import { startServer } from './support/server';
 import { openSocket } from './support/socket';
 
@@ -72,4 +75,22 @@ test('a process that falls silent in a sweep does not keep the others from sweep
   const trySweep = () =>
     server.running.services.database.unlessRunningElsewhere('a sweep', () => (swept = true));
   await expect.poll(() => trySweep().then(() => swept)).toBe(true);
+});
+
+test('alarms do not wait on connections to a database machine that has vanished', async ({
+  server,
+  plant,
+  onTestFinished,
+}) => {
+  const pump = await sensedPoint(server, plant);
+  const line = await databaseLine(server.databaseUrl);
+  const far = await startServer({ databaseUrl: line.url, logger: false });
+  onTestFinished(() => far.stop().finally(line.cut));
+  const post = (value) =>
+    client(far.address, pump.gateway.token).status('POST', '/ingest', pump.message(value));
+  expect(await post(50)).toBe(202);
+
+  line.failOver();
+  await expect.poll(() => post(85)).toBe(202);
+  expect(await pump.alerts()).toMatchObject([{ severity: 'alarm' }]);
 });

@@ -18,6 +18,7 @@ export class Bus {
   private readonly listeners = new SignalListeners<string>();
   private readonly reconnectListeners: (() => Promise<void> | void)[] = [];
   private readonly lossListeners: (() => void)[] = [];
+  private readonly networkListeners: (() => void)[] = [];
   private client?: pg.Client;
   private retry?: NodeJS.Timeout;
   private closed = false;
@@ -42,6 +43,11 @@ export class Bus {
     this.lossListeners.push(listener);
   }
 
+  /** This connection is idle, so keep-alive probes find a dead network long before the others do. */
+  onNetworkFailure(listener: () => void) {
+    this.networkListeners.push(listener);
+  }
+
   onReconnect(listener: () => Promise<void> | void) {
     this.reconnectListeners.push(listener);
   }
@@ -58,6 +64,11 @@ export class Bus {
       this.retry = setTimeout(() => void this.reconnect(), reconnectAfterMs);
     });
     await client.connect();
+    client.once('error', (error) => {
+      // PostgreSQL itself can end this one connection while the others are well.
+      if (error instanceof pg.DatabaseError) return;
+      this.networkListeners.forEach((listener) => listener());
+    });
     await client.query(`listen ${busChannel}`);
   }
 

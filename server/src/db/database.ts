@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { Clock } from '@icm/domain/time/clock';
 import { toInstant } from '@icm/domain/time/durations';
 import { Kysely, PostgresDialect, sql } from 'kysely';
@@ -34,6 +35,7 @@ export class Database {
   private readonly pool: pg.Pool;
   /** Apart from the rest, so that no number of slow reads can keep an alarm from its commit. */
   private readonly writersPool: pg.Pool;
+  private readonly sockets = new Set<Socket>();
   private readonly observers: Observer[] = [];
   private readonly preludes: ((site: SiteWriter) => Promise<void>)[] = [];
   /** Writers wait here, not on a connection, so that one busy site cannot fill the pool. */
@@ -45,8 +47,8 @@ export class Database {
     readonly url: string,
     private readonly clock: Clock,
   ) {
-    this.pool = createPool(url, poolSizes.general);
-    this.writersPool = createPool(url, poolSizes.writers);
+    this.pool = createPool(url, poolSizes.general, this.sockets);
+    this.writersPool = createPool(url, poolSizes.writers, this.sockets);
     this.db = new Kysely({ dialect: new PostgresDialect({ pool: this.pool }) });
   }
 
@@ -141,6 +143,14 @@ export class Database {
         clearInterval(timer);
       }
     });
+  }
+
+  /**
+   * Fails all work in hand. TCP would wait a quarter of an hour for a machine that has vanished,
+   * and a site's alarms would queue behind that write though a standby had long taken over.
+   */
+  dropConnections() {
+    this.sockets.forEach((socket) => socket.destroy());
   }
 
   migrate() {

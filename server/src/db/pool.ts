@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 
 const { builtins } = pg.types;
@@ -36,12 +37,18 @@ export function connectionSettings(url: string): pg.ClientConfig {
 /** An alarm after a quiet hour should not wait for a new connection. */
 const keptOpen = 2;
 
-export function createPool(url: string, size: number): pg.Pool {
+/** The pool keeps its open connections in `sockets`. */
+export function createPool(url: string, size: number, sockets: Set<Socket>): pg.Pool {
   const pool = new pg.Pool({
     ...connectionSettings(url),
     min: keptOpen,
     max: size,
     pipeline: true,
+    stream() {
+      const socket = new Socket();
+      sockets.add(socket);
+      return socket.once('close', () => sockets.delete(socket));
+    },
   });
   // A broken connection fails its query and is replaced. Unheard, it would also end the process.
   const ignore = () => undefined;
