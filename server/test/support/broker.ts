@@ -18,6 +18,18 @@ function markingDuplicates() {
   };
 }
 
+/**
+ * Aedes numbers each connection's packets from a random start. Now and then it reuses a number that
+ * is still in flight, and takes the acknowledgement of one message for that of another, unsent.
+ */
+function continuingPacketIds() {
+  const lastConnections = new Map();
+  return (client) => {
+    client._nextId = lastConnections.get(client.id)?._nextId ?? 1;
+    lastConnections.set(client.id, client);
+  };
+}
+
 async function startAedes() {
   const aedes = await Aedes.createBroker({
     // It holds back acknowledgements while it sends what it had queued.
@@ -26,6 +38,7 @@ async function startAedes() {
     authenticate: (_client, username, password, done) =>
       done(null, username === brokerLogin.username && String(password) === brokerLogin.password),
   });
+  aedes.on('client', continuingPacketIds());
   const { ca, ...identity } = plantCertificates();
   const accept = (socket) => aedes.handle(socket.setNoDelay());
   const [plain, secure] = [net.createServer(accept), tls.createServer(identity, accept)];
