@@ -65,7 +65,6 @@ export function ScreenHeader({
   onBack,
   actions,
 }: HeaderProps & { actions?: ReactNode }) {
-  const go = useGo();
   const screen = useProvided(ScreenContext);
   const isPage = screen.listedAt !== undefined && !isDetail;
   const [siteName, isWide] = [useSite()?.name, useIsWide()];
