@@ -1,3 +1,4 @@
+import { groupBy } from '@icm/domain/lists/group-by';
 import { sql, type RawBuilder } from 'kysely';
 import type { SiteReader } from '../../db/site-reader';
 import { doubles, uuids } from './binary-arrays';
@@ -28,11 +29,13 @@ const numberFields = stateFields.filter((field) => field !== 'last_error') as Nu
 const columns = sql.raw(fields.join());
 const assignments = sql.raw(stateFields.map((field) => `${field} = excluded.${field}`).join());
 
-export const readFeeds = (site: SiteReader, pointIds: string[]) =>
-  site.query(sql<Feed>`
-    select ${columns} from unnest(${uuids(pointIds)}) as id, lateral (
+export async function readFeeds(site: SiteReader, pointIds: string[]) {
+  const rows = await site.query(sql<Feed>`
+    select ${columns} from unnest(${uuids([...new Set(pointIds)])}) as id, lateral (
       select ${columns} from feeds where site_id = ${site.id} and point_id = id offset 0
     ) as feed`);
+  return groupBy(rows, (feed) => feed.point_id);
+}
 
 /** One field of the feeds, for a select list. Several are nearly always null. */
 function columnOf<Field extends keyof Feed>(

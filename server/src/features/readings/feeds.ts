@@ -1,4 +1,3 @@
-import { groupBy } from '@icm/domain/lists/group-by';
 import type { Sample } from '@icm/domain/readings/reading';
 import { signal } from '@icm/domain/sync/signals';
 import { z } from 'zod';
@@ -35,15 +34,14 @@ export class Feeds {
   }
 
   static async of(site: SiteWriter, pointIds: string[]) {
-    const feeds = new Feeds(site, await currentSerial(site));
-    await feeds.load(pointIds);
-    return feeds;
+    const [serial, byPoint] = await Promise.all([currentSerial(site), readFeeds(site, pointIds)]);
+    return new Feeds(site, serial, { serial, byPoint });
   }
 
   async load(pointIds: string[]) {
-    const unread = [...new Set(pointIds.filter((id) => !this.byPoint.has(id)))];
+    const unread = pointIds.filter((id) => !this.byPoint.has(id));
     if (unread.length === 0) return;
-    const found = groupBy(await readFeeds(this.site, unread), (feed) => feed.point_id);
+    const found = await readFeeds(this.site, unread);
     for (const id of unread) this.byPoint.set(id, found.get(id) ?? []);
   }
 
